@@ -1,0 +1,32 @@
+/** Starts the API, workers, scheduler, SMTP inbox and Expo. Options: `--reset`, `--no-app`. */
+import { findServerPython, runCommand, serverDirectory } from './commands';
+import { apiPort, appPort, startProcesses } from './processes';
+
+const python = findServerPython();
+const resetArguments = process.argv.includes('--reset') ? ['--reset'] : [];
+runCommand(python, ['-m', 'dev.prepare', ...resetArguments], { cwd: serverDirectory });
+
+// With the app, the API listens on every interface so that a phone can connect.
+const apiOptions = process.argv.includes('--no-app')
+  ? '--no-access-log'
+  : `--host ${process.env.API_HOST ?? '0.0.0.0'} --reload --reload-dir src --reload-dir dev`;
+const celery = 'celery --quiet --app dev.worker';
+const worker = `${celery} worker --without-mingle --without-gossip`;
+const moduleByName = {
+  api: `uvicorn dev.main:app --port ${apiPort} --timeout-graceful-shutdown 2 ${apiOptions}`,
+  worker: `${worker} --queues default --concurrency 2 --hostname default@%h`,
+  transcode: `${worker} --queues transcode --concurrency 1 --hostname transcode@%h`,
+  scheduler: `${celery} beat --scheduler celery.beat:Scheduler`,
+  inbox: 'dev.smtp_server',
+};
+
+console.log(`Browser preview  http://localhost:${appPort}`);
+console.log(`Mail inbox       http://localhost:${apiPort}/dev/inbox`);
+console.log('Test logins      server/dev/README.md');
+startProcesses(
+  Object.entries(moduleByName).map(([name, module]) => ({
+    name,
+    command: `exec "${python}" -m ${module}`,
+    cwd: serverDirectory,
+  })),
+);

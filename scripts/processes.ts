@@ -1,0 +1,30 @@
+import { spawn } from 'node:child_process';
+
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
+
+import { mobileDirectory } from './commands';
+
+export const apiPort = process.env.API_PORT ?? '8000';
+export const appPort = process.env.APP_PORT ?? '8081';
+
+/** Runs `commands`, and Expo unless `--no-app` is given. When one process ends, all are stopped. */
+export function startProcesses(commands: ConcurrentlyCommandInput[]): void {
+  const group = concurrently(commands, {
+    killOthersOn: ['failure', 'success'],
+    prefixColors: ['auto'],
+  });
+  // Expo inherits the terminal, which it needs for its QR code and key commands.
+  const expo = process.argv.includes('--no-app')
+    ? undefined
+    : spawn('expo', ['start', 'dev', '--port', appPort, '--dev-client', '--scheme', 'rosemary'], {
+        cwd: mobileDirectory,
+        stdio: 'inherit',
+        env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...process.env },
+      });
+  expo?.on('exit', () => group.commands.forEach((command) => command.kill()));
+  group.result
+    .catch(() => {
+      process.exitCode = 1;
+    })
+    .finally(() => expo?.kill());
+}

@@ -1,0 +1,18 @@
+"""Fills an empty development database."""
+
+from sqlalchemy import select
+
+from dev.seed.memorials import seed_memorials
+from dev.seed.users import seed_users
+from rosemary.accounts.models import User
+from rosemary.core.context import AppContext
+from rosemary.core.transactions import open_transaction
+
+
+async def seed_database(context: AppContext) -> None:
+    async with open_transaction(context) as session:
+        if await session.scalar(select(User.id).limit(1)):
+            return
+        users = await seed_users(session)
+        memorials = await seed_memorials(session, users)
+    print(f"Seeded {len(users)} users and {len(memorials)} memorials.")

@@ -1,0 +1,8 @@
+"""The stand-ins that the dev entry points pass to the server."""
+
+from rosemary.core.services import Services
+from rosemary.core.settings import Settings
+
+
+def create_dev_services(settings: Settings) -> Services:
+    return Services()

@@ -1,0 +1,159 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision: str = "0001"
+down_revision: str | None = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "attempt_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counters")),
+    )
+    op.create_index(
+        op.f("ix_attempt_counters_expires_at"), "attempt_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "issued_slugs",
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("slug", name=op.f("pk_issued_slugs")),
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(op.f("ix_jobs_run_at"), "jobs", ["run_at"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_verified", sa.Boolean(), nullable=False),
+        sa.Column("pending_email", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "plus_status",
+            sa.Enum("none", "active", "canceling", "expired", name="plusstatus"),
+            nullable=False,
+        ),
+        sa.Column("plus_period_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("billing_customer_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("billing_customer_id", name=op.f("uq_users_billing_customer_id")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_tokens")),
+    )
+    op.create_index(op.f("ix_auth_tokens_expires_at"), "auth_tokens", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "email_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose", sa.Enum("verify_email", "reset_password", name="codepurpose"), nullable=False
+        ),
+        sa.Column("signature", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "memorials",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("qr_slug", sa.Text(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column(
+            "birth_date_precision",
+            sa.Enum("day", "month", "year", name="dateprecision"),
+            nullable=False,
+        ),
+        sa.Column("birth_date_approximate", sa.Boolean(), nullable=False),
+        sa.Column("passing_date", sa.Date(), nullable=False),
+        sa.Column(
+            "passing_date_precision",
+            sa.Enum("day", "month", "year", name="dateprecision"),
+            nullable=False,
+        ),
+        sa.Column("passing_date_approximate", sa.Boolean(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("obituary", sa.Text(), nullable=False),
+        sa.Column("visibility", sa.Enum("private", "public", name="visibility"), nullable=False),
+        sa.Column("photo_media_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_placeholder", sa.Text(), nullable=True),
+        sa.Column("rating_avg", sa.Double(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("content_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("taken_down_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("length(bio) <= 500", name=op.f("ck_memorials_bio_length")),
+        sa.CheckConstraint(
+            "length(full_name) BETWEEN 1 AND 120", name=op.f("ck_memorials_name_length")
+        ),
+        sa.CheckConstraint("length(obituary) <= 20000", name=op.f("ck_memorials_obituary_length")),
+        sa.CheckConstraint(
+            "passing_date >= date_trunc(passing_date_precision::text, birth_date::timestamp)",
+            name=op.f("ck_memorials_date_order"),
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_memorials_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["qr_slug"], ["issued_slugs.slug"], name=op.f("fk_memorials_qr_slug")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memorials")),
+        sa.UniqueConstraint("qr_slug", name=op.f("uq_memorials_qr_slug")),
+    )
+    op.create_index(op.f("ix_memorials_owner_id"), "memorials", ["owner_id"], unique=False)
+    op.create_table(
+        "memorial_members",
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("owner", "editor", "viewer", name="memberrole"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_memorial_members_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memorial_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("memorial_id", "user_id", name=op.f("pk_memorial_members")),
+    )
+    op.create_index(
+        op.f("ix_memorial_members_user_id"), "memorial_members", ["user_id"], unique=False
+    )
+    op.create_index(
+        "uq_memorial_members_owner",
+        "memorial_members",
+        ["memorial_id"],
+        unique=True,
+        postgresql_where=sa.text("role = 'owner'"),
+    )

@@ -1,0 +1,104 @@
+from fastapi import APIRouter, Depends, Response
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.accounts import password_reset, registration
+from rosemary.accounts.dependencies import BearerToken, CurrentUser
+from rosemary.accounts.errors import InvalidCodeError, InvalidCredentialsError, WrongPasswordError
+from rosemary.accounts.limits import AUTH_REQUESTS_PER_IP
+from rosemary.accounts.models import User
+from rosemary.accounts.passwords import check_password
+from rosemary.accounts.schemas import (
+    AuthResponse,
+    LoginRequest,
+    PasswordResetConfirmation,
+    PasswordResetRequest,
+    SignupRequest,
+    UserResponse,
+    UserUpdate,
+    VerifyEmailRequest,
+)
+from rosemary.accounts.tokens import issue_token, revoke_token
+from rosemary.core.context import Context
+from rosemary.core.rate_limits import limit_requests_per_ip
+from rosemary.core.settings import Settings
+from rosemary.core.transactions import DatabaseSession
+
+router = APIRouter(tags=["accounts"])
+ip_limit = Depends(limit_requests_per_ip(AUTH_REQUESTS_PER_IP))
+
+
+def build_auth_response(session: AsyncSession, settings: Settings, user: User) -> AuthResponse:
+    return AuthResponse(
+        token=issue_token(session, settings, user), user=UserResponse.model_validate(user)
+    )
+
+
+@router.post("/auth/signup", status_code=201, dependencies=[ip_limit])
+async def sign_up(body: SignupRequest, session: DatabaseSession, context: Context) -> AuthResponse:
+    user = await registration.register_user(session, context.settings, body)
+    return build_auth_response(session, context.settings, user)
+
+
+@router.post("/auth/login", response_model=AuthResponse, dependencies=[ip_limit])
+async def log_in(
+    body: LoginRequest, session: DatabaseSession, context: Context
+) -> AuthResponse | Response:
+    user = await registration.lock_user_by_email(session, body.email)
+    if not await check_password(session, body.email, user, body.password) or user is None:
+        return InvalidCredentialsError("email and password match no account.").build_response()
+    return build_auth_response(session, context.settings, user)
+
+
+@router.post("/auth/logout", status_code=204)
+async def log_out(token: BearerToken, session: DatabaseSession, context: Context) -> None:
+    await revoke_token(session, context.settings, token)
+
+
+@router.post("/auth/verify", response_model=UserResponse, dependencies=[ip_limit])
+async def verify_email(
+    body: VerifyEmailRequest, user: CurrentUser, session: DatabaseSession, context: Context
+) -> User | Response:
+    if not await registration.confirm_email(session, context.settings, user, body.code):
+        return InvalidCodeError().build_response()
+    return user
+
+
+@router.post("/auth/resend-code", status_code=204, dependencies=[ip_limit])
+async def resend_code(user: CurrentUser, session: DatabaseSession, context: Context) -> None:
+    await registration.send_verification_code(session, context.settings, user)
+
+
+@router.post("/auth/password-reset", status_code=204, dependencies=[ip_limit])
+async def request_password_reset(
+    body: PasswordResetRequest, session: DatabaseSession, context: Context
+) -> None:
+    await password_reset.send_reset_code(session, context.settings, body.email)
+
+
+@router.post("/auth/password-reset/confirm", response_model=AuthResponse, dependencies=[ip_limit])
+async def confirm_password_reset(
+    body: PasswordResetConfirmation, session: DatabaseSession, context: Context
+) -> AuthResponse | Response:
+    user = await password_reset.reset_password(session, context.settings, body)
+    if user is None:
+        return InvalidCodeError().build_response()
+    return build_auth_response(session, context.settings, user)
+
+
+@router.get("/me", response_model=UserResponse)
+async def get_profile(user: CurrentUser) -> User:
+    return user
+
+
+@router.patch("/me", response_model=UserResponse, dependencies=[ip_limit])
+async def update_profile(
+    body: UserUpdate, user: CurrentUser, session: DatabaseSession, context: Context
+) -> User | Response:
+    if body.email is not None:
+        password = body.current_password or ""
+        if user.email_verified and not await check_password(session, user.email, user, password):
+            return WrongPasswordError("currentPassword").build_response()
+        await registration.request_email_change(session, context.settings, user, body.email)
+    if body.display_name is not None:
+        user.display_name = body.display_name
+    return user

@@ -1,0 +1,68 @@
+"""Bearer tokens: a signed reference to an `AuthToken` row."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.accounts.errors import UnauthenticatedError
+from rosemary.accounts.models import AuthToken, User
+from rosemary.core.database import get_current_time
+from rosemary.core.settings import Settings
+
+JWT_ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=180)
+RENEWAL_INTERVAL = timedelta(days=1)
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def issue_token(session: AsyncSession, settings: Settings, user: User) -> str:
+    row = AuthToken(id=uuid4(), user_id=user.id, expires_at=get_current_time() + TOKEN_LIFETIME)
+    session.add(row)
+    claims = {"sub": str(user.id), "jti": str(row.id)}
+    return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
+
+
+def decode_token_id(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token, load_signing_key(settings), [JWT_ALGORITHM], {"require": ["jti"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("The bearer token is malformed or forged.") from error
+    return UUID(claims["jti"])
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
+    """Return the user of `token` and renew its lifetime."""
+    token_id = decode_token_id(settings, token)
+    now = get_current_time()
+    result = await session.execute(
+        select(User, AuthToken.expires_at)
+        .join(AuthToken)
+        .where(AuthToken.id == token_id, AuthToken.expires_at > now)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise UnauthenticatedError("The bearer token is expired or revoked.")
+    user, expires_at = row
+    if expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
+        await session.execute(
+            update(AuthToken)
+            .where(AuthToken.id == token_id)
+            .values(expires_at=now + TOKEN_LIFETIME)
+        )
+    return user
+
+
+async def revoke_token(session: AsyncSession, settings: Settings, token: str) -> None:
+    await session.execute(delete(AuthToken).where(AuthToken.id == decode_token_id(settings, token)))
+
+
+async def revoke_all_tokens(session: AsyncSession, user: User) -> None:
+    await session.execute(delete(AuthToken).where(AuthToken.user_id == user.id))

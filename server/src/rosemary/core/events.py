@@ -1,0 +1,44 @@
+"""Live-update events. They name what to refetch and carry no content."""
+
+import logging
+from uuid import UUID
+
+from redis.exceptions import RedisError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.core.context import AppContext
+from rosemary.core.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
+
+
+class LiveEvent(ApiModel):
+    resource: str
+    id: UUID | None = None
+
+
+def build_memorial_topic(memorial_id: UUID) -> str:
+    return f"events:memorial:{memorial_id}"
+
+
+def build_user_topic(user_id: UUID) -> str:
+    return f"events:user:{user_id}"
+
+
+def get_pending_events(session: AsyncSession) -> set[tuple[str, str]]:
+    """Return the (topic, JSON message) pairs to publish when `session` commits."""
+    events: set[tuple[str, str]] = session.info.setdefault("pending_events", set())
+    return events
+
+
+def enqueue_event(session: AsyncSession, topic: str, event: LiveEvent) -> None:
+    get_pending_events(session).add((topic, event.model_dump_json(exclude_none=True)))
+
+
+async def publish_events(context: AppContext, events: set[tuple[str, str]]) -> None:
+    """Publish `events`. Without Redis they are dropped; clients refetch when they reconnect."""
+    try:
+        for topic, message in events:
+            await context.redis.publish(context.settings.redis_key_prefix + topic, message)
+    except RedisError as error:
+        logger.warning("Dropped %d live events: %s", len(events), type(error).__name__)

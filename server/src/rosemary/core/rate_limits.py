@@ -1,0 +1,93 @@
+"""Fixed-window rate limits: exact ones in PostgreSQL, per-IP ones in Redis."""
+
+import hashlib
+import ipaddress
+import logging
+import math
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+from fastapi.requests import HTTPConnection
+from redis.exceptions import RedisError
+from sqlalchemy import case, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.core.context import Context
+from rosemary.core.database import get_current_time
+from rosemary.core.errors import RateLimitedError
+from rosemary.core.models import AttemptCounter
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+    def hash_key(self, subject: object) -> str:
+        """Return the counter key of `subject`, hashed so that it holds no address."""
+        return hashlib.sha256(f"{self.name}:{subject}".encode()).hexdigest()
+
+
+async def count_attempt(session: AsyncSession, limit: RateLimit, subject: object) -> None:
+    """Count an attempt by `subject` in the current transaction; raise above `limit`."""
+    now = get_current_time()
+    is_expired = AttemptCounter.expires_at <= now
+    result = await session.execute(
+        insert(AttemptCounter)
+        .values(key_hash=limit.hash_key(subject), attempt_count=1, expires_at=now + limit.window)
+        .on_conflict_do_update(
+            index_elements=[AttemptCounter.key_hash],
+            set_={
+                "attempt_count": case((is_expired, 1), else_=AttemptCounter.attempt_count + 1),
+                "expires_at": case(
+                    (is_expired, now + limit.window), else_=AttemptCounter.expires_at
+                ),
+            },
+        )
+        .returning(AttemptCounter.attempt_count, AttemptCounter.expires_at)
+    )
+    attempt_count, expires_at = result.one()
+    if attempt_count > limit.max_count:
+        raise RateLimitedError(limit.name, math.ceil((expires_at - now).total_seconds()))
+
+
+async def reset_attempts(session: AsyncSession, limit: RateLimit, subject: object) -> None:
+    await session.execute(
+        delete(AttemptCounter).where(AttemptCounter.key_hash == limit.hash_key(subject))
+    )
+
+
+def get_client_network(connection: HTTPConnection) -> str:
+    """Return the client's IPv4 address, or its /64 network, which one IPv6 subscriber owns."""
+    host = connection.client.host if connection.client else ""
+    try:
+        address = ipaddress.IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or ipaddress.IPv6Network((address, 64), strict=False))
+
+
+def limit_requests_per_ip(limit: RateLimit) -> Callable[..., Awaitable[None]]:
+    """Return a route dependency that enforces `limit`. It allows all requests without Redis."""
+
+    async def count_request(connection: HTTPConnection, context: Context) -> None:
+        key_hash = limit.hash_key(get_client_network(connection))
+        key = f"{context.settings.redis_key_prefix}rate:{key_hash}"
+        try:
+            async with context.redis.pipeline() as pipeline:
+                pipeline.incr(key)
+                pipeline.expire(key, limit.window, nx=True)
+                pipeline.ttl(key)
+                request_count, _, remaining_seconds = await pipeline.execute()
+        except RedisError as error:
+            logger.warning("Skipped rate limit %r: %s", limit.name, type(error).__name__)
+            return
+        if request_count > limit.max_count:
+            raise RateLimitedError(limit.name, max(remaining_seconds, 1))
+
+    return count_request

@@ -1,0 +1,60 @@
+"""Server settings, read from environment variables of the same name."""
+
+from pathlib import Path
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_DISTINCT_CHARACTERS = 12
+PLACEHOLDER_SECRET_WORDS = ("change", "example", "placeholder", "secret", "insecure")
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    app_origin: str = Field(pattern=r"^https?://[^/?#@\s]+$")
+    secret_key: SecretStr = Field(min_length=32)
+    trusted_proxies: str = "127.0.0.1"
+
+    database_url: SecretStr
+    database_pool_size: int = Field(default=10, ge=1)
+    redis_url: SecretStr
+    redis_key_prefix: str = "rosemary:"
+    media_directory: Path
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_security: str = Field(default="starttls", pattern="^(starttls|tls|none)$")
+    mail_sender: str
+
+    operator_name: str
+    operator_address: str
+    support_email: str
+
+    app_identifier: str = "app.rosemary.memorials"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: list[str] = []
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+
+
+class ProductionSettings(Settings):
+    """Settings that also refuse the values that are safe only in development."""
+
+    @field_validator("app_origin")
+    @classmethod
+    def require_https(cls, app_origin: str) -> str:
+        if not app_origin.startswith("https://"):
+            raise ValueError(f"APP_ORIGIN must use HTTPS, got {app_origin!r}")
+        return app_origin
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_placeholder(cls, secret_key: SecretStr) -> SecretStr:
+        value = secret_key.get_secret_value().lower()
+        has_placeholder_word = any(word in value for word in PLACEHOLDER_SECRET_WORDS)
+        if has_placeholder_word or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
+            raise ValueError("SECRET_KEY is a placeholder; use `openssl rand -hex 32`")
+        return secret_key

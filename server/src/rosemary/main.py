@@ -1,0 +1,7 @@
+"""Production entry point of the API: `uvicorn rosemary.main:app`."""
+
+from rosemary.app import create_app
+from rosemary.core.settings import ProductionSettings
+from rosemary.production import create_production_services
+
+app = create_app(ProductionSettings(), create_production_services())

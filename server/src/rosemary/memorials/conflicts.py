@@ -1,0 +1,25 @@
+"""Field-level optimistic concurrency for PATCH requests."""
+
+from typing import Any
+
+from pydantic import BaseModel
+from pydantic.alias_generators import to_camel
+
+from rosemary.memorials.errors import EditConflictError
+
+
+def collect_changes(row: object, update: BaseModel, previous: BaseModel | None) -> dict[str, Any]:
+    """Return the non-null fields of `update` that differ from `row`.
+
+    Raise `EditConflictError` if the stored value of one of them is not its value in `previous`.
+    """
+    values = update.model_dump(exclude_none=True, exclude={"previous"}, by_alias=False)
+    changes = {name: value for name, value in values.items() if getattr(row, name) != value}
+    conflicting_fields = [
+        to_camel(name)
+        for name in changes
+        if getattr(previous, name, None) not in (None, getattr(row, name))
+    ]
+    if conflicting_fields:
+        raise EditConflictError(conflicting_fields)
+    return changes

@@ -1,0 +1,104 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, and_, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from rosemary.accounts.models import User
+from rosemary.core.database import Base, CreatedAt, UuidPrimaryKey, get_current_time
+from rosemary.memorials.dates import DatePrecision, PartialDate
+
+MAX_FULL_NAME_LENGTH = 120
+MAX_BIO_LENGTH = 500
+MAX_OBITUARY_LENGTH = 20_000
+
+
+class Visibility(StrEnum):
+    PRIVATE = "private"
+    PUBLIC = "public"
+
+
+class MemberRole(StrEnum):
+    OWNER = "owner"
+    EDITOR = "editor"
+    VIEWER = "viewer"
+
+
+class IssuedSlug(Base):
+    """Every slug ever issued. Rows outlive their memorials, so that no slug is reused."""
+
+    __tablename__ = "issued_slugs"
+
+    slug: Mapped[str] = mapped_column(primary_key=True)
+
+
+class Memorial(Base):
+    __tablename__ = "memorials"
+    __table_args__ = (
+        CheckConstraint(f"length(full_name) BETWEEN 1 AND {MAX_FULL_NAME_LENGTH}", "name_length"),
+        CheckConstraint(f"length(bio) <= {MAX_BIO_LENGTH}", "bio_length"),
+        CheckConstraint(f"length(obituary) <= {MAX_OBITUARY_LENGTH}", "obituary_length"),
+        CheckConstraint(
+            "passing_date >= date_trunc(passing_date_precision::text, birth_date::timestamp)",
+            "date_order",
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    qr_slug: Mapped[str] = mapped_column(ForeignKey(IssuedSlug.slug), unique=True)
+    full_name: Mapped[str]
+    birth_date: Mapped[date]
+    birth_date_precision: Mapped[DatePrecision] = mapped_column(default=DatePrecision.DAY)
+    birth_date_approximate: Mapped[bool] = mapped_column(default=False)
+    passing_date: Mapped[date]
+    passing_date_precision: Mapped[DatePrecision] = mapped_column(default=DatePrecision.DAY)
+    passing_date_approximate: Mapped[bool] = mapped_column(default=False)
+    bio: Mapped[str] = mapped_column(default="")
+    obituary: Mapped[str] = mapped_column(default="")
+    visibility: Mapped[Visibility] = mapped_column(default=Visibility.PRIVATE)
+    # The `media` package sets both when the renditions of a profile photo are ready.
+    photo_media_id: Mapped[UUID | None]
+    photo_placeholder: Mapped[str | None]
+    rating_avg: Mapped[float] = mapped_column(default=0)
+    rating_count: Mapped[int] = mapped_column(default=0)
+    content_version: Mapped[int] = mapped_column(default=1)
+    created_at: Mapped[CreatedAt]
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    deleted_at: Mapped[datetime | None]
+    taken_down_at: Mapped[datetime | None]
+
+    @property
+    def birth(self) -> PartialDate:
+        return PartialDate(self.birth_date, self.birth_date_precision, self.birth_date_approximate)
+
+    @property
+    def passing(self) -> PartialDate:
+        return PartialDate(
+            self.passing_date, self.passing_date_precision, self.passing_date_approximate
+        )
+
+
+MEMORIAL_IS_AVAILABLE = and_(Memorial.deleted_at.is_(None), Memorial.taken_down_at.is_(None))
+
+
+class MemorialMember(Base):
+    __tablename__ = "memorial_members"
+    __table_args__ = (
+        Index(
+            "uq_memorial_members_owner",
+            "memorial_id",
+            unique=True,
+            postgresql_where=text("role = 'owner'"),
+        ),
+    )
+
+    memorial_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Memorial.id, ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    role: Mapped[MemberRole]
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,7 @@
+"""Production entry point of the workers and the scheduler: `celery -A rosemary.worker`."""
+
+from rosemary.core.celery_app import create_worker
+from rosemary.core.settings import ProductionSettings
+from rosemary.production import create_production_services
+
+celery = create_worker(ProductionSettings(), create_production_services())

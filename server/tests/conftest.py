@@ -1,0 +1,7 @@
+"""Loads every module in `fixtures` as a plugin."""
+
+from pathlib import Path
+
+pytest_plugins = [
+    f"tests.fixtures.{path.stem}" for path in sorted(Path(__file__).parent.glob("fixtures/*.py"))
+]

@@ -1,0 +1,22 @@
+import secrets
+
+import pytest
+from pydantic import ValidationError
+
+from dev.settings import DevSettings
+from rosemary.core.settings import ProductionSettings
+
+VALID_VALUES = dict(
+    DevSettings(app_origin="https://rosemary.example", secret_key=secrets.token_hex(32))
+)
+
+
+def test_production_requires_https_origin():
+    with pytest.raises(ValidationError, match="APP_ORIGIN must use HTTPS"):
+        ProductionSettings(**VALID_VALUES | {"app_origin": "http://rosemary.example"})
+
+
+@pytest.mark.parametrize("secret_key", [DevSettings.model_fields["secret_key"].default, "x" * 64])
+def test_production_refuses_placeholder_secret(secret_key):
+    with pytest.raises(ValidationError, match="SECRET_KEY is a placeholder"):
+        ProductionSettings(**VALID_VALUES | {"secret_key": secret_key})
