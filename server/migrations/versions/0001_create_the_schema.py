@@ -51,6 +51,7 @@ def upgrade() -> None:
         sa.Column("plus_period_end", sa.DateTime(timezone=True), nullable=True),
         sa.Column("billing_customer_id", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("billing_customer_id", name=op.f("uq_users_billing_customer_id")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),

@@ -33,6 +33,8 @@ class User(Base):
     plus_period_end: Mapped[datetime | None]
     billing_customer_id: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[CreatedAt]
+    # Set while the account is closed and can still be restored.
+    deleted_at: Mapped[datetime | None]
 
 
 class AuthToken(Base):
