@@ -1,0 +1,6 @@
+from rosemary.core.errors import ApiError
+
+
+class AddressNotFoundError(ApiError):
+    status_code = 404
+    code = "address_not_found"
