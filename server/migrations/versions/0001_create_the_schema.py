@@ -184,3 +184,38 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("role = 'owner'"),
     )
+    op.create_table(
+        "successions",
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("successor_id", sa.Uuid(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminder_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["memorial_id", "successor_id"],
+            ["memorial_members.memorial_id", "memorial_members.user_id"],
+            name=op.f("fk_successions_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("memorial_id", name=op.f("pk_successions")),
+    )
+    op.create_index(op.f("ix_successions_claimed_at"), "successions", ["claimed_at"], unique=False)
+    op.create_index(
+        op.f("ix_successions_successor_id"), "successions", ["successor_id"], unique=False
+    )
+    op.create_table(
+        "transfer_offers",
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["memorial_id", "recipient_id"],
+            ["memorial_members.memorial_id", "memorial_members.user_id"],
+            name=op.f("fk_transfer_offers_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("memorial_id", name=op.f("pk_transfer_offers")),
+    )
+    op.create_index(
+        op.f("ix_transfer_offers_recipient_id"), "transfer_offers", ["recipient_id"], unique=False
+    )
