@@ -40,6 +40,7 @@ def prepare_environment(reset: bool) -> None:
         cause = str(error).splitlines()[0]
         raise click.ClickException(f"PostgreSQL is not usable at DATABASE_URL: {cause}") from error
     DATA_DIRECTORY.mkdir(parents=True, exist_ok=True)
+    import_feature_modules("models")
     import_feature_modules("tasks")
     run_async_task(settings, create_dev_services(settings), seed_database)
 

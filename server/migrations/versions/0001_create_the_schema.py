@@ -157,6 +157,59 @@ def upgrade() -> None:
         sa.UniqueConstraint("qr_slug", name=op.f("uq_memorials_qr_slug")),
     )
     op.create_index(op.f("ix_memorials_owner_id"), "memorials", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_memorials_photo_media_id"), "memorials", ["photo_media_id"], unique=False
+    )
+    op.create_table(
+        "media_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("photo", "video", "audio", name="mediakind"), nullable=False),
+        sa.Column(
+            "status", sa.Enum("uploading", "ready", "failed", name="mediastatus"), nullable=False
+        ),
+        sa.Column("is_profile_photo", sa.Boolean(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("storage_id", sa.Uuid(), nullable=False),
+        sa.Column("original_name", sa.Text(), nullable=False),
+        sa.Column("original_extension", sa.Text(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
+        sa.Column("checksum", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("placeholder", sa.Text(), nullable=True),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column(
+            "failure_details",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'failed') = (failure_code IS NOT NULL)",
+            name=op.f("ck_media_items_failure_code"),
+        ),
+        sa.CheckConstraint(
+            "kind = 'photo' OR NOT is_profile_photo", name=op.f("ck_media_items_profile_photo_kind")
+        ),
+        sa.CheckConstraint("length(caption) <= 500", name=op.f("ck_media_items_caption_length")),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_media_items_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_items")),
+        sa.UniqueConstraint("storage_id", name=op.f("uq_media_items_storage_id")),
+    )
+    op.create_index(
+        op.f("ix_media_items_memorial_id_sort_order"),
+        "media_items",
+        ["memorial_id", "sort_order"],
+        unique=False,
+    )
     op.create_table(
         "memorial_members",
         sa.Column("memorial_id", sa.Uuid(), nullable=False),
@@ -218,4 +271,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_transfer_offers_recipient_id"), "transfer_offers", ["recipient_id"], unique=False
+    )
+    op.create_foreign_key(
+        op.f("fk_memorials_photo_media_id"),
+        "memorials",
+        "media_items",
+        ["photo_media_id"],
+        ["id"],
+        ondelete="SET NULL",
     )

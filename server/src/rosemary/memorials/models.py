@@ -59,7 +59,9 @@ class Memorial(Base):
     obituary: Mapped[str] = mapped_column(default="")
     visibility: Mapped[Visibility] = mapped_column(default=Visibility.PRIVATE)
     # The `media` package sets both when the renditions of a profile photo are ready.
-    photo_media_id: Mapped[UUID | None]
+    photo_media_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media_items.id", ondelete="SET NULL", use_alter=True), index=True
+    )
     photo_placeholder: Mapped[str | None]
     rating_avg: Mapped[float] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)

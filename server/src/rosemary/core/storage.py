@@ -1,0 +1,94 @@
+"""The layout of `MEDIA_DIRECTORY`, and the one job that deletes stored files."""
+
+import asyncio
+import contextlib
+import os
+import shutil
+from collections.abc import AsyncIterator, Iterable
+from pathlib import Path
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.core.context import AppContext
+from rosemary.core.jobs import JobDefinition, enqueue_job, register_job
+from rosemary.core.settings import Settings
+
+
+class FileDeletion(BaseModel):
+    memorial_id: UUID
+    # None deletes all files of the memorial.
+    storage_id: UUID | None
+
+
+def get_memorials_directory(settings: Settings) -> Path:
+    """Return the directory of all stored files, which is what a backup copies."""
+    return settings.media_directory / "memorials"
+
+
+def get_memorial_directory(settings: Settings, memorial_id: UUID) -> Path:
+    return get_memorials_directory(settings) / str(memorial_id)
+
+
+def get_storage_directory(settings: Settings, memorial_id: UUID, storage_id: UUID) -> Path:
+    """Return the directory of one media item's original and renditions."""
+    return get_memorial_directory(settings, memorial_id) / str(storage_id)
+
+
+def get_staging_root(settings: Settings) -> Path:
+    """Return the directory of incomplete files. It shares a file system with the stored ones."""
+    return settings.media_directory / "staging"
+
+
+@contextlib.asynccontextmanager
+async def open_staging_directory(settings: Settings, name: str) -> AsyncIterator[Path]:
+    """Yield a new directory for incomplete files; delete it and its content on exit."""
+    directory = get_staging_root(settings) / name
+    await asyncio.to_thread(directory.mkdir, parents=True)
+    try:
+        yield directory
+    finally:
+        await asyncio.to_thread(shutil.rmtree, directory, ignore_errors=True)
+
+
+def flush_to_disk(paths: Iterable[Path]) -> None:
+    """Call fsync on each file or directory, so that it survives a power failure."""
+    for path in paths:
+        descriptor = os.open(path, os.O_RDONLY)
+        try:
+            os.fsync(descriptor)
+        finally:
+            os.close(descriptor)
+
+
+def store_files(paths: Iterable[Path], storage_directory: Path) -> None:
+    """Move the flushed files at `paths` into `storage_directory`, without copying them."""
+    storage_directory.mkdir(parents=True, exist_ok=True)
+    for path in paths:
+        path.replace(storage_directory / path.name)
+    flush_to_disk([storage_directory, *storage_directory.parents[:2]])
+
+
+async def delete_stored_files(context: AppContext, deletion: FileDeletion) -> None:
+    """Delete the files of a media item or a memorial. Nothing else deletes stored files."""
+    settings, memorial_id = context.settings, deletion.memorial_id
+    if deletion.storage_id is None:
+        directory = get_memorial_directory(settings, memorial_id)
+    else:
+        directory = get_storage_directory(settings, memorial_id, deletion.storage_id)
+    if await asyncio.to_thread(directory.exists):
+        await asyncio.to_thread(shutil.rmtree, directory)
+
+
+DELETE_STORED_FILES_JOB = register_job(
+    JobDefinition("delete_stored_files", FileDeletion, delete_stored_files)
+)
+
+
+def enqueue_file_deletion(
+    session: AsyncSession, memorial_id: UUID, storage_id: UUID | None = None
+) -> None:
+    """After the commit, delete the files of `storage_id`, or without it, of the whole memorial."""
+    deletion = FileDeletion(memorial_id=memorial_id, storage_id=storage_id)
+    enqueue_job(session, DELETE_STORED_FILES_JOB, deletion)
