@@ -238,6 +238,39 @@ def upgrade() -> None:
         postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_table(
+        "timeline_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "date_precision", sa.Enum("day", "month", "year", name="dateprecision"), nullable=False
+        ),
+        sa.Column("approximate", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "length(description) <= 2000", name=op.f("ck_timeline_events_description_length")
+        ),
+        sa.CheckConstraint(
+            "length(title) BETWEEN 1 AND 120", name=op.f("ck_timeline_events_title_length")
+        ),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_timeline_events_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timeline_events")),
+        sa.UniqueConstraint(
+            "memorial_id",
+            "sort_order",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_timeline_events_memorial_id_sort_order"),
+        ),
+    )
+    op.create_table(
         "successions",
         sa.Column("memorial_id", sa.Uuid(), nullable=False),
         sa.Column("successor_id", sa.Uuid(), nullable=False),
