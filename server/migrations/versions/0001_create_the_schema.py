@@ -161,6 +161,130 @@ def upgrade() -> None:
         op.f("ix_memorials_photo_media_id"), "memorials", ["photo_media_id"], unique=False
     )
     op.create_table(
+        "moderation_mail_schedules",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("is_scheduled", sa.Boolean(), nullable=False),
+        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_mail_schedules_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("owner_id", name=op.f("pk_moderation_mail_schedules")),
+    )
+    op.create_table(
+        "blocked_authors",
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_blocked_authors_author_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_blocked_authors_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("memorial_id", "author_id", name=op.f("pk_blocked_authors")),
+    )
+    op.create_index(
+        op.f("ix_blocked_authors_author_id"), "blocked_authors", ["author_id"], unique=False
+    )
+    op.create_table(
+        "comment_counters",
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("approved_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_comment_counters_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("memorial_id", name=op.f("pk_comment_counters")),
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "rejected", name="commentstatus"),
+            nullable=False,
+        ),
+        sa.Column(
+            "status_before_takedown",
+            sa.Enum("pending", "approved", "rejected", name="commentstatus"),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("moderated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "status_before_takedown IS NULL OR status = 'rejected'",
+            name=op.f("ck_comments_takedown"),
+        ),
+        sa.CheckConstraint("length(text) BETWEEN 1 AND 2000", name=op.f("ck_comments_text_length")),
+        sa.CheckConstraint("rating BETWEEN 1 AND 5", name=op.f("ck_comments_rating_range")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_comments_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_memorial_id_status_created_at_id"),
+        "comments",
+        ["memorial_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.Enum("owner", "editor", "viewer", name="memberrole"), nullable=False),
+        sa.Column(
+            "status", sa.Enum("pending", "accepted", "revoked", name="invitestatus"), nullable=False
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'accepted') = (user_id IS NOT NULL)", name=op.f("ck_invites_accepted_user")
+        ),
+        sa.CheckConstraint("role <> 'owner'", name=op.f("ck_invites_role")),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_invites_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_invites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("memorial_id", "email", name=op.f("uq_invites_memorial_id_email")),
+        sa.UniqueConstraint("token", name=op.f("uq_invites_token")),
+        sa.UniqueConstraint("user_id", "memorial_id", name=op.f("uq_invites_user_id_memorial_id")),
+    )
+    op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_table(
         "media_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("memorial_id", sa.Uuid(), nullable=False),
@@ -269,6 +393,56 @@ def upgrade() -> None:
             initially="DEFERRED",
             name=op.f("uq_timeline_events_memorial_id_sort_order"),
         ),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "abusive",
+                "spam",
+                "privacy",
+                "false_information",
+                "copyright",
+                "other",
+                name="reportreason",
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("open", "upheld", "dismissed", name="reportstatus"), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("length(note) <= 1000", name=op.f("ck_reports_note_length")),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_reports_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_reports_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_comment_id"), "reports", ["comment_id"], unique=False)
+    op.create_index(op.f("ix_reports_memorial_id"), "reports", ["memorial_id"], unique=False)
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        "uq_reports_open",
+        "reports",
+        ["memorial_id", "comment_id", "reporter_id"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
         "successions",
