@@ -2,7 +2,7 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import inbox
+from dev import inbox, store
 from dev.services import create_dev_services
 from dev.settings import DevSettings
 from rosemary.app import create_app
@@ -10,6 +10,7 @@ from rosemary.app import create_app
 settings = DevSettings()
 app = create_app(settings, create_dev_services(settings))
 app.include_router(inbox.router)
+app.include_router(store.router)
 # The browser preview has its own origin. Phones need no CORS.
 app.add_middleware(
     CORSMiddleware,

@@ -1,8 +1,9 @@
 """The stand-ins that the dev entry points pass to the server."""
 
+from dev.store import FakeStore
 from rosemary.core.services import Services
 from rosemary.core.settings import Settings
 
 
 def create_dev_services(settings: Settings) -> Services:
-    return Services()
+    return Services(FakeStore(settings))

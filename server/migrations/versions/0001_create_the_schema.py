@@ -174,6 +174,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("owner_id", name=op.f("pk_moderation_mail_schedules")),
     )
     op.create_table(
+        "purchases",
+        sa.Column("store", sa.Enum("app_store", "play_store", name="store"), nullable=False),
+        sa.Column("original_transaction_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("none", "active", "canceling", "expired", name="plusstatus"),
+            nullable=False,
+        ),
+        sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "original_transaction_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(
+        op.f("ix_purchases_next_refresh_at"), "purchases", ["next_refresh_at"], unique=False
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
         "blocked_authors",
         sa.Column("memorial_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),

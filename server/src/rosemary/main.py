@@ -4,4 +4,5 @@ from rosemary.app import create_app
 from rosemary.core.settings import ProductionSettings
 from rosemary.production import create_production_services
 
-app = create_app(ProductionSettings(), create_production_services())
+settings = ProductionSettings()
+app = create_app(settings, create_production_services(settings))

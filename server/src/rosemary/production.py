@@ -1,7 +1,9 @@
 """The external services of the production entry points."""
 
 from rosemary.core.services import Services
+from rosemary.core.settings import Settings
+from rosemary.subscriptions.app_store import APP_STORE_ORIGINS, create_app_store_verifier
 
 
-def create_production_services() -> Services:
-    return Services()
+def create_production_services(settings: Settings) -> Services:
+    return Services(create_app_store_verifier(settings, APP_STORE_ORIGINS))

@@ -4,4 +4,5 @@ from rosemary.core.celery_app import create_worker
 from rosemary.core.settings import ProductionSettings
 from rosemary.production import create_production_services
 
-celery = create_worker(ProductionSettings(), create_production_services())
+settings = ProductionSettings()
+celery = create_worker(settings, create_production_services(settings))

@@ -11,4 +11,7 @@ class Services:
 
     def find_implementation(self, interface: type[InterfaceT]) -> InterfaceT | None:
         """Return the instance of the abstract class `interface`, or None if none is configured."""
-        return next((item for item in self._implementations if isinstance(item, interface)), None)
+        return next(iter(self.list_implementations(interface)), None)
+
+    def list_implementations(self, interface: type[InterfaceT]) -> list[InterfaceT]:
+        return [item for item in self._implementations if isinstance(item, interface)]

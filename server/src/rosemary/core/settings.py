@@ -39,6 +39,11 @@ class Settings(BaseSettings):
     app_store_url: str | None = None
     play_store_url: str | None = None
 
+    plus_product_id: str = "app.rosemary.memorials.plus"
+    app_store_issuer_id: str | None = None
+    app_store_key_id: str | None = None
+    app_store_private_key_path: Path | None = None
+
 
 class ProductionSettings(Settings):
     """Settings that also refuse the values that are safe only in development."""
