@@ -36,6 +36,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_run_at"), "jobs", ["run_at"], unique=False)
     op.create_table(
+        "plaque_products",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("mounting", sa.Text(), nullable=False),
+        sa.Column("delivery_estimate", sa.Text(), nullable=False),
+        sa.Column(
+            "material",
+            sa.Enum("brass", "steel", "slate", "porcelain", name="plaquematerial"),
+            nullable=False,
+        ),
+        sa.Column("width_mm", sa.Integer(), nullable=False),
+        sa.Column("height_mm", sa.Integer(), nullable=False),
+        sa.Column("has_holes", sa.Boolean(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("fonts", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("artwork_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("max_engraving_chars", sa.Integer(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("price_cents > 0", name=op.f("ck_plaque_products_positive_price")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plaque_products")),
+    )
+    op.create_table(
+        "shipping_zones",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("countries", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("shipping_cents", sa.Integer(), nullable=False),
+        sa.CheckConstraint("shipping_cents >= 0", name=op.f("ck_shipping_zones_non_negative_rate")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shipping_zones")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -218,6 +251,38 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_blocked_authors_author_id"), "blocked_authors", ["author_id"], unique=False
     )
+    op.create_table(
+        "cart_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column(
+            "font",
+            sa.Enum("roman", "classic", "script", "modern", name="plaquefont"),
+            nullable=False,
+        ),
+        sa.Column("artwork_id", sa.Text(), nullable=True),
+        sa.Column("engraving_text", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("quantity BETWEEN 1 AND 10", name=op.f("ck_cart_items_quantity_range")),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_cart_items_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["plaque_products.id"], name=op.f("fk_cart_items_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cart_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cart_items")),
+    )
+    op.create_index(op.f("ix_cart_items_memorial_id"), "cart_items", ["memorial_id"], unique=False)
+    op.create_index(op.f("ix_cart_items_user_id"), "cart_items", ["user_id"], unique=False)
     op.create_table(
         "comment_counters",
         sa.Column("memorial_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,126 @@
+"""Shapes and outlines text in the bundled fonts."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import cache
+from pathlib import Path
+from typing import NamedTuple
+
+import uharfbuzz as harfbuzz
+from fontTools.pens.svgPathPen import SVGPathPen
+from fontTools.pens.transformPen import TransformPen
+from fontTools.ttLib import TTFont
+
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
+MISSING_GLYPH_ID = 0
+
+
+class PlaqueFont(StrEnum):
+    ROMAN = "roman"
+    CLASSIC = "classic"
+    SCRIPT = "script"
+    MODERN = "modern"
+
+    @property
+    def display_name(self) -> str:
+        return self.capitalize()
+
+
+FONT_PATHS = {
+    PlaqueFont.ROMAN: FONT_DIRECTORY / "Marcellus-Regular.ttf",
+    PlaqueFont.CLASSIC: FONT_DIRECTORY / "CormorantGaramond-SemiBold.ttf",
+    PlaqueFont.SCRIPT: FONT_DIRECTORY / "GreatVibes-Regular.ttf",
+    PlaqueFont.MODERN: FONT_DIRECTORY / "Lato-Regular.ttf",
+}
+
+
+@dataclass(frozen=True)
+class Typeface:
+    harfbuzz_font: harfbuzz.Font
+    units_per_em: int
+    capital_height_em: float
+
+
+class ShapedGlyph(NamedTuple):
+    """A glyph and its origin in font units."""
+
+    glyph_id: int
+    character_index: int
+    x: int
+    y: int
+    has_outline: bool
+
+
+@dataclass(frozen=True)
+class ShapedLine:
+    """A line and its measurements in em.
+
+    `width` is centred on `advance` and also contains the swashes that overhang it. `ascent` is at
+    least the capital height.
+    """
+
+    text: str
+    glyphs: list[ShapedGlyph]
+    advance: float
+    width: float
+    ascent: float
+    descent: float
+
+
+@cache
+def load_typeface(font: PlaqueFont) -> Typeface:
+    face = harfbuzz.Face(FONT_PATHS[font].read_bytes())
+    with TTFont(FONT_PATHS[font]) as tables:
+        return Typeface(harfbuzz.Font(face), face.upem, tables["OS/2"].sCapHeight / face.upem)
+
+
+def shape_line(font: PlaqueFont, text: str) -> ShapedLine:
+    typeface = load_typeface(font)
+    if not text:
+        return ShapedLine(text, [], 0, 0, typeface.capital_height_em, 0)
+
+    buffer = harfbuzz.Buffer()
+    buffer.add_codepoints([ord(character) for character in text])
+    # No bundled font covers a right-to-left script, and the process locale must have no effect.
+    buffer.direction = "ltr"
+    buffer.language = "en"
+    buffer.guess_segment_properties()
+    buffer.cluster_level = harfbuzz.BufferClusterLevel.CHARACTERS
+    harfbuzz.shape(typeface.harfbuzz_font, buffer)
+
+    glyphs = []
+    advance = left = right = top = bottom = 0
+    for info, position in zip(buffer.glyph_infos, buffer.glyph_positions, strict=True):
+        x, y = advance + position.x_offset, position.y_offset
+        extents = typeface.harfbuzz_font.get_glyph_extents(info.codepoint)
+        glyphs.append(ShapedGlyph(info.codepoint, info.cluster, x, y, extents.width != 0))
+        left = min(left, x + extents.x_bearing)
+        right = max(right, x + extents.x_bearing + extents.width)
+        top = max(top, y + extents.y_bearing)
+        bottom = min(bottom, y + extents.y_bearing + extents.height)
+        advance += position.x_advance
+
+    overhang = max(-left, right - advance)
+    return ShapedLine(
+        text,
+        glyphs,
+        advance=advance / typeface.units_per_em,
+        width=(advance + 2 * overhang) / typeface.units_per_em,
+        ascent=max(top / typeface.units_per_em, typeface.capital_height_em),
+        descent=-bottom / typeface.units_per_em,
+    )
+
+
+def format_millimetres(value: float) -> str:
+    return f"{round(value, 3):g}"
+
+
+def outline_text(font: PlaqueFont, text: str, font_size: float, x: float, baseline: float) -> str:
+    """Return the SVG path data of `text`, starting at (`x`, `baseline`)."""
+    typeface = load_typeface(font)
+    scale = font_size / typeface.units_per_em
+    pen = SVGPathPen(None, ntos=format_millimetres)
+    for glyph in shape_line(font, text).glyphs:
+        matrix = (scale, 0, 0, -scale, x + glyph.x * scale, baseline - glyph.y * scale)
+        typeface.harfbuzz_font.draw_glyph_with_pen(glyph.glyph_id, TransformPen(pen, matrix))
+    return str(pen.getCommands())
