@@ -85,10 +85,12 @@ def upgrade() -> None:
         sa.Column("billing_customer_id", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("purge_warning_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("billing_customer_id", name=op.f("uq_users_billing_customer_id")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_deleted_at"), "users", ["deleted_at"], unique=False)
     op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -172,6 +174,10 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "deleted_with_account", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("purge_warning_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("taken_down_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("length(bio) <= 500", name=op.f("ck_memorials_bio_length")),
         sa.CheckConstraint(
@@ -188,6 +194,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memorials")),
         sa.UniqueConstraint("qr_slug", name=op.f("uq_memorials_qr_slug")),
+    )
+    op.create_index(
+        op.f("ix_memorials_deleted_at"),
+        "memorials",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_memorials_owner_id"), "memorials", ["owner_id"], unique=False)
     op.create_index(
@@ -447,6 +460,29 @@ def upgrade() -> None:
         ["memorial_id"],
         unique=True,
         postgresql_where=sa.text("role = 'owner'"),
+    )
+    op.create_table(
+        "name_tokens",
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(collation="C"), nullable=False),
+        sa.Column("previous_token", sa.Text(collation="C"), nullable=False),
+        sa.Column("name_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("birth_year", sa.SmallInteger(), nullable=False),
+        sa.Column("death_year", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_name_tokens_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("memorial_id", "token", name=op.f("pk_name_tokens")),
+    )
+    op.create_index(
+        "ix_name_tokens_token",
+        "name_tokens",
+        ["token", "memorial_id", "birth_year", "death_year"],
+        unique=False,
+        postgresql_include=["previous_token", "name_vector"],
     )
     op.create_table(
         "timeline_events",

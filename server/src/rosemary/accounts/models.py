@@ -34,7 +34,8 @@ class User(Base):
     billing_customer_id: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[CreatedAt]
     # Set while the account is closed and can still be restored.
-    deleted_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None] = mapped_column(index=True)
+    purge_warning_sent_at: Mapped[datetime | None]
 
 
 class AuthToken(Base):

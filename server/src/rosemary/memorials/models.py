@@ -2,7 +2,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, and_, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, Text, and_, false, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rosemary.accounts.models import User
@@ -43,6 +44,7 @@ class Memorial(Base):
             "passing_date >= date_trunc(passing_date_precision::text, birth_date::timestamp)",
             "date_order",
         ),
+        Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -69,6 +71,9 @@ class Memorial(Base):
     created_at: Mapped[CreatedAt]
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     deleted_at: Mapped[datetime | None]
+    # Restoring a closed account restores only the memorials that its closure deleted.
+    deleted_with_account: Mapped[bool] = mapped_column(default=False, server_default=false())
+    purge_warning_sent_at: Mapped[datetime | None]
     taken_down_at: Mapped[datetime | None]
 
     @property
@@ -80,6 +85,11 @@ class Memorial(Base):
         return PartialDate(
             self.passing_date, self.passing_date_precision, self.passing_date_approximate
         )
+
+    def clear_deletion(self) -> None:
+        self.deleted_at = None
+        self.deleted_with_account = False
+        self.purge_warning_sent_at = None
 
 
 MEMORIAL_IS_AVAILABLE = and_(Memorial.deleted_at.is_(None), Memorial.taken_down_at.is_(None))
@@ -104,3 +114,33 @@ class MemorialMember(Base):
     )
     role: Mapped[MemberRole]
     created_at: Mapped[CreatedAt]
+
+
+class NameToken(Base):
+    """One search token of a public memorial's name. `name_index` writes the rows.
+
+    Each row repeats what a search filters by, so that a scan of one token reads only the index.
+    """
+
+    __tablename__ = "name_tokens"
+    __table_args__ = (
+        Index(
+            "ix_name_tokens_token",
+            "token",
+            "memorial_id",
+            "birth_year",
+            "death_year",
+            postgresql_include=["previous_token", "name_vector"],
+        ),
+    )
+
+    memorial_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Memorial.id, ondelete="CASCADE"), primary_key=True
+    )
+    token: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    # The name's preceding token in sort order, or "". It deduplicates a scan of a token range.
+    previous_token: Mapped[str] = mapped_column(Text(collation="C"))
+    # Every token of the name, and its length marker.
+    name_vector: Mapped[str] = mapped_column(TSVECTOR)
+    birth_year: Mapped[int] = mapped_column(SmallInteger)
+    death_year: Mapped[int] = mapped_column(SmallInteger)

@@ -7,6 +7,7 @@ from rosemary.memorials.conflicts import collect_changes
 from rosemary.memorials.dates import reject_future_date, truncate_date
 from rosemary.memorials.errors import PassingBeforeBirthError
 from rosemary.memorials.models import MemberRole, Memorial, MemorialMember
+from rosemary.memorials.name_index import INDEXED_FIELDS, update_name_index
 from rosemary.memorials.schemas import MemorialCreate, MemorialUpdate
 from rosemary.memorials.slugs import issue_slug
 from rosemary.memorials.versions import increment_content_version
@@ -35,6 +36,7 @@ async def create_memorial(
     await session.flush()
     session.add(MemorialMember(memorial_id=memorial.id, user_id=owner_id, role=MemberRole.OWNER))
     await session.flush()
+    await update_name_index(session, memorial)
     return memorial
 
 
@@ -50,4 +52,6 @@ async def update_memorial(
             setattr(memorial, name, value)
         normalize_life_dates(memorial)
         await increment_content_version(session, memorial_id)
+    if changes.keys() & INDEXED_FIELDS:
+        await update_name_index(session, memorial)
     return memorial

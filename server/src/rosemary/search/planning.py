@@ -1,0 +1,136 @@
+"""Turns a query into an ordered list of index scans.
+
+Results come in tiers, from exact matches to corrected ones. Each tier reads the index rows of
+one of its terms, the driver, and tests the other terms against each row's `name_vector`. Rows are
+read in result order, so a page costs about the same for a common name as for a rare one.
+"""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import pairwise
+from typing import Annotated, NamedTuple
+from uuid import UUID
+
+from pydantic import Field
+
+from rosemary.core.schemas import VerbatimText
+
+# Counting stops here; a term with this many rows is common.
+MAX_COUNTED_ROWS = 1000
+# Among common terms, a prefix shorter than this is assumed to have the most rows.
+SELECTIVE_PREFIX_LENGTH = 4
+MAX_CHARACTER = "\U0010ffff"
+MIN_UUID = UUID(int=0)
+
+
+class Position(NamedTuple):
+    """The sort key of a result. It fixes the driver, whose choice depends on changing counts."""
+
+    tier_index: int
+    driver_index: Annotated[int, Field(ge=0)]
+    token: VerbatimText
+    memorial_id: UUID
+
+
+class Scan(NamedTuple):
+    """The rows from `first_token` to `last_token` that follow (`start_token`, `start_id`)."""
+
+    tier_index: int
+    driver_index: int
+    condition: str
+    first_token: str
+    last_token: str
+    start_token: str
+    start_id: UUID
+
+
+@dataclass(frozen=True)
+class Term:
+    """Matches a name that has one of `words`, or with `is_prefix` a token that starts with it."""
+
+    words: list[str]
+    is_prefix: bool = False
+    row_count: int = MAX_COUNTED_ROWS - 1
+
+    def format_condition(self) -> str:
+        suffix = ":*" if self.is_prefix else ""
+        return f"({'|'.join(word + suffix for word in self.words)})"
+
+
+@dataclass(frozen=True)
+class Tier:
+    terms: list[Term]
+    length_marker: str | None = None
+
+    def format_condition(self) -> str:
+        """Return a tsquery. Tokens hold only letters, marks and digits, so none needs quoting."""
+        conditions = [term.format_condition() for term in self.terms]
+        return "&".join([*conditions, self.length_marker] if self.length_marker else conditions)
+
+    def choose_driver(self) -> int:
+        """Return the index of the rarest term; in a tie the last, which is usually a surname."""
+        costs = [
+            (term.row_count, -min(len(term.words[0]), SELECTIVE_PREFIX_LENGTH), -index)
+            for index, term in enumerate(self.terms)
+        ]
+        return costs.index(min(costs))
+
+
+def join_adjacent_tokens(tokens: list[str]) -> list[str]:
+    return [first + second for first, second in pairwise(tokens)]
+
+
+def build_tiers(
+    row_counts: dict[str, int],
+    length_marker: str,
+    corrections: list[list[str]],
+    indexed_words: set[str],
+) -> list[Tier]:
+    """Return the tiers, best first. The keys of `row_counts` are the query's tokens."""
+    exact_terms = [Term([token], False, row_count) for token, row_count in row_counts.items()]
+    prefix_terms = [Term([token], True, row_count) for token, row_count in row_counts.items()]
+
+    def replace_terms(index: int, term_count: int, words: list[str]) -> Tier:
+        term = Term([word for word in words if word in indexed_words])
+        return Tier([*prefix_terms[:index], *prefix_terms[index + term_count :], term])
+
+    joined_tokens = join_adjacent_tokens(list(row_counts))
+    return [
+        Tier(exact_terms, length_marker),
+        Tier(exact_terms),
+        Tier(prefix_terms),
+        *(replace_terms(index, 2, [word]) for index, word in enumerate(joined_tokens)),
+        *(replace_terms(index, 1, words) for index, words in enumerate(corrections)),
+    ]
+
+
+def plan_scans(tiers: list[Tier], position: Position | None) -> Iterator[Scan]:
+    """Yield the scans of the results after `position`. No two scans match the same memorial."""
+    exclusions = ""
+    for tier_index, tier in enumerate(tiers):
+        if not all(term.words for term in tier.terms):
+            continue
+        if position is None or tier_index > position.tier_index:
+            yield from plan_tier_scans(tier, tier_index, tier.choose_driver(), exclusions)
+        elif tier_index == position.tier_index and position.driver_index < len(tier.terms):
+            scans = plan_tier_scans(tier, tier_index, position.driver_index, exclusions)
+            yield from resume_scans(scans, position)
+        exclusions += f"&!({tier.format_condition()})"
+
+
+def plan_tier_scans(
+    tier: Tier, tier_index: int, driver_index: int, exclusions: str
+) -> Iterator[Scan]:
+    driver = tier.terms[driver_index]
+    condition = tier.format_condition() + exclusions
+    for word in driver.words:
+        last_token = word + MAX_CHARACTER if driver.is_prefix else word
+        yield Scan(tier_index, driver_index, condition, word, last_token, word, MIN_UUID)
+        condition += f"&!{word}"
+
+
+def resume_scans(scans: Iterator[Scan], position: Position) -> Iterator[Scan]:
+    for scan in scans:
+        if scan.first_token <= position.token <= scan.last_token:
+            yield scan._replace(start_token=position.token, start_id=position.memorial_id)
+            yield from scans

@@ -1,0 +1,93 @@
+"""The two statements of a search. Each is built once, because building costs more than running."""
+
+from typing import Any
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnClause,
+    Integer,
+    ScalarSelect,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.orm import defer
+from sqlalchemy.types import TypeEngine
+
+from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial, NameToken, Visibility
+from rosemary.search.planning import MAX_CHARACTER, MAX_COUNTED_ROWS, Scan
+
+PAGE_SIZE = 20
+
+
+def bind_array(name: str, item_type: type[TypeEngine[Any]]) -> ScalarSelect[Any]:
+    """Hide the array's length in a subquery, so that PostgreSQL reuses one generic plan."""
+    return select(cast(bindparam(name), ARRAY(item_type))).scalar_subquery()
+
+
+def inline_constant(value: int) -> ColumnClause[int]:
+    return literal_column(str(value), Integer)
+
+
+prefix = func.unnest(bind_array("prefixes", Text), type_=Text).column_valued("prefix")
+prefix_rows = (
+    select(NameToken.token)
+    .where(NameToken.token.between(prefix, prefix + MAX_CHARACTER))
+    .limit(inline_constant(MAX_COUNTED_ROWS))
+    .correlate_except(NameToken)
+    .subquery()
+)
+word = func.unnest(bind_array("words", Text), type_=Text).column_valued("word")
+word_row = select(NameToken.token).where(NameToken.token == word).limit(inline_constant(1))
+
+# Returns the bounded row count of each of `prefixes`, and those of `words` that are indexed.
+STATISTICS_QUERY = select(
+    func.array(
+        select(select(func.count()).select_from(prefix_rows).scalar_subquery())
+        .select_from(prefix.scalar_alias)
+        .scalar_subquery()
+    ),
+    func.array(select(word).where(word_row.scalar_subquery().is_not(None)).scalar_subquery()),
+)
+
+scans = (
+    func.unnest(*map(bind_array, Scan._fields, (Integer, Integer, TSQUERY, Text, Text, Text, Uuid)))
+    .table_valued(*Scan._fields, with_ordinality="scan_number")
+    .render_derived("scans")
+)
+matches = (
+    select(NameToken.token, NameToken.memorial_id)
+    .join(Memorial)
+    .where(
+        NameToken.token.between(scans.c.start_token, scans.c.last_token),
+        NameToken.birth_year.between(bindparam("min_birth_year"), bindparam("max_birth_year")),
+        NameToken.death_year.between(bindparam("min_death_year"), bindparam("max_death_year")),
+        NameToken.name_vector.bool_op("@@")(scans.c.condition),
+        NameToken.previous_token < scans.c.first_token,
+        or_(NameToken.token > scans.c.start_token, NameToken.memorial_id > scans.c.start_id),
+        Memorial.visibility == Visibility.PUBLIC,
+        MEMORIAL_IS_AVAILABLE,
+    )
+    .order_by(NameToken.token, NameToken.memorial_id)
+    .limit(inline_constant(PAGE_SIZE + 1))
+    .correlate(scans)
+    .lateral("matches")
+)
+
+# Takes one array for each field of `Scan`, and runs the scans in order until the page is full.
+MATCH_QUERY = (
+    select(Memorial, scans.c.tier_index, scans.c.driver_index, matches.c.token)
+    .select_from(scans)
+    .join(matches, true())
+    .join(Memorial, Memorial.id == matches.c.memorial_id)
+    .order_by(scans.c.scan_number, matches.c.token, matches.c.memorial_id)
+    .limit(inline_constant(PAGE_SIZE + 1))
+    .options(defer(Memorial.obituary, raiseload=True))
+)
