@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.cart.errors import CartItemNotFoundError
 from rosemary.cart.models import CartItem
 from rosemary.core.database import acquire_advisory_lock
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
@@ -14,6 +15,13 @@ from rosemary.memorials.models import Memorial
 from rosemary.memorials.slugs import build_memorial_link
 from rosemary.plaques.layout import PlaqueDesign
 from rosemary.plaques.models import PlaqueProduct
+
+CART_LINES_QUERY = (
+    select(CartItem, PlaqueProduct, Memorial)
+    .join(PlaqueProduct, PlaqueProduct.id == CartItem.product_id)
+    .join(Memorial, Memorial.id == CartItem.memorial_id)
+    .order_by(CartItem.created_at, CartItem.id)
+)
 
 
 @dataclass(frozen=True)
@@ -36,14 +44,16 @@ class CartLine:
 
 async def load_cart_lines(session: AsyncSession, user_id: UUID) -> list[CartLine]:
     """Return all lines, oldest first, without checking memorial access or `product.active`."""
-    rows = await session.execute(
-        select(CartItem, PlaqueProduct, Memorial)
-        .join(PlaqueProduct, PlaqueProduct.id == CartItem.product_id)
-        .join(Memorial, Memorial.id == CartItem.memorial_id)
-        .where(CartItem.user_id == user_id)
-        .order_by(CartItem.created_at, CartItem.id)
-    )
+    rows = await session.execute(CART_LINES_QUERY.where(CartItem.user_id == user_id))
     return [CartLine(*row) for row in rows]
+
+
+async def load_cart_line(session: AsyncSession, user_id: UUID, item_id: UUID) -> CartLine:
+    query = CART_LINES_QUERY.where(CartItem.user_id == user_id, CartItem.id == item_id)
+    row = (await session.execute(query)).one_or_none()
+    if row is None:
+        raise CartItemNotFoundError(f"Cart item {item_id} does not exist.")
+    return CartLine(*row)
 
 
 async def lock_cart(session: AsyncSession, user_id: UUID) -> None:

@@ -9,6 +9,7 @@ from rosemary.plaques.layout import PlaqueDesign, compute_layout
 from rosemary.plaques.schemas import PlaqueLayout
 from rosemary.plaques.shaping import outline_text
 
+SVG_MEDIA_TYPE = "image/svg+xml"
 SVG_NAMESPACE = "http://www.w3.org/2000/svg"
 EDGE_WIDTH_MM = 0.7
 
