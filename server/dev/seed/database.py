@@ -7,10 +7,12 @@ from dev.seed.users import seed_users
 from rosemary.accounts.models import User
 from rosemary.core.context import AppContext
 from rosemary.core.transactions import open_transaction
+from rosemary.plaques.catalogue import read_catalogue, store_catalogue
 
 
 async def seed_database(context: AppContext) -> None:
     async with open_transaction(context) as session:
+        await store_catalogue(session, read_catalogue())
         if await session.scalar(select(User.id).limit(1)):
             return
         users = await seed_users(session)
