@@ -22,6 +22,7 @@ from rosemary.subscriptions.verifier import PurchaseVerifier, Store, VerifiedPur
 # Production, then the sandbox, which holds the purchases of App Review and TestFlight.
 APP_STORE_ORIGINS = ("https://api.storekit.apple.com", "https://api.storekit-sandbox.apple.com")
 REQUEST_TIMEOUT_SECONDS = 8
+TOKEN_ALGORITHM = "ES256"
 TOKEN_LIFETIME = timedelta(minutes=5)
 TRANSACTION_ID_PATTERN = re.compile("[0-9]{1,32}")
 # The error codes that mean, definitely, an invalid or unknown transaction or customer.
@@ -109,7 +110,7 @@ class AppStoreVerifier(PurchaseVerifier):
     product_id: str
     issuer_id: str
     key_id: str
-    private_key: str = field(repr=False)
+    private_key: jwt.Key = field(repr=False)
 
     async def fetch_purchase(self, transaction_id: str) -> VerifiedPurchase | None:
         if not TRANSACTION_ID_PATTERN.fullmatch(transaction_id):
@@ -155,7 +156,7 @@ class AppStoreVerifier(PurchaseVerifier):
             "aud": "appstoreconnect-v1",
             "bid": self.bundle_id,
         }
-        return jwt.encode(claims, self.private_key, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.private_key, TOKEN_ALGORITHM, headers={"kid": self.key_id})
 
 
 def create_app_store_verifier(
@@ -171,14 +172,11 @@ def create_app_store_verifier(
             "Set all or none of APP_STORE_ISSUER_ID, APP_STORE_KEY_ID "
             "and APP_STORE_PRIVATE_KEY_PATH."
         )
-    verifier = AppStoreVerifier(
+    return AppStoreVerifier(
         origins=origins,
         bundle_id=settings.app_identifier,
         product_id=settings.plus_product_id,
         issuer_id=issuer_id,
         key_id=key_id,
-        private_key=key_path.read_text(),
+        private_key=jwt.Key.load(key_path.read_text(), TOKEN_ALGORITHM),
     )
-    # A key that cannot sign fails at startup instead of at the first purchase.
-    verifier.create_token()
-    return verifier
