@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.seed.memorials import seed_memorials
+from dev.seed.timeline import seed_timelines
 from dev.seed.users import seed_users
 from rosemary.accounts.models import User
 from rosemary.core.context import AppContext
@@ -17,4 +18,5 @@ async def seed_database(context: AppContext) -> None:
             return
         users = await seed_users(session)
         memorials = await seed_memorials(session, users)
+        await seed_timelines(session, memorials)
     print(f"Seeded {len(users)} users and {len(memorials)} memorials.")
