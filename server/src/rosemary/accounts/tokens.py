@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.accounts.errors import UnauthenticatedError
 from rosemary.accounts.models import AuthToken, User
 from rosemary.core.database import get_current_time
+from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
 from rosemary.core.settings import Settings
 
 JWT_ALGORITHM = "HS256"
@@ -60,9 +61,17 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     return user
 
 
+def notify_token_revocation(session: AsyncSession, user_id: UUID) -> None:
+    """Make the user's WebSockets check their tokens, which they do on every event."""
+    enqueue_event(session, build_user_topic(user_id), LiveEvent(resource="me"))
+
+
 async def revoke_token(session: AsyncSession, settings: Settings, token: str) -> None:
-    await session.execute(delete(AuthToken).where(AuthToken.id == decode_token_id(settings, token)))
+    statement = delete(AuthToken).where(AuthToken.id == decode_token_id(settings, token))
+    if user_id := await session.scalar(statement.returning(AuthToken.user_id)):
+        notify_token_revocation(session, user_id)
 
 
 async def revoke_all_tokens(session: AsyncSession, user: User) -> None:
     await session.execute(delete(AuthToken).where(AuthToken.user_id == user.id))
+    notify_token_revocation(session, user.id)

@@ -11,6 +11,8 @@ from rosemary.core.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
 
+TOPIC_PREFIX = "events:"
+
 
 class LiveEvent(ApiModel):
     resource: str
@@ -18,11 +20,11 @@ class LiveEvent(ApiModel):
 
 
 def build_memorial_topic(memorial_id: UUID) -> str:
-    return f"events:memorial:{memorial_id}"
+    return f"{TOPIC_PREFIX}memorial:{memorial_id}"
 
 
 def build_user_topic(user_id: UUID) -> str:
-    return f"events:user:{user_id}"
+    return f"{TOPIC_PREFIX}user:{user_id}"
 
 
 def get_pending_events(session: AsyncSession) -> set[tuple[str, str]]:

@@ -29,6 +29,14 @@ async def open_transaction(
         await dispatch_tasks()
 
 
+@asynccontextmanager
+async def open_autocommit_session(context: AppContext) -> AsyncIterator[AsyncSession]:
+    """Yield a session for frequent reads: no BEGIN or COMMIT round trip, and no jobs or events."""
+    async with context.session_factory() as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield session
+
+
 async def get_session(
     context: Context, background_tasks: BackgroundTasks
 ) -> AsyncIterator[AsyncSession]:

@@ -1,0 +1,120 @@
+"""Serves one WebSocket. It uses a database connection only while it checks access."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from fastapi import WebSocket, WebSocketException
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.accounts.errors import UnauthenticatedError
+from rosemary.accounts.tokens import authenticate_token
+from rosemary.core.errors import ApiError
+from rosemary.core.events import LiveEvent, build_memorial_topic, build_user_topic
+from rosemary.core.transactions import open_autocommit_session
+from rosemary.memorials.access import Permission, require_permission
+from rosemary.realtime.broker import EventBroker, Subscriber
+from rosemary.realtime.protocol import CloseCode, SubscriptionRequest, receive_request
+
+FIRST_MESSAGE_TIMEOUT_SECONDS = 30
+
+
+@dataclass
+class LiveConnection:
+    websocket: WebSocket
+    broker: EventBroker
+    subscriber: Subscriber
+    token: str | None = field(default=None, repr=False)
+    user_id: UUID | None = None
+    memorial_ids: set[UUID] = field(default_factory=set)
+
+    async def serve_client(self) -> None:
+        """Handle requests and events, one at a time, until an exception ends the connection."""
+        await self.replace_subscription(await self.receive_first_request())
+        request_task = self.start_receiving()
+        try:
+            while True:
+                await self.subscriber.notification.wait()
+                await self.send_pending_events()
+                if request_task.done():
+                    await self.replace_subscription(request_task.result())
+                    request_task = self.start_receiving()
+        finally:
+            request_task.cancel()
+            await asyncio.gather(request_task, return_exceptions=True)
+
+    async def receive_first_request(self) -> SubscriptionRequest:
+        try:
+            async with asyncio.timeout(FIRST_MESSAGE_TIMEOUT_SECONDS):
+                return await receive_request(self.websocket)
+        except TimeoutError as error:
+            raise WebSocketException(
+                CloseCode.INVALID_MESSAGE, f"No message within {FIRST_MESSAGE_TIMEOUT_SECONDS} s."
+            ) from error
+
+    def start_receiving(self) -> asyncio.Task[SubscriptionRequest]:
+        request_task = asyncio.create_task(receive_request(self.websocket))
+        request_task.add_done_callback(lambda _task: self.subscriber.notification.set())
+        return request_task
+
+    async def replace_subscription(self, request: SubscriptionRequest) -> None:
+        self.token = request.token
+        async with self.open_authenticated_session() as session:
+            # Subscribing before the check means that no later loss of access goes unnoticed.
+            self.set_memorial_ids(set(request.memorial_ids))
+            refused_ids = await self.drop_refused_memorials(session, self.memorial_ids)
+        for memorial_id in refused_ids:
+            await self.send_event(LiveEvent(resource="refused", id=memorial_id))
+        await self.send_event(LiveEvent(resource="subscribed"))
+
+    async def send_pending_events(self) -> None:
+        """Send the pending events. One that finds the viewer without access is their last."""
+        if self.subscriber.has_missed_events:
+            raise WebSocketException(CloseCode.EVENTS_MISSED, "Reconnect and refetch.")
+        events = [LiveEvent.model_validate_json(item) for item in self.subscriber.pop_messages()]
+        if not events:
+            return
+        changed_ids = self.memorial_ids.intersection(event.id for event in events)
+        async with self.open_authenticated_session() as session:
+            await self.drop_refused_memorials(session, changed_ids)
+        for event in events:
+            await self.send_event(event)
+
+    async def send_event(self, event: LiveEvent) -> None:
+        await self.websocket.send_text(event.model_dump_json(exclude_none=True))
+
+    @asynccontextmanager
+    async def open_authenticated_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield a database session after setting `user_id` from `token`."""
+        context = self.broker.context
+        async with self.broker.access_check_semaphore, open_autocommit_session(context) as session:
+            self.user_id = None
+            if self.token is not None:
+                try:
+                    user = await authenticate_token(session, context.settings, self.token)
+                except UnauthenticatedError as error:
+                    raise WebSocketException(CloseCode.UNAUTHENTICATED, str(error)) from error
+                self.user_id = user.id
+            yield session
+
+    async def drop_refused_memorials(
+        self, session: AsyncSession, memorial_ids: set[UUID]
+    ) -> set[UUID]:
+        """Unsubscribe from those `memorial_ids` that the viewer may not view, and return them."""
+        refused_ids = set()
+        for memorial_id in memorial_ids:
+            try:
+                await require_permission(session, memorial_id, self.user_id, Permission.VIEW)
+            except ApiError:
+                refused_ids.add(memorial_id)
+        self.set_memorial_ids(self.memorial_ids - refused_ids)
+        return refused_ids
+
+    def set_memorial_ids(self, memorial_ids: set[UUID]) -> None:
+        self.memorial_ids = memorial_ids
+        topics = {build_memorial_topic(memorial_id) for memorial_id in memorial_ids}
+        if self.user_id is not None:
+            topics.add(build_user_topic(self.user_id))
+        self.broker.set_topics(self.subscriber, topics)
