@@ -1,16 +1,39 @@
+from typing import Any
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
 
-from rosemary.accounts.dependencies import CurrentUser, OptionalUser
-from rosemary.core.context import Context
+from rosemary.accounts.dependencies import CurrentUser, OptionalToken
+from rosemary.accounts.tokens import authenticate_token
+from rosemary.core.context import AppContext, Context
 from rosemary.core.pagination import Page
-from rosemary.core.transactions import DatabaseSession
+from rosemary.core.transactions import DatabaseSession, open_autocommit_session
 from rosemary.memorial_detail import service
+from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.schemas import MemorialDetail, MemorialListItem
 from rosemary.memorials.access import Permission, require_permission
 
 router = APIRouter(tags=["memorials"])
+
+DETAIL_HEADERS = {"Cache-Control": "private, no-cache"}
+DETAIL_RESPONSES: dict[int | str, dict[str, Any]] = {
+    304: {"description": "The response matches the ETag in If-None-Match."}
+}
+
+
+async def build_detail_response(
+    request: Request, context: AppContext, token: str | None, id_or_slug: UUID | str
+) -> Response:
+    async with open_autocommit_session(context) as session:
+        user_id = (await authenticate_token(session, context.settings, token)).id if token else None
+        access = await require_permission(session, id_or_slug, user_id, Permission.VIEW)
+
+        async def render_json() -> str:
+            detail = await service.load_memorial_detail(session, context.settings, access)
+            return detail.model_dump_json()
+
+        body = await load_body(session, access, "json", render_json)
+    return body.build_response(request, "application/json", DETAIL_HEADERS)
 
 
 @router.get("/memorials")
@@ -22,19 +45,17 @@ async def list_memorials(
     return Page(items=items, next_cursor=None)
 
 
-@router.get("/memorials/by-slug/{qr_slug}")
+@router.get(
+    "/memorials/by-slug/{qr_slug}", response_model=MemorialDetail, responses=DETAIL_RESPONSES
+)
 async def get_memorial_by_slug(
-    qr_slug: str, user: OptionalUser, session: DatabaseSession, context: Context
-) -> MemorialDetail:
-    user_id = user.id if user else None
-    access = await require_permission(session, qr_slug, user_id, Permission.VIEW)
-    return await service.load_memorial_detail(session, context.settings, access)
+    qr_slug: str, request: Request, token: OptionalToken, context: Context
+) -> Response:
+    return await build_detail_response(request, context, token, qr_slug)
 
 
-@router.get("/memorials/{memorial_id}")
+@router.get("/memorials/{memorial_id}", response_model=MemorialDetail, responses=DETAIL_RESPONSES)
 async def get_memorial(
-    memorial_id: UUID, user: OptionalUser, session: DatabaseSession, context: Context
-) -> MemorialDetail:
-    user_id = user.id if user else None
-    access = await require_permission(session, memorial_id, user_id, Permission.VIEW)
-    return await service.load_memorial_detail(session, context.settings, access)
+    memorial_id: UUID, request: Request, token: OptionalToken, context: Context
+) -> Response:
+    return await build_detail_response(request, context, token, memorial_id)

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.accounts.models import User
 from rosemary.core.errors import ForbiddenError
 from rosemary.memorials.errors import (
     MemorialNotFoundError,
@@ -15,6 +16,7 @@ from rosemary.memorials.errors import (
 )
 from rosemary.memorials.models import IssuedSlug, MemberRole, Memorial, MemorialMember, Visibility
 from rosemary.memorials.slugs import normalize_slug
+from rosemary.subscriptions.entitlement import has_plus
 
 
 class Permission(Enum):
@@ -31,18 +33,27 @@ PERMISSIONS_BY_ROLE: dict[MemberRole | None, set[Permission]] = {
     MemberRole.OWNER: set(Permission),
 }
 
-ACCESS_QUERY = select(
-    Memorial.id,
-    Memorial.owner_id,
-    Memorial.qr_slug,
-    Memorial.visibility,
-    Memorial.content_version,
-    Memorial.deleted_at,
-    Memorial.taken_down_at,
-    MemorialMember.role,
-).outerjoin(
-    MemorialMember,
-    and_(MemorialMember.memorial_id == Memorial.id, MemorialMember.user_id == bindparam("user_id")),
+ACCESS_QUERY = (
+    select(
+        Memorial.id,
+        Memorial.owner_id,
+        Memorial.qr_slug,
+        Memorial.visibility,
+        Memorial.content_version,
+        Memorial.deleted_at,
+        Memorial.taken_down_at,
+        MemorialMember.role,
+        User.plus_status,
+        User.plus_period_end,
+    )
+    .join_from(Memorial, User, User.id == Memorial.owner_id)
+    .outerjoin(
+        MemorialMember,
+        and_(
+            MemorialMember.memorial_id == Memorial.id,
+            MemorialMember.user_id == bindparam("user_id"),
+        ),
+    )
 )
 ACCESS_QUERY_BY_ID = ACCESS_QUERY.where(Memorial.id == bindparam("key"))
 ACCESS_QUERY_BY_SLUG = ACCESS_QUERY.where(Memorial.qr_slug == bindparam("key"))
@@ -57,6 +68,7 @@ class MemorialAccess:
     content_version: int
     user_id: UUID | None
     role: MemberRole | None
+    plus_enabled: bool
 
 
 async def require_permission(
@@ -82,8 +94,16 @@ async def require_permission(
         raise MemorialPrivateError(f"Memorial {key} is private.")
     if not is_permitted:
         raise ForbiddenError(f"Permission {permission.name} on memorial {key} is required.")
+    owner = User(plus_status=row.plus_status, plus_period_end=row.plus_period_end)
     return MemorialAccess(
-        row.id, row.owner_id, row.qr_slug, row.visibility, row.content_version, user_id, row.role
+        row.id,
+        row.owner_id,
+        row.qr_slug,
+        row.visibility,
+        row.content_version,
+        user_id,
+        row.role,
+        has_plus(owner),
     )
 
 

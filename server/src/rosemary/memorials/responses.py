@@ -25,12 +25,19 @@ def build_memorial_summary(
 async def build_memorial_response(
     session: AsyncSession, settings: Settings, memorial: Memorial, viewer_id: UUID | None
 ) -> MemorialResponse:
+    owner = await session.get_one(User, memorial.owner_id)
+    return convert_memorial(settings, memorial, viewer_id, has_plus(owner))
+
+
+def convert_memorial(
+    settings: Settings, memorial: Memorial, viewer_id: UUID | None, plus_enabled: bool
+) -> MemorialResponse:
     return MemorialResponse(
         **dict(build_memorial_summary(settings, memorial, viewer_id)),
         owner_id=memorial.owner_id,
         bio=memorial.bio,
         obituary=memorial.obituary,
-        plus_enabled=has_plus(await session.get_one(User, memorial.owner_id)),
+        plus_enabled=plus_enabled,
         rating_avg=memorial.rating_avg,
         rating_count=memorial.rating_count,
         content_version=memorial.content_version,

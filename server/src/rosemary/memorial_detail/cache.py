@@ -1,0 +1,53 @@
+"""This process's cache of rendered memorials. It is read only after an access check."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from dataclasses import replace
+
+from cachetools import LRUCache
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.core.encoded_bodies import EncodedBody, encode_body
+from rosemary.memorials.access import MemorialAccess, Permission, require_permission
+from rosemary.memorials.models import Visibility
+
+MAX_CACHE_BYTES = 64 * 1024 * 1024
+# An estimate of the key and the Python objects around the two byte strings.
+ENTRY_OVERHEAD_BYTES = 1024
+
+
+def measure_entry(body: EncodedBody) -> int:
+    return len(body.content) + len(body.gzip_content) + ENTRY_OVERHEAD_BYTES
+
+
+body_cache: LRUCache[tuple[str | None, MemorialAccess], EncodedBody] = LRUCache(
+    MAX_CACHE_BYTES, measure_entry
+)
+
+
+async def load_body(
+    session: AsyncSession,
+    access: MemorialAccess,
+    cache_name: str | None,
+    render_text: Callable[[], Awaitable[str]],
+) -> EncodedBody:
+    """Return the result of `render_text`, cached under `cache_name` unless that is None.
+
+    `access` is the rest of the key, because it holds everything that a body varies with: content
+    version, visibility, owner, plan, role and, for a private memorial's signed URLs, the viewer.
+    """
+    is_public = access.visibility is Visibility.PUBLIC
+    key = (cache_name, replace(access, user_id=None) if is_public else access)
+    if cached_body := body_cache.get(key):
+        return cached_body
+
+    text = await render_text()
+    # A write may have committed since `access` was read. The viewer must still be permitted,
+    # and a body that may combine two versions must not be cached.
+    latest_access = await require_permission(
+        session, access.memorial_id, access.user_id, Permission.VIEW
+    )
+    body = await asyncio.to_thread(encode_body, text)
+    if cache_name is not None and latest_access == access:
+        body_cache[key] = body
+    return body
