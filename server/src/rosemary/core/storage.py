@@ -5,15 +5,22 @@ import contextlib
 import os
 import shutil
 from collections.abc import AsyncIterator, Iterable
+from datetime import timedelta
 from pathlib import Path
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import BaseModel
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.context import AppContext
+from rosemary.core.database import get_current_time
 from rosemary.core.jobs import JobDefinition, enqueue_job, register_job
+from rosemary.core.models import Job
 from rosemary.core.settings import Settings
+
+# Longer than any job's timeout and the idle timeout of an upload.
+ABANDONED_FILE_AGE = timedelta(hours=3)
 
 
 class FileDeletion(BaseModel):
@@ -50,6 +57,17 @@ async def open_staging_directory(settings: Settings, name: str) -> AsyncIterator
         yield directory
     finally:
         await asyncio.to_thread(shutil.rmtree, directory, ignore_errors=True)
+
+
+def delete_stale_staging_directories(settings: Settings) -> None:
+    """Delete the staging directories that a killed process left."""
+    cutoff_timestamp = (get_current_time() - ABANDONED_FILE_AGE).timestamp()
+    for directory in get_staging_root(settings).glob("*"):
+        # A directory in use can disappear during the scan.
+        with contextlib.suppress(FileNotFoundError):
+            paths = [directory, *directory.rglob("*")]
+            if max(path.stat().st_mtime for path in paths) < cutoff_timestamp:
+                shutil.rmtree(directory)
 
 
 def flush_to_disk(paths: Iterable[Path]) -> None:
@@ -92,3 +110,25 @@ def enqueue_file_deletion(
     """After the commit, delete the files of `storage_id`, or without it, of the whole memorial."""
     deletion = FileDeletion(memorial_id=memorial_id, storage_id=storage_id)
     enqueue_job(session, DELETE_STORED_FILES_JOB, deletion)
+
+
+async def reserve_storage_id(context: AppContext, memorial_id: UUID) -> UUID:
+    """Return a new storage id whose files are deleted unless `confirm_storage_id` commits.
+
+    Files are stored before their row commits, so a crash in between would otherwise orphan them.
+    """
+    storage_id = uuid4()
+    deletion = FileDeletion(memorial_id=memorial_id, storage_id=storage_id)
+    async with context.session_factory.begin() as session:
+        run_at = get_current_time() + ABANDONED_FILE_AGE
+        enqueue_job(session, DELETE_STORED_FILES_JOB, deletion, run_at)
+    return storage_id
+
+
+async def confirm_storage_id(session: AsyncSession, storage_id: UUID) -> None:
+    await session.execute(
+        delete(Job).where(
+            Job.name == DELETE_STORED_FILES_JOB.name,
+            Job.payload.contains({"storage_id": str(storage_id)}),
+        )
+    )
