@@ -220,6 +220,90 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("owner_id", name=op.f("pk_moderation_mail_schedules")),
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=10001), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "in_production",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "payment_failed",
+                name="orderstatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "address_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("subtotal_cents", sa.Integer(), nullable=False),
+        sa.Column("shipping_cents", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("payment_id", sa.Text(), nullable=True),
+        sa.Column("payment_url", sa.Text(), nullable=True),
+        sa.Column("card_last_digits", sa.Text(), nullable=True),
+        sa.Column(
+            "payment_failure_reason",
+            sa.Enum(
+                "declined",
+                "abandoned",
+                "amount_mismatch",
+                "memorial_unavailable",
+                name="paymentfailurereason",
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum("buyer", "staff", "memorial_unavailable", name="cancellationreason"),
+            nullable=True,
+        ),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
+        sa.Column(
+            "refund_status",
+            sa.Enum("pending", "succeeded", "failed", name="refundstatus"),
+            nullable=True,
+        ),
+        sa.Column("refund_id", sa.Text(), nullable=True),
+        sa.Column("refund_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "payment_id IS NOT NULL OR status = 'pending_payment'",
+            name=op.f("ck_orders_payment_is_recorded"),
+        ),
+        sa.CheckConstraint(
+            "refund_status IS NOT NULL OR status <> 'cancelled'",
+            name=op.f("ck_orders_refund_is_recorded"),
+        ),
+        sa.CheckConstraint(
+            "total_cents = subtotal_cents + shipping_cents", name=op.f("ck_orders_total")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_orders_payment_id")),
+    )
+    op.create_index(op.f("ix_orders_refund_status"), "orders", ["refund_status"], unique=False)
+    op.create_index(op.f("ix_orders_status_number"), "orders", ["status", "number"], unique=False)
+    op.create_index(op.f("ix_orders_user_id_number"), "orders", ["user_id", "number"], unique=False)
+    op.create_index(
+        "uq_orders_pending_payment",
+        "orders",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.create_table(
         "purchases",
         sa.Column("store", sa.Enum("app_store", "play_store", name="store"), nullable=False),
         sa.Column("original_transaction_id", sa.Text(), nullable=False),
@@ -483,6 +567,83 @@ def upgrade() -> None:
         ["token", "memorial_id", "birth_year", "death_year"],
         unique=False,
         postgresql_include=["previous_token", "name_vector"],
+    )
+    op.create_table(
+        "order_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("cart_item_id", sa.Uuid(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=True),
+        sa.Column("memorial_name", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("product_name", sa.Text(), nullable=False),
+        sa.Column(
+            "material",
+            sa.Enum("brass", "steel", "slate", "porcelain", name="plaquematerial"),
+            nullable=False,
+        ),
+        sa.Column("width_mm", sa.Integer(), nullable=False),
+        sa.Column("height_mm", sa.Integer(), nullable=False),
+        sa.Column(
+            "font",
+            sa.Enum("roman", "classic", "script", "modern", name="plaquefont"),
+            nullable=False,
+        ),
+        sa.Column("font_name", sa.Text(), nullable=False),
+        sa.Column("artwork_id", sa.Text(), nullable=True),
+        sa.Column("artwork_name", sa.Text(), nullable=True),
+        sa.Column("engraving_text", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("unit_price_cents", sa.Integer(), nullable=False),
+        sa.Column("proof_svg", sa.Text(), nullable=False),
+        sa.Column("production_svg", sa.Text(), nullable=False),
+        sa.Column("production_sha256", sa.Text(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_order_items_positive_quantity")),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_order_items_memorial_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_items")),
+    )
+    op.create_index(
+        op.f("ix_order_items_memorial_id"), "order_items", ["memorial_id"], unique=False
+    )
+    op.create_index(op.f("ix_order_items_order_id"), "order_items", ["order_id"], unique=False)
+    op.create_table(
+        "order_status_changes",
+        sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "in_production",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "payment_failed",
+                name="orderstatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["orders.id"],
+            name=op.f("fk_order_status_changes_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_status_changes")),
+    )
+    op.create_index(
+        op.f("ix_order_status_changes_order_id"), "order_status_changes", ["order_id"], unique=False
     )
     op.create_table(
         "timeline_events",

@@ -4,12 +4,11 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rosemary.accounts.models import User
+from rosemary.addresses.countries import get_country_name
 from rosemary.core.database import Base, CreatedAt, UuidPrimaryKey
 
 
 class Address(Base):
-    """A delivery address. A field that `country` does not use is empty."""
-
     __tablename__ = "addresses"
     __table_args__ = (
         Index("uq_addresses_default", "user_id", unique=True, postgresql_where=text("is_default")),
@@ -26,3 +25,7 @@ class Address(Base):
     country: Mapped[str]
     is_default: Mapped[bool]
     created_at: Mapped[CreatedAt]
+
+    @property
+    def country_name(self) -> str:
+        return get_country_name(self.country)

@@ -44,6 +44,8 @@ class Settings(BaseSettings):
     app_store_key_id: str | None = None
     app_store_private_key_path: Path | None = None
 
+    payments_implementation: str | None = None
+
 
 class ProductionSettings(Settings):
     """Settings that also refuse the values that are safe only in development."""

@@ -5,6 +5,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 
+WEBHOOK_PATH = "/webhooks/payments"
+
 
 class PaymentStatus(StrEnum):
     OPEN = "open"  # Payable; no card was tried.
@@ -12,6 +14,9 @@ class PaymentStatus(StrEnum):
     PROCESSING = "processing"  # A card was submitted and the result is not known yet.
     SUCCEEDED = "succeeded"  # Final, also after a refund.
     CANCELLED = "cancelled"  # Final: cancelled or expired, and no longer payable.
+
+
+PAYABLE_STATUSES = (PaymentStatus.OPEN, PaymentStatus.DECLINED)
 
 
 class RefundStatus(StrEnum):

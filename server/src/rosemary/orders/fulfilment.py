@@ -1,0 +1,141 @@
+"""The operations of fulfilment staff."""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter, ValidationError
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import undefer
+
+from rosemary.core.errors import NotFoundError, ValidationFailedError
+from rosemary.core.schemas import SingleLineText
+from rosemary.core.settings import Settings
+from rosemary.orders.cancellation import can_buyer_view_memorials, cancel_and_refund_order
+from rosemary.orders.errors import OrderStatusConflictError
+from rosemary.orders.mail import enqueue_shipping_mail
+from rosemary.orders.models import CancellationReason, Order, OrderItem, OrderStatus
+from rosemary.orders.placement import hash_production_file
+from rosemary.orders.queries import ORDER_QUERY, get_order, lock_order
+from rosemary.orders.refunds import enqueue_refund
+from rosemary.orders.status import change_status
+from rosemary.payments.interface import RefundStatus
+
+MAX_TRACKING_NUMBER_LENGTH = 60
+TRACKING_NUMBER_TYPE: TypeAdapter[str] = TypeAdapter(
+    Annotated[SingleLineText, Field(min_length=1, max_length=MAX_TRACKING_NUMBER_LENGTH)]
+)
+NEXT_STATUSES = {
+    OrderStatus.PAID: (OrderStatus.IN_PRODUCTION, OrderStatus.CANCELLED),
+    OrderStatus.IN_PRODUCTION: (OrderStatus.SHIPPED, OrderStatus.CANCELLED),
+    OrderStatus.SHIPPED: (OrderStatus.DELIVERED,),
+}
+# Before `in_production` the buyer can still cancel and the memorial has not been rechecked.
+PRODUCTION_FILE_STATUSES = (OrderStatus.IN_PRODUCTION, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
+
+
+@dataclass(frozen=True)
+class ProductionFile:
+    file_name: str
+    svg: str
+    sha256: str
+
+
+async def count_orders_by_status(session: AsyncSession) -> dict[OrderStatus, int]:
+    rows = await session.execute(select(Order.status, func.count()).group_by(Order.status))
+    return dict.fromkeys(OrderStatus, 0) | dict(rows.all())
+
+
+async def list_orders_by_status(
+    session: AsyncSession, status: OrderStatus, *, offset: int = 0, limit: int = 50
+) -> list[Order]:
+    """List orders that await staff oldest first, and all others newest first."""
+    sort_key = Order.number.asc() if status in NEXT_STATUSES else Order.number.desc()
+    query = ORDER_QUERY.where(Order.status == status).order_by(sort_key)
+    return list(await session.scalars(query.offset(offset).limit(limit)))
+
+
+async def list_orders_with_failed_refund(session: AsyncSession) -> list[Order]:
+    query = ORDER_QUERY.where(Order.refund_status == RefundStatus.FAILED).order_by(Order.number)
+    return list(await session.scalars(query))
+
+
+def get_next_statuses(order: Order) -> tuple[OrderStatus, ...]:
+    return NEXT_STATUSES.get(order.status, ())
+
+
+def parse_tracking_number(text: str | None) -> str:
+    try:
+        return TRACKING_NUMBER_TYPE.validate_python(text)
+    except ValidationError as error:
+        raise ValidationFailedError(
+            f"Status shipped requires a trackingNumber of 1 to {MAX_TRACKING_NUMBER_LENGTH} "
+            "characters.",
+            {"trackingNumber": "invalid_value"},
+        ) from error
+
+
+async def transition_order(
+    session: AsyncSession,
+    settings: Settings,
+    order_id: UUID,
+    status: OrderStatus,
+    tracking_number: str | None = None,
+) -> Order:
+    """Move the order to `status` and return it.
+
+    Instead of entering production, it is cancelled if the buyer can no longer view a memorial.
+    """
+    order = await lock_order(session, order_id)
+    if status not in get_next_statuses(order):
+        raise OrderStatusConflictError(
+            f"Order {order_id} cannot change from status {order.status} to {status}."
+        )
+    if status is OrderStatus.CANCELLED:
+        await cancel_and_refund_order(session, settings, order, CancellationReason.STAFF)
+    elif status is OrderStatus.IN_PRODUCTION and not await can_buyer_view_memorials(session, order):
+        await cancel_and_refund_order(
+            session, settings, order, CancellationReason.MEMORIAL_UNAVAILABLE
+        )
+    elif status is OrderStatus.SHIPPED:
+        order.tracking_number = parse_tracking_number(tracking_number)
+        change_status(session, order, status)
+        await enqueue_shipping_mail(session, settings, order)
+    else:
+        change_status(session, order, status)
+    await session.flush()
+    return order
+
+
+async def retry_refund(session: AsyncSession, order_id: UUID) -> Order:
+    order = await lock_order(session, order_id)
+    if order.refund_status is not RefundStatus.FAILED:
+        raise OrderStatusConflictError(f"Order {order_id} has no failed refund.")
+    enqueue_refund(session, order)
+    return order
+
+
+def has_production_files(order: Order) -> bool:
+    return order.status in PRODUCTION_FILE_STATUSES and order.address_snapshot is not None
+
+
+async def get_production_file(
+    session: AsyncSession, order_id: UUID, item_id: UUID
+) -> ProductionFile:
+    order = await get_order(session, order_id)
+    if not has_production_files(order):
+        raise OrderStatusConflictError(
+            f"Order {order_id} is anonymized, or its status {order.status} releases no file."
+        )
+    item = await session.scalar(
+        select(OrderItem)
+        .where(OrderItem.id == item_id, OrderItem.order_id == order_id)
+        .options(undefer(OrderItem.production_svg))
+    )
+    if item is None:
+        raise NotFoundError(f"Order {order_id} has no item {item_id}.")
+    if hash_production_file(item.production_svg) != item.production_sha256:
+        raise OrderStatusConflictError(f"The file of order item {item_id} fails its SHA-256 check.")
+    file_name = f"{order.number}-{item.sort_order + 1}-{item.product_id}-x{item.quantity}.svg"
+    return ProductionFile(file_name, item.production_svg, item.production_sha256)

@@ -1,0 +1,122 @@
+"""The mail that a buyer receives about an order."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.accounts.models import User
+from rosemary.core.mail import Mail, MailLink
+from rosemary.core.settings import Settings
+from rosemary.core.tasks import enqueue_mail
+from rosemary.orders.formatting import build_order_link, format_amount, format_delivery_address
+from rosemary.orders.models import CancellationReason, Order, OrderItem
+
+EXPLANATION_BY_REASON = {
+    CancellationReason.BUYER: "We have cancelled your order, as you asked.",
+    CancellationReason.STAFF: "We are sorry that we could not complete your order.",
+    CancellationReason.MEMORIAL_UNAVAILABLE: (
+        "A memorial in your order has been removed or is no longer shared with you, so its code "
+        "would not open. We have cancelled the order and engraved nothing."
+    ),
+}
+REFUND_TIMING = "It can take up to 10 working days to reach your card."
+
+
+async def enqueue_buyer_mail(
+    session: AsyncSession,
+    settings: Settings,
+    order: Order,
+    *,
+    subject: str,
+    heading: str,
+    paragraphs: list[str],
+) -> None:
+    if order.user_id is None:
+        return
+    buyer = await session.get_one(User, order.user_id)
+    mail = Mail(
+        recipient=buyer.email,
+        subject=subject,
+        heading=heading,
+        paragraphs=paragraphs,
+        link=MailLink(label="See your order", url=build_order_link(settings, order)),
+        footnote=f"Questions? Write to {settings.support_email} and mention order {order.number}.",
+    )
+    enqueue_mail(session, mail)
+
+
+def describe_item(item: OrderItem, currency: str) -> str:
+    summary = (
+        f"{item.quantity} × {item.product_name}, {item.width_mm} × {item.height_mm} mm, "
+        f"for {item.memorial_name}: {format_amount(item.total_cents, currency)}"
+    )
+    if not item.engraving_text:
+        return summary
+    return f"{summary}\nEngraved exactly as written:\n{item.engraving_text}"
+
+
+def describe_destination(order: Order) -> str:
+    return "\n".join(["Delivery to:", *format_delivery_address(order)])
+
+
+async def enqueue_confirmation_mail(
+    session: AsyncSession, settings: Settings, order: Order
+) -> None:
+    await enqueue_buyer_mail(
+        session,
+        settings,
+        order,
+        subject=f"Your order {order.number} is confirmed",
+        heading="Thank you for your order",
+        paragraphs=[
+            "Please read the wording once more. Until engraving begins, you can cancel in the app "
+            "for a full refund.",
+            *(describe_item(item, order.currency) for item in order.items),
+            f"Shipping: {format_amount(order.shipping_cents, order.currency)}\n"
+            f"Total paid, including tax: {format_amount(order.total_cents, order.currency)}",
+            describe_destination(order),
+        ],
+    )
+
+
+async def enqueue_shipping_mail(session: AsyncSession, settings: Settings, order: Order) -> None:
+    await enqueue_buyer_mail(
+        session,
+        settings,
+        order,
+        subject=f"Your order {order.number} has shipped",
+        heading="Your order is on its way",
+        paragraphs=[f"Tracking number: {order.tracking_number}", describe_destination(order)],
+    )
+
+
+async def enqueue_cancellation_mail(
+    session: AsyncSession, settings: Settings, order: Order, reason: CancellationReason
+) -> None:
+    total = format_amount(order.total_cents, order.currency)
+    await enqueue_buyer_mail(
+        session,
+        settings,
+        order,
+        subject=f"Your order {order.number} is cancelled",
+        heading="Your order is cancelled",
+        paragraphs=[
+            EXPLANATION_BY_REASON[reason],
+            f"We are refunding the full {total}. {REFUND_TIMING}",
+        ],
+    )
+
+
+async def enqueue_rejected_charge_mail(
+    session: AsyncSession, settings: Settings, order: Order
+) -> None:
+    await enqueue_buyer_mail(
+        session,
+        settings,
+        order,
+        subject=f"We are refunding your payment for order {order.number}",
+        heading="Your order did not go through",
+        paragraphs=[
+            "Something went wrong with your payment, and we are sorry. Nothing will be engraved "
+            "for this order.",
+            f"We are refunding the payment in full. {REFUND_TIMING}",
+        ],
+    )
