@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.seed.memorials import seed_memorials
+from dev.seed.orders import seed_orders
 from dev.seed.timeline import seed_timelines
 from dev.seed.users import seed_users
 from rosemary.accounts.models import User
@@ -19,4 +20,5 @@ async def seed_database(context: AppContext) -> None:
         users = await seed_users(session)
         memorials = await seed_memorials(session, users)
         await seed_timelines(session, memorials)
+    await seed_orders(context, users["margaret"], memorials["ada"])
     print(f"Seeded {len(users)} users and {len(memorials)} memorials.")
