@@ -8,14 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.comments.models import Comment, CommentCounter, CommentStatus
 from rosemary.comments.queries import build_status_filter, count_comments
-from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
-from rosemary.memorials.access import PERMISSIONS_BY_ROLE, Permission
-from rosemary.memorials.models import Memorial, MemorialMember
+from rosemary.memorials.models import Memorial
 from rosemary.memorials.versions import increment_content_version
-
-MODERATOR_ROLES = [
-    role for role, permissions in PERMISSIONS_BY_ROLE.items() if Permission.EDIT in permissions
-]
 
 
 async def recalculate_aggregates(session: AsyncSession, memorial_id: UUID) -> None:
@@ -46,17 +40,3 @@ async def recalculate_aggregates(session: AsyncSession, memorial_id: UUID) -> No
         .on_conflict_do_update(index_elements=[CommentCounter.memorial_id], set_=values)
     )
     await increment_content_version(session, memorial_id)
-
-
-async def notify_queue_change(session: AsyncSession, memorial_id: UUID, author_id: UUID) -> None:
-    """Make the moderators and `author_id` refetch. Visitors do not learn of pending comments."""
-    moderator_ids = await session.scalars(
-        select(MemorialMember.user_id).where(
-            MemorialMember.memorial_id == memorial_id, MemorialMember.role.in_(MODERATOR_ROLES)
-        )
-    )
-    memorial_event = LiveEvent(resource="memorial", id=memorial_id)
-    enqueue_event(session, build_user_topic(author_id), memorial_event)
-    for moderator_id in moderator_ids:
-        enqueue_event(session, build_user_topic(moderator_id), memorial_event)
-        enqueue_event(session, build_user_topic(moderator_id), LiveEvent(resource="memorials"))

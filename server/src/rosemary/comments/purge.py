@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rosemary.comments.aggregates import notify_queue_change, recalculate_aggregates
+from rosemary.comments.aggregates import recalculate_aggregates
 from rosemary.comments.models import Comment
+from rosemary.comments.moderators import notify_queue_change
 from rosemary.memorials.models import Memorial
 
 

@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rosemary.accounts.models import User
@@ -29,14 +29,22 @@ class Invite(Base):
 
     __tablename__ = "invites"
     __table_args__ = (
-        UniqueConstraint("memorial_id", "email"),
+        Index(
+            "uq_invites_pending",
+            "memorial_id",
+            "email",
+            unique=True,
+            postgresql_where=text("status = 'pending'"),
+        ),
         UniqueConstraint("user_id", "memorial_id"),
         CheckConstraint("role <> 'owner'", "role"),
         CheckConstraint("(status = 'accepted') = (user_id IS NOT NULL)", "accepted_user"),
     )
 
     id: Mapped[UuidPrimaryKey]
-    memorial_id: Mapped[UUID] = mapped_column(ForeignKey(Memorial.id, ondelete="CASCADE"))
+    memorial_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Memorial.id, ondelete="CASCADE"), index=True
+    )
     email: Mapped[str] = mapped_column(index=True)
     role: Mapped[MemberRole] = mapped_column(default=MemberRole.VIEWER)
     status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.PENDING)
@@ -44,3 +52,8 @@ class Invite(Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
     created_at: Mapped[CreatedAt]
     last_sent_at: Mapped[datetime | None]
+
+    @property
+    def masked_email(self) -> str:
+        """The address as shown to whoever holds the link, as in "r•••@example.com"."""
+        return f"{self.email[0]}•••@{self.email.rpartition('@')[2]}"

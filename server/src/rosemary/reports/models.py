@@ -27,21 +27,24 @@ class ReportStatus(StrEnum):
     DISMISSED = "dismissed"
 
 
+OPEN_REPORT_INDEX = Index(
+    "uq_reports_open",
+    "memorial_id",
+    "comment_id",
+    "reporter_id",
+    unique=True,
+    postgresql_nulls_not_distinct=True,
+    postgresql_where=text("status = 'open'"),
+)
+
+
 class Report(Base):
     """A user's report of a comment or, with `comment_id` null, of a memorial."""
 
     __tablename__ = "reports"
     __table_args__ = (
         CheckConstraint(f"length(note) <= {MAX_NOTE_LENGTH}", "note_length"),
-        Index(
-            "uq_reports_open",
-            "memorial_id",
-            "comment_id",
-            "reporter_id",
-            unique=True,
-            postgresql_nulls_not_distinct=True,
-            postgresql_where=text("status = 'open'"),
-        ),
+        OPEN_REPORT_INDEX,
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -1,0 +1,33 @@
+"""The members who moderate a memorial's comments: its owner and editors."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.memorials.access import PERMISSIONS_BY_ROLE, Permission
+from rosemary.memorials.models import MemorialMember
+
+MODERATOR_ROLES = [
+    role for role, permissions in PERMISSIONS_BY_ROLE.items() if Permission.EDIT in permissions
+]
+
+
+async def list_moderator_ids(session: AsyncSession, memorial_id: UUID) -> Sequence[UUID]:
+    result = await session.scalars(
+        select(MemorialMember.user_id).where(
+            MemorialMember.memorial_id == memorial_id, MemorialMember.role.in_(MODERATOR_ROLES)
+        )
+    )
+    return result.all()
+
+
+async def notify_queue_change(session: AsyncSession, memorial_id: UUID, author_id: UUID) -> None:
+    """Make the moderators and `author_id` refetch. Visitors do not learn of pending comments."""
+    memorial_event = LiveEvent(resource="memorial", id=memorial_id)
+    enqueue_event(session, build_user_topic(author_id), memorial_event)
+    for moderator_id in await list_moderator_ids(session, memorial_id):
+        enqueue_event(session, build_user_topic(moderator_id), memorial_event)
+        enqueue_event(session, build_user_topic(moderator_id), LiveEvent(resource="memorials"))

@@ -1,0 +1,29 @@
+"""The live events that follow a change to an invite or a membership."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.accounts.models import User
+from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.invites.models import Invite
+from rosemary.memorials.models import Memorial
+
+
+async def notify_invite_change(session: AsyncSession, invite: Invite) -> None:
+    """Refresh the owner's list of invites and the recipient's pending invites."""
+    memorial = await session.get_one(Memorial, invite.memorial_id)
+    memorial_event = LiveEvent(resource="memorial", id=memorial.id)
+    enqueue_event(session, build_user_topic(memorial.owner_id), memorial_event)
+    recipient_query = select(User.id).where(User.email == invite.email, User.email_verified)
+    if recipient_id := await session.scalar(recipient_query):
+        enqueue_event(session, build_user_topic(recipient_id), LiveEvent(resource="invites"))
+
+
+def notify_membership_change(session: AsyncSession, memorial_id: UUID, user_id: UUID) -> None:
+    """Refresh everything of `user_id` that depends on their role in the memorial."""
+    topic = build_user_topic(user_id)
+    enqueue_event(session, topic, LiveEvent(resource="memorial", id=memorial_id))
+    enqueue_event(session, topic, LiveEvent(resource="memorials"))
+    enqueue_event(session, topic, LiveEvent(resource="transfers"))

@@ -1,0 +1,121 @@
+import asyncio
+
+import pytest
+from sqlalchemy import select
+
+from rosemary.accounts.models import User
+from rosemary.core.events import build_user_topic
+from rosemary.invites.membership import delete_user_invites, replace_owner_invite
+from rosemary.invites.models import Invite
+
+
+@pytest.fixture
+async def invite(private_memorial, user, create_accepted_invite):
+    return await create_accepted_invite(private_memorial, user)
+
+
+@pytest.fixture
+def memorial_url(private_memorial):
+    return f"/memorials/{private_memorial.id}"
+
+
+async def test_revoking_ends_access(client, memorial_url, owner, user, invite):
+    await client.delete(f"/invites/{invite['id']}", headers=owner.headers)
+
+    assert (await client.get(memorial_url, headers=user.headers)).status_code == 403
+
+
+async def test_revoking_refreshes_memorial_and_home(
+    client, owner, user, invite, record_published_events
+):
+    async with record_published_events() as events:
+        await client.delete(f"/invites/{invite['id']}", headers=owner.headers)
+
+    assert events[build_user_topic(user.id)] >= {"memorial", "memorials"}
+
+
+async def test_revoking_during_acceptance_leaves_no_access(
+    client, private_memorial, memorial_url, owner, user, send_invite
+):
+    invite = await send_invite(private_memorial, user.email)
+
+    await asyncio.gather(
+        client.post("/invites/accept", json={"token": invite["token"]}, headers=user.headers),
+        client.delete(f"/invites/{invite['id']}", headers=owner.headers),
+    )
+
+    assert (await client.get(memorial_url, headers=user.headers)).status_code == 403
+
+
+async def test_new_invite_replaces_revoked_one(
+    client, private_memorial, memorial_url, owner, user, invite, create_accepted_invite
+):
+    await client.delete(f"/invites/{invite['id']}", headers=owner.headers)
+
+    await create_accepted_invite(private_memorial, user)
+
+    response = await client.get(f"{memorial_url}/invites", headers=owner.headers)
+    assert [item["status"] for item in response.json()["items"]] == ["accepted"]
+
+
+@pytest.mark.parametrize(
+    ("initial_role", "new_role", "expected_status"),
+    [("viewer", "editor", 200), ("editor", "viewer", 403)],
+)
+async def test_role_change_applies_at_once(
+    client,
+    private_memorial,
+    memorial_url,
+    owner,
+    user,
+    create_accepted_invite,
+    initial_role,
+    new_role,
+    expected_status,
+):
+    invite = await create_accepted_invite(private_memorial, user, role=initial_role)
+
+    await client.patch(f"/invites/{invite['id']}", json={"role": new_role}, headers=owner.headers)
+
+    response = await client.patch(memorial_url, json={"bio": "A teacher."}, headers=user.headers)
+    assert response.status_code == expected_status
+
+
+async def test_member_leaves(client, memorial_url, user, invite):
+    await client.post(f"{memorial_url}/leave", headers=user.headers)
+
+    assert (await client.get(memorial_url, headers=user.headers)).status_code == 403
+
+
+async def test_owner_cannot_leave(client, memorial_url, owner):
+    response = await client.post(f"{memorial_url}/leave", headers=owner.headers)
+
+    assert response.json()["code"] == "owner_cannot_leave"
+
+
+async def test_owner_change_leaves_editor_invite_for_former_owner(
+    context, private_memorial, owner, user, invite
+):
+    async with context.session_factory.begin() as session:
+        former_owner = await session.get_one(User, owner.id)
+        new_owner = await session.get_one(User, user.id)
+
+        await replace_owner_invite(session, private_memorial.id, former_owner, new_owner)
+
+        result = await session.execute(select(Invite.user_id, Invite.role, Invite.status))
+    assert result.all() == [(owner.id, "editor", "accepted")]
+
+
+@pytest.mark.parametrize(("email_verified", "expected_count"), [(True, 1), (False, 2)])
+async def test_purge_deletes_invites_to_verified_address(
+    context, private_memorial, create_user, send_invite, email_verified, expected_count
+):
+    recipient = await create_user(email_verified=email_verified)
+    await send_invite(private_memorial, recipient.email)
+    await send_invite(private_memorial, "ruth@example.com")
+
+    async with context.session_factory.begin() as session:
+        await delete_user_invites(session, await session.get_one(User, recipient.id))
+
+        result = await session.scalars(select(Invite.id))
+    assert len(result.all()) == expected_count
