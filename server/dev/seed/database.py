@@ -2,6 +2,8 @@
 
 from sqlalchemy import select
 
+from dev.seed.comments import seed_comments
+from dev.seed.invites import seed_invites
 from dev.seed.memorials import seed_memorials
 from dev.seed.orders import seed_orders
 from dev.seed.timeline import seed_timelines
@@ -19,6 +21,8 @@ async def seed_database(context: AppContext) -> None:
             return
         users = await seed_users(session)
         memorials = await seed_memorials(session, users)
+        await seed_comments(session, users, memorials)
+        await seed_invites(session, users, memorials)
         await seed_timelines(session, memorials)
     await seed_orders(context, users["margaret"], memorials["ada"])
     print(f"Seeded {len(users)} users and {len(memorials)} memorials.")

@@ -463,11 +463,18 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_invites_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
-        sa.UniqueConstraint("memorial_id", "email", name=op.f("uq_invites_memorial_id_email")),
         sa.UniqueConstraint("token", name=op.f("uq_invites_token")),
         sa.UniqueConstraint("user_id", "memorial_id", name=op.f("uq_invites_user_id_memorial_id")),
     )
     op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_index(op.f("ix_invites_memorial_id"), "invites", ["memorial_id"], unique=False)
+    op.create_index(
+        "uq_invites_pending",
+        "invites",
+        ["memorial_id", "email"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_table(
         "media_items",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -8,8 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.comments.models import Comment, CommentCounter, CommentStatus
 from rosemary.comments.queries import build_status_filter, count_comments
+from rosemary.memorials.access import PERMISSIONS_BY_ROLE, Permission
 from rosemary.memorials.models import Memorial
 from rosemary.memorials.versions import increment_content_version
+
+MODERATOR_ROLES = [
+    role for role, permissions in PERMISSIONS_BY_ROLE.items() if Permission.EDIT in permissions
+]
 
 
 async def recalculate_aggregates(session: AsyncSession, memorial_id: UUID) -> None:

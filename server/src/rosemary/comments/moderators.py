@@ -6,13 +6,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.comments.aggregates import MODERATOR_ROLES
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
-from rosemary.memorials.access import PERMISSIONS_BY_ROLE, Permission
 from rosemary.memorials.models import MemorialMember
-
-MODERATOR_ROLES = [
-    role for role, permissions in PERMISSIONS_BY_ROLE.items() if Permission.EDIT in permissions
-]
 
 
 async def list_moderator_ids(session: AsyncSession, memorial_id: UUID) -> Sequence[UUID]:
