@@ -18,22 +18,28 @@ CORNER_RADIUS_MM = 3
 HOLE_RADIUS_MM = 1.75
 HOLE_INSET_MM = 6.5
 # Leaves 1 mm beside a screw head of 7 mm.
-MARGIN_WITH_HOLES_MM = 11
-MARGIN_WITHOUT_HOLES_MM = 6
-COLUMN_GAP_MM = 4
-SLUG_GAP_MM = 2
+MIN_MARGIN_WITH_HOLES_MM = 11
 SLUG_FONT = PlaqueFont.MODERN
 
 # Ratios to the plate's height.
-QR_CODE_SIZE_RATIO = 0.41
+MARGIN_RATIO = 0.1
+COLUMN_GAP_RATIO = 0.05
+QR_CODE_SIZE_RATIO = 0.4
+SLUG_GAP_RATIO = 0.025
 SLUG_CAPITAL_HEIGHT_RATIO = 0.03
-CAPITAL_HEIGHT_RATIO = 0.075
+# A font with a small lower case gets taller capitals, so that all four look equally large.
+CAPITAL_HEIGHT_RATIOS = {
+    PlaqueFont.ROMAN: 0.07,
+    PlaqueFont.CLASSIC: 0.07,
+    PlaqueFont.SCRIPT: 0.09,
+    PlaqueFont.MODERN: 0.068,
+}
 ARTWORK_GAP_RATIO = 0.055
 MIN_ARTWORK_HEIGHT_RATIO = 0.2
 MAX_ARTWORK_HEIGHT_RATIO = 0.3
 STANDALONE_ARTWORK_HEIGHT_RATIO = 0.55
 
-MAX_ARTWORK_WIDTH_RATIO = 0.66  # To the text area's width.
+MAX_ARTWORK_WIDTH_RATIO = 0.62  # To the text area's width.
 MAX_CODE_COLUMN_WIDTH_RATIO = 0.6  # To the width between the margins.
 
 
@@ -118,7 +124,7 @@ def position_code(
     group_length = len(design.slug) // 2
     slug = shape_line(SLUG_FONT, f"{design.slug[:group_length]} {design.slug[group_length:]}")
     font_size = calculate_font_size(design, SLUG_FONT, SLUG_CAPITAL_HEIGHT_RATIO)
-    baseline_offset = size + SLUG_GAP_MM + slug.ascent * font_size
+    baseline_offset = size + SLUG_GAP_RATIO * design.product.height_mm + slug.ascent * font_size
     width = max(size, slug.width * font_size)
     height = baseline_offset + slug.descent * font_size
     if width > MAX_CODE_COLUMN_WIDTH_RATIO * content.width or height > content.height:
@@ -164,7 +170,7 @@ def position_inscription(
     min_font_size = design.material.min_capital_height_mm / block.capital_height
     block.require_fit(area.width / min_font_size, max_text_height / min_font_size)
     font_size = min(
-        calculate_font_size(design, design.font, CAPITAL_HEIGHT_RATIO),
+        calculate_font_size(design, design.font, CAPITAL_HEIGHT_RATIOS[design.font]),
         area.width / block.width,
         max_text_height / block.height,
     )
@@ -191,11 +197,11 @@ def compute_layout(design: PlaqueDesign) -> PlaqueLayout:
     shaped_lines = shape_engraving_text(design.font, design.text, product.max_engraving_chars)
 
     width, height = product.width_mm, product.height_mm
-    margin = MARGIN_WITH_HOLES_MM if product.has_holes else MARGIN_WITHOUT_HOLES_MM
+    margin = max(MARGIN_RATIO * height, MIN_MARGIN_WITH_HOLES_MM if product.has_holes else 0)
     content = Area(width / 2, height / 2, width - 2 * margin, height - 2 * margin)
     has_inscription = bool(design.artwork_id or design.text.strip())
     qr_code, slug = position_code(design, content, is_centered=not has_inscription)
-    text_width = min(qr_code.x, slug.x) - COLUMN_GAP_MM - margin
+    text_width = min(qr_code.x, slug.x) - COLUMN_GAP_RATIO * height - margin
     text_area = Area(margin + text_width / 2, content.center_y, text_width, content.height)
     artwork, lines = position_inscription(design, shaped_lines, text_area)
     return PlaqueLayout(
