@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dev.seed.comments import seed_comments
 from dev.seed.invites import seed_invites
+from dev.seed.media import seed_media
 from dev.seed.memorials import seed_memorials
 from dev.seed.orders import seed_orders
 from dev.seed.timeline import seed_timelines
@@ -25,4 +26,5 @@ async def seed_database(context: AppContext) -> None:
         await seed_invites(session, users, memorials)
         await seed_timelines(session, memorials)
     await seed_orders(context, users["margaret"], memorials["ada"])
+    await seed_media(context, memorials)
     print(f"Seeded {len(users)} users and {len(memorials)} memorials.")

@@ -61,7 +61,7 @@ async def run_program(program: str, *arguments: str | Path) -> ProcessOutput:
             await process.wait()
     # ffmpeg can exit with status 0 after a failed write.
     for error_number in HOST_ERROR_NUMBERS:
-        if os.strerror(error_number) in stderr:
+        if f": {os.strerror(error_number)}\n" in stderr:
             raise OSError(error_number, f"{program}: {os.strerror(error_number)}")
     if exit_status < 0 or exit_status == INTERRUPTED_EXIT_STATUS:
         raise ChildProcessError(f"{program} was terminated with status {exit_status}")

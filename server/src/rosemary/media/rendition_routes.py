@@ -7,6 +7,7 @@ from fastapi import APIRouter, Request, Response
 from fastapi.responses import FileResponse
 
 from rosemary.accounts.dependencies import OptionalUser
+from rosemary.accounts.models import User
 from rosemary.core.context import Context
 from rosemary.core.errors import NotFoundError
 from rosemary.core.transactions import DatabaseSession
@@ -39,9 +40,9 @@ async def get_rendition(
     signature: str = "",
 ) -> Response:
     item = await load_item(session, media_id)
-    user_id = user.id if user else None
     if viewer and verify_viewer_signature(context.settings, item.memorial_id, viewer, signature):
-        user_id = viewer
+        user = await session.get(User, viewer)
+    user_id = user.id if user and user.deleted_at is None else None
     await require_permission(session, item.memorial_id, user_id, Permission.VIEW)
 
     not_found_error = NotFoundError(f"Media item {media_id} has no rendition {rendition_name!r}.")
