@@ -653,6 +653,28 @@ def upgrade() -> None:
         op.f("ix_order_status_changes_order_id"), "order_status_changes", ["order_id"], unique=False
     )
     op.create_table(
+        "reminders",
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("birthday", sa.Boolean(), nullable=False),
+        sa.Column("anniversary", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("last_processed_on", sa.Date(), nullable=True),
+        sa.Column("unsubscribe_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["memorial_id"],
+            ["memorials.id"],
+            name=op.f("fk_reminders_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reminders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("memorial_id", "user_id", name=op.f("pk_reminders")),
+        sa.UniqueConstraint("unsubscribe_token", name=op.f("uq_reminders_unsubscribe_token")),
+    )
+    op.create_index(op.f("ix_reminders_user_id"), "reminders", ["user_id"], unique=False)
+    op.create_table(
         "timeline_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("memorial_id", sa.Uuid(), nullable=False),
