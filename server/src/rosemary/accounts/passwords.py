@@ -3,12 +3,12 @@
 import asyncio
 import unicodedata
 from concurrent.futures import ThreadPoolExecutor
+from typing import Protocol
 
 from passlib.context import CryptContext
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.limits import PASSWORD_ATTEMPTS_PER_EMAIL
-from rosemary.accounts.models import User
 from rosemary.core.rate_limits import count_attempt, reset_attempts
 
 # Argon2id with 19 MiB, 2 iterations and 1 lane, as in the OWASP Password Storage Cheat Sheet.
@@ -19,6 +19,11 @@ password_context = CryptContext(
 hashing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password-hashing")
 
 
+class PasswordHolder(Protocol):
+    @property
+    def password_hash(self) -> str: ...
+
+
 async def hash_password(password: str) -> str:
     return await asyncio.get_running_loop().run_in_executor(
         hashing_executor, password_context.hash, unicodedata.normalize("NFKC", password)
@@ -26,7 +31,7 @@ async def hash_password(password: str) -> str:
 
 
 async def check_password(
-    session: AsyncSession, email: str, user: User | None, password: str
+    session: AsyncSession, email: str, user: PasswordHolder | None, password: str
 ) -> bool:
     """Return whether `password` is that of `user`, and count a failure against `email`.
 

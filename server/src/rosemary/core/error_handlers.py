@@ -10,6 +10,7 @@ from rosemary.core.errors import (
     BadRequestError,
     InternalError,
     NotFoundError,
+    PageError,
     PayloadTooLargeError,
     ValidationFailedError,
 )
@@ -39,6 +40,10 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
         return error.build_response()
+
+    @app.exception_handler(PageError)
+    async def handle_page_error(_request: Request, error: PageError) -> Response:
+        return error.response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:

@@ -2,7 +2,7 @@
 
 from typing import Annotated, ClassVar
 
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from pydantic import Field, JsonValue
 
 from rosemary.core.schemas import ApiModel
@@ -57,6 +57,14 @@ class ApiError(Exception):
             code=self.code, message=str(self), field_errors=self.field_errors, details=self.details
         )
         return JSONResponse(body.model_dump(exclude_none=True), self.status_code, self.headers)
+
+
+class PageError(Exception):
+    """Rolls back the request's transaction and sends `response`, a web page or a redirect."""
+
+    def __init__(self, response: Response) -> None:
+        super().__init__(f"The page request ended with status {response.status_code}.")
+        self.response = response
 
 
 class BadRequestError(ApiError):
