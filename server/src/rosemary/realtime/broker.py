@@ -28,17 +28,17 @@ GLOB_METACHARACTER = re.compile(r"[*?\[\]\\]")
 @dataclass(eq=False)
 class Subscriber:
     topics: set[str] = field(default_factory=set)
-    # (topic, JSON message) pairs. Repeated events merge, so a slow client builds no backlog.
-    pending_events: set[tuple[str, str]] = field(default_factory=set)
+    # An ordered set of (topic, JSON message). Repeats merge, so a slow client builds no backlog.
+    pending_events: dict[tuple[str, str], None] = field(default_factory=dict)
     has_missed_events: bool = False
     notification: asyncio.Event = field(default_factory=asyncio.Event)
 
-    def pop_messages(self) -> set[str]:
+    def pop_messages(self) -> list[str]:
         """Remove the pending events, and return the messages of those still subscribed to."""
-        messages = {message for topic, message in self.pending_events if topic in self.topics}
+        messages = [message for topic, message in self.pending_events if topic in self.topics]
         self.pending_events.clear()
         self.notification.clear()
-        return messages
+        return list(dict.fromkeys(messages))
 
 
 async def read_message(pubsub: PubSub) -> dict[str, Any]:
@@ -103,7 +103,7 @@ class EventBroker:
 
     def deliver_event(self, topic: str, message: str) -> None:
         for subscriber in self.subscribers_by_topic.get(topic, ()):
-            subscriber.pending_events.add((topic, message))
+            subscriber.pending_events[topic, message] = None
             subscriber.notification.set()
 
     def report_missed_events(self) -> None:

@@ -1,9 +1,10 @@
-{# `optional` keeps the fallback when a font arrives late, so that no text shifts. #}
+{# `optional` keeps the fallback when a font arrives late, so that no text shifts. A page on disk has no network to wait for. #}
+{% set font_display = "swap" if link_origin else "optional" %}
 {% for style in ("normal", "italic") %}
-@font-face { font-family: Newsreader; font-style: {{ style }}; font-display: optional; src: url({{ build_static_url("newsreader-" ~ style ~ "-latin.woff2") }}) }
+@font-face { font-family: Newsreader; font-style: {{ style }}; font-display: {{ font_display }}; src: url({{ build_static_url("newsreader-" ~ style ~ "-latin.woff2") }}) }
 @font-face { font-family: Newsreader; font-style: {{ style }}; font-display: swap; src: url({{ build_static_url("newsreader-" ~ style ~ "-extended.woff2") }}); unicode-range: U+100-24F, U+2BB-2BC, U+1E00-1EFF }
 {% endfor %}
-@font-face { font-family: "IBM Plex Mono"; font-weight: 500; font-display: optional; src: url({{ build_static_url("ibm-plex-mono-latin.woff2") }}) }
+@font-face { font-family: "IBM Plex Mono"; font-weight: 500; font-display: {{ font_display }}; src: url({{ build_static_url("ibm-plex-mono-latin.woff2") }}) }
 :root {
 {% for name, color in tokens.colors.light.items() %}--{{ name }}: {{ color }}; {% endfor %}
 {% for name, radius in tokens.radii.items() %}--{{ name }}Radius: {{ radius }}px; {% endfor %}

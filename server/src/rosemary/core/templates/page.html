@@ -11,6 +11,7 @@
 {% block robots %}<meta name="robots" content="noindex">{% endblock %}
 {% block head %}{% endblock %}
 <link rel="icon" href="{{ build_static_url('icon.svg') }}">
+<link rel="apple-touch-icon" href="{{ build_static_url('icon.png') }}">
 {% block preload %}
 {% for file_name in ("newsreader-normal-latin.woff2", "ibm-plex-mono-latin.woff2") %}
 <link rel="preload" as="font" href="{{ build_static_url(file_name) }}" crossorigin>

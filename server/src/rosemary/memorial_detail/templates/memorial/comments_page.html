@@ -1,0 +1,3 @@
+{% extends "memorial/continuation.html" %}
+{% block return_fragment %}tributes{% endblock %}
+{% block content %}<section>{% include "memorial/comments.html" %}</section>{% endblock %}

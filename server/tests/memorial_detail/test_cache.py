@@ -1,0 +1,154 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from sqlalchemy import update
+
+from dev.query_log import record_queries
+from rosemary.accounts.models import PlusStatus, User
+from rosemary.core.database import get_current_time
+from rosemary.memorial_detail import service
+from rosemary.memorial_detail.cache import body_cache
+
+
+@pytest.fixture(params=["/memorials/by-slug/", "/m/"])
+def cached_url(request, public_memorial):
+    return request.param + public_memorial.qr_slug
+
+
+@pytest.fixture
+def patch_memorial(client, public_memorial, owner):
+    async def patch_memorial(**fields):
+        url = f"/memorials/{public_memorial.id}"
+        (await client.patch(url, json=fields, headers=owner.headers)).raise_for_status()
+
+    return patch_memorial
+
+
+@pytest.fixture
+def patch_during_load(monkeypatch, patch_memorial):
+    """Return a function that makes an edit commit after the access check of the next load."""
+    list_events = service.list_events
+
+    def patch_during_load(**fields):
+        async def patch_and_list_events(*arguments):
+            await patch_memorial(**fields)
+            return await list_events(*arguments)
+
+        monkeypatch.setattr(service, "list_events", patch_and_list_events)
+
+    return patch_during_load
+
+
+@pytest.fixture
+def grant_plus(execute_statement):
+    async def grant_plus():
+        period_end = get_current_time() + timedelta(days=1)
+        await execute_statement(
+            update(User).values(plus_status=PlusStatus.CANCELING, plus_period_end=period_end)
+        )
+        return period_end
+
+    return grant_plus
+
+
+async def test_cached_response_takes_one_query(client, context, cached_url):
+    await client.get(cached_url)
+
+    with record_queries(context.engine) as queries:
+        await client.get(cached_url)
+
+    assert len(queries) == 1
+
+
+async def test_matching_etag_gets_304(client, cached_url):
+    etag = (await client.get(cached_url)).headers["ETag"]
+
+    response = await client.get(cached_url, headers={"If-None-Match": etag})
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (304, "private, no-cache")
+
+
+async def test_edit_replaces_cached_response(client, cached_url, patch_memorial):
+    etag = (await client.get(cached_url)).headers["ETag"]
+    await patch_memorial(bio="A gardener.")
+
+    response = await client.get(cached_url, headers={"If-None-Match": etag})
+
+    assert "A gardener." in response.text
+
+
+async def test_access_is_checked_before_cache_and_etag(client, cached_url, patch_memorial):
+    etag = (await client.get(cached_url)).headers["ETag"]
+    await patch_memorial(visibility="private")
+
+    response = await client.get(cached_url, headers={"If-None-Match": etag})
+
+    assert response.status_code == 403
+
+
+async def test_memorial_made_private_during_load_is_refused(client, cached_url, patch_during_load):
+    patch_during_load(visibility="private")
+
+    response = await client.get(cached_url)
+
+    assert response.status_code == 403
+
+
+async def test_body_loaded_during_edit_is_not_cached(client, cached_url, patch_during_load):
+    body_cache.clear()
+    patch_during_load(bio="A gardener.")
+
+    response = await client.get(cached_url)
+
+    assert (response.status_code, len(body_cache)) == (200, 0)
+
+
+@pytest.mark.parametrize(
+    ("accept_encoding", "expected_encoding"),
+    [("br, gzip", "gzip"), ("gzip;q=0.5", "gzip"), ("gzip;q=0, br", None), ("identity", None)],
+)
+async def test_encoding_follows_request(client, cached_url, accept_encoding, expected_encoding):
+    response = await client.get(cached_url, headers={"Accept-Encoding": accept_encoding})
+
+    assert response.headers.get("Content-Encoding") == expected_encoding
+    assert "Ada Quill" in response.text
+
+
+async def test_role_is_not_shared_between_viewers(client, public_memorial, owner):
+    await client.get(f"/memorials/{public_memorial.id}", headers=owner.headers)
+
+    response = await client.get(f"/memorials/{public_memorial.id}")
+
+    assert response.json()["role"] is None
+
+
+async def test_signed_urls_are_not_shared_between_members(
+    client, private_memorial, create_member, create_media_item
+):
+    await create_media_item(private_memorial)
+    first_member, second_member = [await create_member(private_memorial) for _ in range(2)]
+    await client.get(f"/memorials/{private_memorial.id}", headers=first_member.headers)
+
+    response = await client.get(f"/memorials/{private_memorial.id}", headers=second_member.headers)
+
+    assert f"viewer={second_member.id}" in response.json()["gallery"]["items"][0]["url"]
+
+
+async def test_plus_enabled_follows_purchase(client, public_memorial, grant_plus):
+    await client.get(f"/memorials/{public_memorial.id}")
+    await grant_plus()
+
+    response = await client.get(f"/memorials/{public_memorial.id}")
+
+    assert response.json()["plusEnabled"] is True
+
+
+async def test_plus_enabled_follows_clock(client, public_memorial, grant_plus):
+    period_end = await grant_plus()
+    await client.get(f"/memorials/{public_memorial.id}")
+
+    with time_machine.travel(period_end + timedelta(seconds=1)):
+        response = await client.get(f"/memorials/{public_memorial.id}")
+
+    assert response.json()["plusEnabled"] is False
