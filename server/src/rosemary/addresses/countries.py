@@ -27,7 +27,7 @@ def get_country_name(country_code: str) -> str:
 @cache
 def load_rules_by_country() -> dict[str, ValidationRules]:
     rules_by_country = {}
-    for code in Locale("en").territories:
+    for code in map(str, Locale("en").territories):
         # CLDR territories include continents and unions, which have no address metadata.
         with suppress(ValueError):
             rules_by_country[code] = get_validation_rules({"country_code": code})

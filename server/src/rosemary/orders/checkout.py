@@ -9,7 +9,7 @@ from rosemary.core.context import AppContext
 from rosemary.core.transactions import open_transaction
 from rosemary.orders.errors import EngravingNotConfirmedError
 from rosemary.orders.models import Order, OrderStatus
-from rosemary.orders.placement import is_duplicate_request, place_order
+from rosemary.orders.placement import is_order_current, place_order
 from rosemary.orders.queries import find_order, get_order
 from rosemary.orders.schemas import OrderCreate
 from rosemary.orders.settlement import synchronize_payment
@@ -52,16 +52,15 @@ async def start_checkout(
                 or await find_order(session, Order.user_id == user_id, is_unpaid)
                 or await place_order(session, context.settings, order_id, user_id, request)
             )
+            if order.status is not OrderStatus.PENDING_PAYMENT:
+                return order
             # A new key replaces the earlier order, unless that one never got a payment page.
-            may_resume = not idempotency_key or order.payment_id is None
-            is_same_checkout = order.id == order_id or (
-                may_resume and await is_duplicate_request(session, order, user_id, request)
-            )
-        if order.status is OrderStatus.PENDING_PAYMENT:
-            order = await synchronize_payment(
-                context, order, background_tasks, cancel_if_payable=not is_same_checkout
-            )
-        if order.status is OrderStatus.PENDING_PAYMENT and not is_same_checkout:
+            may_resume = order.id == order_id or not idempotency_key or order.payment_id is None
+            is_current = may_resume and await is_order_current(session, order, user_id, request)
+        order = await synchronize_payment(
+            context, order, background_tasks, cancel_if_payable=not is_current
+        )
+        if order.status is OrderStatus.PENDING_PAYMENT and not is_current:
             break
         if order.id == order_id or order.status is not OrderStatus.PAYMENT_FAILED:
             return order

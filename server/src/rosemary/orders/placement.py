@@ -47,7 +47,7 @@ def has_expected_content(order: Order, request: OrderCreate) -> bool:
     return has_expected_items and request.expected_total_cents in (None, order.total_cents)
 
 
-async def is_duplicate_request(
+async def is_order_current(
     session: AsyncSession, order: Order, user_id: UUID, request: OrderCreate
 ) -> bool:
     """Whether `request` would order the same plaques to the same address as `order`."""
