@@ -7,6 +7,7 @@ from dev.seed.invites import seed_invites
 from dev.seed.media import seed_media
 from dev.seed.memorials import seed_memorials
 from dev.seed.orders import seed_orders
+from dev.seed.staff import seed_staff
 from dev.seed.timeline import seed_timelines
 from dev.seed.users import seed_users
 from rosemary.accounts.models import User
@@ -24,6 +25,7 @@ async def seed_database(context: AppContext) -> None:
         memorials = await seed_memorials(session, users)
         await seed_comments(session, users, memorials)
         await seed_invites(session, users, memorials)
+        await seed_staff(session)
         await seed_timelines(session, memorials)
     await seed_orders(context, users["margaret"], memorials["ada"])
     await seed_media(context, memorials)

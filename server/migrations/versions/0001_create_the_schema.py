@@ -69,6 +69,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shipping_zones")),
     )
     op.create_table(
+        "staff_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("disabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_accounts_email")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -325,6 +335,54 @@ def upgrade() -> None:
         op.f("ix_purchases_next_refresh_at"), "purchases", ["next_refresh_at"], unique=False
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
+        "staff_log_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "create_account",
+                "reset_account",
+                "disable_account",
+                "sign_in",
+                "sign_out",
+                "view",
+                "start_production",
+                "mark_shipped",
+                "mark_delivered",
+                "cancel_order",
+                "retry_refund",
+                "download_production_file",
+                "take_down",
+                "reinstate",
+                "dismiss_reports",
+                name="staffaction",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_table", sa.Text(), nullable=True),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_accounts.id"], name=op.f("fk_staff_log_entries_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_staff_log_entries_staff_id"), "staff_log_entries", ["staff_id"], unique=False
+    )
+    op.create_table(
+        "staff_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_accounts.id"], name=op.f("fk_staff_tokens_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_staff_tokens")),
+    )
+    op.create_index(op.f("ix_staff_tokens_staff_id"), "staff_tokens", ["staff_id"], unique=False)
     op.create_table(
         "blocked_authors",
         sa.Column("memorial_id", sa.Uuid(), nullable=False),
