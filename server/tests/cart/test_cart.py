@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import delete, update
 
 from rosemary.cart.service import MAX_LINE_COUNT
+from rosemary.core.context import get_context
 from rosemary.core.database import get_current_time
 from rosemary.core.services import Services
 from rosemary.memorials.models import Memorial, Visibility
@@ -70,7 +71,8 @@ async def test_address_of_another_user_is_refused(client, buyer, owner):
 
 
 async def test_ordering_is_unavailable_without_payments(app, context, buyer, monkeypatch):
-    monkeypatch.setattr(app.state, "context", replace(context, services=Services()))
+    context_without_payments = replace(context, services=Services())
+    monkeypatch.setitem(app.dependency_overrides, get_context, lambda: context_without_payments)
 
     assert (await buyer.get_cart())["orderingAvailable"] is False
 

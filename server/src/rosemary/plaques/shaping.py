@@ -74,6 +74,13 @@ def load_typeface(font: PlaqueFont) -> Typeface:
         return Typeface(harfbuzz.Font(face), face.upem, tables["OS/2"].sCapHeight / face.upem)
 
 
+@cache
+def measure_glyph(font: PlaqueFont, glyph_id: int) -> tuple[int, int, int, int]:
+    """Return the left, top, right and bottom edges of the outline, in font units."""
+    left, top, width, height = load_typeface(font).harfbuzz_font.get_glyph_extents(glyph_id)
+    return left, top, left + width, top + height
+
+
 def shape_line(font: PlaqueFont, text: str) -> ShapedLine:
     typeface = load_typeface(font)
     if not text:
@@ -89,25 +96,25 @@ def shape_line(font: PlaqueFont, text: str) -> ShapedLine:
     harfbuzz.shape(typeface.harfbuzz_font, buffer)
 
     glyphs = []
-    advance = left = right = top = bottom = 0
+    advance = 0
+    # The bounding box edges of every glyph, and the origin of the line.
+    x_edges, y_edges = [0], [0]
     for info, position in zip(buffer.glyph_infos, buffer.glyph_positions, strict=True):
         x, y = advance + position.x_offset, position.y_offset
-        extents = typeface.harfbuzz_font.get_glyph_extents(info.codepoint)
-        glyphs.append(ShapedGlyph(info.codepoint, info.cluster, x, y, extents.width != 0))
-        left = min(left, x + extents.x_bearing)
-        right = max(right, x + extents.x_bearing + extents.width)
-        top = max(top, y + extents.y_bearing)
-        bottom = min(bottom, y + extents.y_bearing + extents.height)
+        left, top, right, bottom = measure_glyph(font, info.codepoint)
+        glyphs.append(ShapedGlyph(info.codepoint, info.cluster, x, y, left != right))
+        x_edges += (x + left, x + right)
+        y_edges += (y + top, y + bottom)
         advance += position.x_advance
 
-    overhang = max(-left, right - advance)
+    overhang = max(-min(x_edges), max(x_edges) - advance)
     return ShapedLine(
         text,
         glyphs,
         advance=advance / typeface.units_per_em,
         width=(advance + 2 * overhang) / typeface.units_per_em,
-        ascent=max(top / typeface.units_per_em, typeface.capital_height_em),
-        descent=-bottom / typeface.units_per_em,
+        ascent=max(max(y_edges) / typeface.units_per_em, typeface.capital_height_em),
+        descent=-min(y_edges) / typeface.units_per_em,
     )
 
 
