@@ -36,6 +36,8 @@ MAX_CHECKED_BOX_COUNT = 10_000
 MIN_UNKNOWN_RIFF_SIZE = 0x7FFF0000
 # Some recorders count the header twice.
 RIFF_SIZE_TOLERANCE = 128
+OGG_HEADER_SIZE = 27
+MAX_OGG_PAGE_SIZE = 65_307
 
 
 def has_truncated_box(file: BinaryIO, file_size: int) -> bool:
@@ -57,6 +59,17 @@ def has_truncated_riff_chunk(header: bytes, file_size: int) -> bool:
     return file_size + RIFF_SIZE_TOLERANCE < declared_size < MIN_UNKNOWN_RIFF_SIZE
 
 
+def has_truncated_ogg_page(file: BinaryIO, file_size: int) -> bool:
+    """Return whether the last page of an Ogg `file` is shorter than its segment table states."""
+    file.seek(max(0, file_size - MAX_OGG_PAGE_SIZE))
+    tail = file.read()
+    page = tail[tail.rfind(b"OggS\0") :]
+    if len(page) < OGG_HEADER_SIZE:
+        return True
+    table_end = OGG_HEADER_SIZE + page[OGG_HEADER_SIZE - 1]
+    return len(page) < table_end + sum(page[OGG_HEADER_SIZE:table_end])
+
+
 def detect_extension(path: Path) -> str:
     """Return the extension of the file's format; raise if it is empty, unknown or truncated."""
     file_size = path.stat().st_size
@@ -67,6 +80,8 @@ def detect_extension(path: Path) -> str:
         extension = match_signature(header)
         if extension in ISO_MEDIA_EXTENSIONS:
             is_truncated = has_truncated_box(file, file_size)
+        elif extension == "ogg":
+            is_truncated = has_truncated_ogg_page(file, file_size)
         else:
             is_truncated = extension == "wav" and has_truncated_riff_chunk(header, file_size)
     if is_truncated:
