@@ -26,7 +26,7 @@ TONE_MAPPING_FILTERS = (
     "zscale=transfer=linear:npl=203",
     "format=gbrpf32le",
     "zscale=primaries=bt709",
-    "tonemap=mobius:param=0.5:peak=5:desat=0",
+    "tonemap=reinhard:peak=5:desat=0",
     "zscale=transfer=bt709:matrix=bt709:range=tv",
 )
 AAC_BIT_RATE_PER_CHANNEL = 80_000
