@@ -18,3 +18,25 @@ async def test_changed_email_stays_pending_until_verified(client, user):
     profile = (await client.patch("/me", json=body, headers=user.headers)).json()
 
     assert (profile["email"], profile["pendingEmail"]) == (user.email, "new@example.com")
+
+
+async def test_former_address_is_mailed_after_verified_change(client, user, inbox):
+    body = {"email": "new@example.com", "currentPassword": user.password}
+    await client.patch("/me", json=body, headers=user.headers)
+
+    code = inbox.get_latest_code("new@example.com")
+    await client.post("/auth/verify", json={"code": code}, headers=user.headers)
+
+    [notice] = inbox.list_mail(user.email)
+    assert "new@example.com" in notice.text
+
+
+async def test_code_of_cancelled_email_change_has_no_effect(client, user, inbox):
+    body = {"email": "new@example.com", "currentPassword": user.password}
+    await client.patch("/me", json=body, headers=user.headers)
+
+    await client.delete("/me/pending-email", headers=user.headers)
+
+    code = inbox.get_latest_code("new@example.com")
+    profile = (await client.post("/auth/verify", json={"code": code}, headers=user.headers)).json()
+    assert (profile["email"], profile["pendingEmail"]) == (user.email, None)

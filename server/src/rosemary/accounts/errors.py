@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from rosemary.core.errors import ApiError
 
 
@@ -22,10 +24,24 @@ class InvalidCredentialsError(ApiError):
     status_code = 401
     code = "invalid_credentials"
 
+    def __init__(self) -> None:
+        super().__init__("email and password match no account.")
+
 
 class EmailNotVerifiedError(ApiError):
     status_code = 403
     code = "email_not_verified"
+
+
+class AccountClosedError(ApiError):
+    status_code = 403
+    code = "account_closed"
+
+    def __init__(self, purge_at: datetime) -> None:
+        super().__init__(
+            "The account is closed; POST /auth/restore reopens it until purgeAt.",
+            details={"purgeAt": purge_at.isoformat(timespec="seconds")},
+        )
 
 
 class WrongPasswordError(ApiError):

@@ -37,6 +37,10 @@ class User(Base):
     deleted_at: Mapped[datetime | None] = mapped_column(index=True)
     purge_warning_sent_at: Mapped[datetime | None]
 
+    def clear_deletion(self) -> None:
+        self.deleted_at = None
+        self.purge_warning_sent_at = None
+
 
 class AuthToken(Base):
     """The server-side state of one bearer token. Deleting the row revokes the token."""

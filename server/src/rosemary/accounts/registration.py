@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.accounts.codes import consume_code, send_code
 from rosemary.accounts.errors import EmailTakenError
 from rosemary.accounts.limits import EMAIL_CHANGES_PER_USER
+from rosemary.accounts.mail import build_email_change_notice
 from rosemary.accounts.models import CodePurpose, User
 from rosemary.accounts.passwords import hash_password
 from rosemary.accounts.schemas import SignupRequest
@@ -13,6 +14,7 @@ from rosemary.accounts.tokens import revoke_all_tokens
 from rosemary.core.database import acquire_advisory_lock
 from rosemary.core.rate_limits import count_attempt
 from rosemary.core.settings import Settings
+from rosemary.core.tasks import enqueue_mail
 
 
 async def lock_user_by_email(session: AsyncSession, email: str) -> User | None:
@@ -34,6 +36,7 @@ async def register_user(session: AsyncSession, settings: Settings, request: Sign
     user.password_hash = password_hash
     user.display_name = request.display_name
     user.pending_email = None
+    user.clear_deletion()
     session.add(user)
     await session.flush()
     await send_verification_code(session, settings, user)
@@ -61,6 +64,13 @@ async def request_email_change(
     await send_verification_code(session, settings, user)
 
 
+async def cancel_email_change(session: AsyncSession, settings: Settings, user: User) -> None:
+    """Discard `pending_email`. An unverified account gets a new code at its own address."""
+    if user.pending_email is not None:
+        user.pending_email = None
+        await send_verification_code(session, settings, user)
+
+
 async def confirm_email(session: AsyncSession, settings: Settings, user: User, code: str) -> bool:
     """Verify the user's unverified address; return False if `code` is not valid."""
     email = get_unverified_email(user)
@@ -75,6 +85,8 @@ async def confirm_email(session: AsyncSession, settings: Settings, user: User, c
         # An unverified account owns no content.
         await session.delete(holder)
         await session.flush()
+    if user.email_verified:
+        enqueue_mail(session, build_email_change_notice(settings, user.email, email))
     user.email = email
     user.email_verified = True
     user.pending_email = None

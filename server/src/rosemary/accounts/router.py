@@ -2,14 +2,22 @@ from fastapi import APIRouter, Depends, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts import password_reset, registration
+from rosemary.accounts.closure import RECOVERY_PERIOD
+from rosemary.accounts.credentials import authenticate_credentials, replace_password
 from rosemary.accounts.dependencies import BearerToken, CurrentUser
-from rosemary.accounts.errors import InvalidCodeError, InvalidCredentialsError, WrongPasswordError
+from rosemary.accounts.errors import (
+    AccountClosedError,
+    InvalidCodeError,
+    InvalidCredentialsError,
+    WrongPasswordError,
+)
 from rosemary.accounts.limits import AUTH_REQUESTS_PER_IP
 from rosemary.accounts.models import User
 from rosemary.accounts.passwords import check_password
 from rosemary.accounts.schemas import (
     AuthResponse,
     LoginRequest,
+    PasswordChange,
     PasswordResetConfirmation,
     PasswordResetRequest,
     SignupRequest,
@@ -33,6 +41,14 @@ def build_auth_response(session: AsyncSession, settings: Settings, user: User) -
     )
 
 
+def build_login_response(
+    session: AsyncSession, settings: Settings, user: User
+) -> AuthResponse | Response:
+    if user.deleted_at is not None:
+        return AccountClosedError(user.deleted_at + RECOVERY_PERIOD).build_response()
+    return build_auth_response(session, settings, user)
+
+
 @router.post("/auth/signup", status_code=201, dependencies=[ip_limit])
 async def sign_up(body: SignupRequest, session: DatabaseSession, context: Context) -> AuthResponse:
     user = await registration.register_user(session, context.settings, body)
@@ -43,10 +59,10 @@ async def sign_up(body: SignupRequest, session: DatabaseSession, context: Contex
 async def log_in(
     body: LoginRequest, session: DatabaseSession, context: Context
 ) -> AuthResponse | Response:
-    user = await registration.lock_user_by_email(session, body.email)
-    if not await check_password(session, body.email, user, body.password) or user is None:
-        return InvalidCredentialsError("email and password match no account.").build_response()
-    return build_auth_response(session, context.settings, user)
+    user = await authenticate_credentials(session, body)
+    if user is None:
+        return InvalidCredentialsError().build_response()
+    return build_login_response(session, context.settings, user)
 
 
 @router.post("/auth/logout", status_code=204)
@@ -82,7 +98,7 @@ async def confirm_password_reset(
     user = await password_reset.reset_password(session, context.settings, body)
     if user is None:
         return InvalidCodeError().build_response()
-    return build_auth_response(session, context.settings, user)
+    return build_login_response(session, context.settings, user)
 
 
 @router.get("/me", response_model=UserResponse)
@@ -102,3 +118,25 @@ async def update_profile(
     if body.display_name is not None:
         user.display_name = body.display_name
     return user
+
+
+@router.delete("/me/pending-email", response_model=UserResponse)
+async def cancel_email_change(
+    user: CurrentUser, session: DatabaseSession, context: Context
+) -> User:
+    await registration.cancel_email_change(session, context.settings, user)
+    return user
+
+
+@router.post("/me/password", status_code=204, dependencies=[ip_limit])
+async def change_password(
+    body: PasswordChange,
+    user: CurrentUser,
+    token: BearerToken,
+    session: DatabaseSession,
+    context: Context,
+) -> Response:
+    """Set a new password and revoke every token but the caller's."""
+    if not await replace_password(session, context.settings, user, token, body):
+        return WrongPasswordError("currentPassword").build_response()
+    return Response(status_code=204)

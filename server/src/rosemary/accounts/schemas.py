@@ -45,6 +45,11 @@ class PasswordResetConfirmation(ApiModel):
     password: NewPassword
 
 
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
 class UserUpdate(ApiModel):
     display_name: DisplayName | None = None
     email: EmailAddress | None = None

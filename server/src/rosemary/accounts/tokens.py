@@ -46,7 +46,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     result = await session.execute(
         select(User, AuthToken.expires_at)
         .join(AuthToken)
-        .where(AuthToken.id == token_id, AuthToken.expires_at > now)
+        .where(AuthToken.id == token_id, AuthToken.expires_at > now, User.deleted_at.is_(None))
     )
     row = result.one_or_none()
     if row is None:
@@ -72,6 +72,10 @@ async def revoke_token(session: AsyncSession, settings: Settings, token: str) ->
         notify_token_revocation(session, user_id)
 
 
-async def revoke_all_tokens(session: AsyncSession, user: User) -> None:
-    await session.execute(delete(AuthToken).where(AuthToken.user_id == user.id))
+async def revoke_all_tokens(
+    session: AsyncSession, user: User, *, except_token_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(AuthToken).where(AuthToken.user_id == user.id, AuthToken.id != except_token_id)
+    )
     notify_token_revocation(session, user.id)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from rosemary.accounts.closure import lock_open_account
 from rosemary.accounts.dependencies import NewResourceId, VerifiedUser
 from rosemary.core.context import Context
 from rosemary.core.rate_limits import RateLimit, count_attempt
@@ -28,6 +29,7 @@ async def create_memorial(
 ) -> MemorialResponse:
     memorial = await session.get(Memorial, memorial_id)
     if memorial is None:
+        await lock_open_account(session, user)
         await count_attempt(session, NEW_MEMORIALS_PER_USER, user.id)
         memorial = await service.create_memorial(session, memorial_id, user.id, body)
     else:
