@@ -1,0 +1,94 @@
+"""Closes accounts recoverably, and restores them."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.accounts.closure import RECOVERY_PERIOD, lock_open_account
+from rosemary.accounts.models import User
+from rosemary.accounts.tokens import revoke_all_tokens
+from rosemary.core.database import get_current_time
+from rosemary.core.rate_limits import count_attempt
+from rosemary.core.settings import Settings
+from rosemary.core.tasks import enqueue_mail
+from rosemary.deletion.mail import build_closure_confirmation, build_successor_notice
+from rosemary.deletion.memorials import (
+    DELETIONS_PER_RESOURCE,
+    build_memorial_preview,
+    find_successor,
+    mark_memorial_deleted,
+    mark_memorial_restored,
+)
+from rosemary.deletion.schemas import AccountDeletionPreview
+from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial
+from rosemary.subscriptions.entitlement import get_effective_status
+
+
+async def build_account_preview(
+    session: AsyncSession, settings: Settings, user: User
+) -> AccountDeletionPreview:
+    memorials = await session.scalars(
+        select(Memorial)
+        .where(Memorial.owner_id == user.id, MEMORIAL_IS_AVAILABLE)
+        .order_by(Memorial.created_at.desc())
+    )
+    return AccountDeletionPreview(
+        memorials=[
+            await build_memorial_preview(session, settings, memorial) for memorial in memorials
+        ],
+        plus_status=get_effective_status(user),
+    )
+
+
+async def lock_owned_memorials(
+    session: AsyncSession, owner_id: UUID, condition: ColumnElement[bool]
+) -> Sequence[Memorial]:
+    memorials = await session.scalars(
+        select(Memorial)
+        .where(Memorial.owner_id == owner_id, condition)
+        .order_by(Memorial.id)
+        .with_for_update(key_share=True)
+    )
+    return memorials.all()
+
+
+async def delete_owned_memorials(
+    session: AsyncSession, settings: Settings, owner_id: UUID, deleted_at: datetime
+) -> None:
+    """Start the recovery period of each memorial of `owner_id` that is not yet deleted."""
+    purge_at = deleted_at + RECOVERY_PERIOD
+    for memorial in await lock_owned_memorials(session, owner_id, Memorial.deleted_at.is_(None)):
+        memorial.deleted_with_account = True
+        await mark_memorial_deleted(session, settings, memorial, deleted_at)
+        successor = await find_successor(session, memorial.id)
+        if successor is not None and memorial.taken_down_at is None:
+            enqueue_mail(session, build_successor_notice(successor, memorial, purge_at))
+
+
+async def close_account(session: AsyncSession, settings: Settings, user: User) -> datetime:
+    """Close the account of `user` and return the time of its purge."""
+    await lock_open_account(session, user)
+    await count_attempt(session, DELETIONS_PER_RESOURCE, user.id)
+    user.deleted_at = get_current_time()
+    user.pending_email = None
+    purge_at = user.deleted_at + RECOVERY_PERIOD
+    await revoke_all_tokens(session, user)
+    await delete_owned_memorials(session, settings, user.id, user.deleted_at)
+    if user.email_verified:
+        enqueue_mail(session, build_closure_confirmation(user, purge_at))
+    return purge_at
+
+
+async def restore_account(session: AsyncSession, user: User) -> None:
+    """Reopen `user`, if closed. The caller holds the lock of its email address."""
+    if user.deleted_at is None:
+        return
+    user.clear_deletion()
+    # A login that was concurrent with the closure can have left a token.
+    await revoke_all_tokens(session, user)
+    is_restorable = Memorial.deleted_with_account.is_(True)
+    for memorial in await lock_owned_memorials(session, user.id, is_restorable):
+        await mark_memorial_restored(session, memorial)

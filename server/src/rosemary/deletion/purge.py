@@ -1,0 +1,74 @@
+"""Permanently removes memorials and accounts whose recovery period has ended."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rosemary.accounts.closure import RECOVERY_PERIOD
+from rosemary.accounts.models import User
+from rosemary.accounts.registration import lock_user_by_email
+from rosemary.comments.purge import delete_user_comments
+from rosemary.core.database import get_current_time
+from rosemary.core.models import Job
+from rosemary.core.settings import Settings
+from rosemary.core.storage import enqueue_file_deletion
+from rosemary.core.tasks import SEND_MAIL_JOB
+from rosemary.deletion.accounts import delete_owned_memorials
+from rosemary.invites.models import Invite
+from rosemary.memorials.models import Memorial
+from rosemary.memorials.succession import Succession
+from rosemary.orders.anonymization import anonymize_user_orders
+
+PURGE_IS_POSTPONED = and_(
+    Memorial.deleted_with_account,
+    Memorial.taken_down_at.is_(None),
+    exists().where(Succession.memorial_id == Memorial.id, Succession.claimed_at.is_not(None)),
+)
+
+
+def build_expiry_condition(model: type[Memorial | User]) -> ColumnElement[bool]:
+    return model.deleted_at <= get_current_time() - RECOVERY_PERIOD
+
+
+async def purge_memorial(session: AsyncSession, memorial_id: UUID) -> None:
+    """Delete the memorial's rows and files, unless it was restored or claimed meanwhile."""
+    # The conditions are checked in a later statement, whose snapshot follows the lock.
+    await session.execute(select(Memorial.id).where(Memorial.id == memorial_id).with_for_update())
+    purged_id = await session.scalar(
+        delete(Memorial)
+        .where(Memorial.id == memorial_id, build_expiry_condition(Memorial), ~PURGE_IS_POSTPONED)
+        .returning(Memorial.id)
+    )
+    if purged_id is not None:
+        enqueue_file_deletion(session, memorial_id)
+
+
+async def lock_expired_account(session: AsyncSession, user_id: UUID) -> User | None:
+    """Take the lock that a restore takes; return the user if still due for the purge."""
+    email_query = select(User.email).where(User.id == user_id, build_expiry_condition(User))
+    email = await session.scalar(email_query)
+    user = await lock_user_by_email(session, email) if email else None
+    return user if await session.scalar(email_query) else None
+
+
+async def purge_account(session: AsyncSession, settings: Settings, user_id: UUID) -> None:
+    """Delete the user and their data, unless they were restored or still own a memorial."""
+    user = await lock_expired_account(session, user_id)
+    if user is None:
+        return
+    # A memorial that was transferred to the closed account gets a full recovery period.
+    await delete_owned_memorials(session, settings, user_id, get_current_time())
+    if await session.scalar(select(exists().where(Memorial.owner_id == user_id))):
+        return
+    await delete_user_comments(session, user_id)
+    await anonymize_user_orders(session, user_id)
+    # An unverified address may be someone else's, and so may the invites and mail to it.
+    if user.email_verified:
+        await session.execute(delete(Invite).where(Invite.email == user.email))
+        await session.execute(
+            delete(Job).where(
+                Job.name == SEND_MAIL_JOB.name, Job.payload["recipient"].astext == user.email
+            )
+        )
+    await session.delete(user)
