@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from rosemary.core.database import get_current_time
-from rosemary.memorials.models import NameToken
+from rosemary.memorials.models import NameToken, NameWord
 
 
 async def test_owner_finds_only_the_public_memorial(
@@ -27,6 +27,17 @@ async def test_change_to_private_removes_name_from_index(
     await client.patch(f"/memorials/{public_memorial.id}", json=body, headers=owner.headers)
 
     assert (await execute_statement(select(NameToken))).all() == []
+    assert (await execute_statement(select(NameWord))).all() == []
+
+
+async def test_shared_word_stays_correctable_after_a_rename(
+    client, owner, create_public_memorials, search_names
+):
+    memorial, _ = await create_public_memorials("John Hale", "John Quill")
+    body = {"fullName": "Peter Hale"}
+    await client.patch(f"/memorials/{memorial.id}", json=body, headers=owner.headers)
+
+    assert await search_names("jhon") == ["John Quill"]
 
 
 async def test_change_to_public_makes_name_searchable(

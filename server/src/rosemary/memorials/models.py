@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, Text, and_, false, text
-from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rosemary.accounts.models import User
@@ -127,6 +127,7 @@ class NameToken(Base):
         Index(
             "ix_name_tokens_token",
             "token",
+            "name_length",
             "memorial_id",
             "birth_year",
             "death_year",
@@ -140,7 +141,20 @@ class NameToken(Base):
     token: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     # The name's preceding token in sort order, or "". It deduplicates a scan of a token range.
     previous_token: Mapped[str] = mapped_column(Text(collation="C"))
-    # Every token of the name, and its length marker.
+    # Every token of the name.
     name_vector: Mapped[str] = mapped_column(TSVECTOR)
+    name_length: Mapped[int] = mapped_column(SmallInteger)
     birth_year: Mapped[int] = mapped_column(SmallInteger)
     death_year: Mapped[int] = mapped_column(SmallInteger)
+
+
+class NameWord(Base):
+    """A distinct token of `NameToken`, indexed for the correction of typing errors."""
+
+    __tablename__ = "name_words"
+    __table_args__ = (
+        Index(None, "variants", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+    )
+
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    variants: Mapped[list[str]] = mapped_column(ARRAY(Text))

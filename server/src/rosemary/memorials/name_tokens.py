@@ -8,6 +8,7 @@ from itertools import accumulate, pairwise
 from anyascii import anyascii
 
 MAX_TOKEN_LENGTH = 32
+MIN_CORRECTABLE_LENGTH = 3
 # A B-tree entry holds at most 2,704 bytes, and each entry includes all tokens of its name.
 MAX_VECTOR_BYTES = 2000
 LEXEME_OVERHEAD_BYTES = 4
@@ -51,27 +52,35 @@ def list_bigrams(text: str) -> list[str]:
     return [first + second for first, second in pairwise(text)]
 
 
-def build_length_marker(folded_text: str) -> str:
-    """Return a lexeme that a query shares with a name only if they have as many letters."""
-    separator_count = sum(map(folded_text.count, " -'"))
-    return f"#{len(folded_text) - separator_count}"
+def is_correctable(token: str) -> bool:
+    """Exclude short tokens, which include all CJK ones: any edit gives a different name."""
+    return len(token) >= MIN_CORRECTABLE_LENGTH
 
 
-def tokenize_query(folded_query: str) -> list[str]:
-    """Return the distinct tokens that a name must have to match `folded_query`."""
+def list_deletion_variants(token: str) -> list[str]:
+    """Return `token`, and `token` without each letter. Words one edit apart share a variant."""
+    indexes = range(len(token) if is_correctable(token) else 0)
+    return [token, *(token[:index] + token[index + 1 :] for index in indexes)]
+
+
+def tokenize_query(query: str) -> list[str]:
+    """Return the distinct tokens that a name must have to match `query`."""
+    folded_query = fold_text(query)
     tokens = WORD.findall(folded_query.replace("'", ""))
     for run in CJK_RUN.findall(folded_query):
         tokens += list_bigrams(run) or [run]
     return list(dict.fromkeys(token[:MAX_TOKEN_LENGTH] for token in tokens))
 
 
-def tokenize_name(folded_name: str) -> list[str]:
-    """Return the sorted tokens of `folded_name`: "o'brien" has "brien", "o" and "obrien"."""
+def tokenize_name(full_name: str) -> list[str]:
+    """Return the sorted tokens of `full_name`: "O'Brien" has "brien", "o" and "obrien"."""
+    folded_name = fold_text(full_name)
     tokens = WORD.findall(folded_name)
     for compound in PARTICLE.sub(r"\1-", folded_name).split():
-        parts = WORD.findall(compound)
-        tokens += ["".join(parts[index:]) for index in range(len(parts) - 1)]
-        tokens += WORD.findall(compound.replace("'", ""))
+        if compound not in tokens:
+            parts = WORD.findall(compound)
+            tokens += ["".join(parts[index:]) for index in range(len(parts) - 1)]
+            tokens += WORD.findall(compound.replace("'", ""))
     tokens += [transliterate_word(token) for token in tokens if not token.isascii()]
     cjk_text = "".join(CJK_RUN.findall(folded_name))
     tokens += [*list_bigrams(cjk_text), *cjk_text]

@@ -1,36 +1,42 @@
-"""The words that are one typing error away from a token."""
+"""Selects the indexed words that are one typing error away from a token."""
 
-from functools import cache
+from collections.abc import Iterable
+from enum import IntEnum, auto
+from itertools import takewhile
+from operator import eq
 
-from rosemary.memorials.name_tokens import CJK_RUN, WORD, fold_text
+from rosemary.memorials.name_tokens import is_correctable
 
-MIN_CORRECTED_LENGTH = 3
 # Replacing or removing a letter of a shorter token gives a different name: Ada, Ida, Ava.
 MIN_REPLACED_LENGTH = 4
-MAX_CORRECTED_LENGTH = 20
-UNICODE_PAGE_SIZE = 128
 
 
-@cache
-def list_alphabet(page_index: int) -> list[str]:
-    """Return the folded letters among 128 code points, which approximate one script."""
-    first_code_point = page_index * UNICODE_PAGE_SIZE
-    return [
-        character
-        for character in map(chr, range(first_code_point, first_code_point + UNICODE_PAGE_SIZE))
-        if WORD.match(character) and fold_text(character) == character and not character.isdigit()
-    ]
+class Edit(IntEnum):
+    """The corrections of a token, in the order of their results."""
+
+    TRANSPOSITION = auto()
+    INSERTION = auto()
+    DELETION = auto()
+    SUBSTITUTION = auto()
 
 
-def generate_corrections(token: str) -> list[str]:
-    """Return the transpositions, insertions, deletions and substitutions of `token`, in order."""
-    if CJK_RUN.match(token) or not MIN_CORRECTED_LENGTH <= len(token) <= MAX_CORRECTED_LENGTH:
-        return []
-    alphabet = list_alphabet(ord(min(token)) // UNICODE_PAGE_SIZE)
-    splits = [(token[:index], token[index:]) for index in range(len(token) + 1)]
-    words = [head + tail[1] + tail[0] + tail[2:] for head, tail in splits[:-2]]
-    words += [f"{head}{letter}{tail}" for head, tail in splits for letter in alphabet]
-    if len(token) >= MIN_REPLACED_LENGTH:
-        gaps = [(head, tail[1:]) for head, tail in splits[:-1]]
-        words += [f"{head}{letter}{tail}" for letter in ["", *alphabet] for head, tail in gaps]
-    return [word for word in dict.fromkeys(words) if not word.startswith(token)]
+def classify_edit(token: str, word: str) -> Edit | None:
+    """Return the one edit that turns `token` into `word`, unless `token` is a prefix of it."""
+    common_prefix_length = sum(takewhile(bool, map(eq, token, word)))
+    token_tail, word_tail = token[common_prefix_length:], word[common_prefix_length:]
+    if not token_tail or not is_correctable(token):
+        return None
+    if token_tail[1::-1] + token_tail[2:] == word_tail:
+        return Edit.TRANSPOSITION
+    if token_tail == word_tail[1:]:
+        return Edit.INSERTION
+    if len(token) < MIN_REPLACED_LENGTH:
+        return None
+    if token_tail[1:] == word_tail:
+        return Edit.DELETION
+    return Edit.SUBSTITUTION if token_tail[1:] == word_tail[1:] else None
+
+
+def select_corrections(token: str, words: Iterable[str]) -> list[str]:
+    corrections = [(edit, word) for word in words if (edit := classify_edit(token, word))]
+    return [word for _, word in sorted(corrections)]

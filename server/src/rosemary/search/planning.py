@@ -14,6 +14,8 @@ from uuid import UUID
 from pydantic import Field
 
 from rosemary.core.schemas import VerbatimText
+from rosemary.memorials.models import MAX_FULL_NAME_LENGTH
+from rosemary.search.corrections import select_corrections
 
 # Counting stops here; a term with this many rows is common.
 MAX_COUNTED_ROWS = 1000
@@ -29,11 +31,12 @@ class Position(NamedTuple):
     tier_index: int
     driver_index: Annotated[int, Field(ge=0)]
     token: VerbatimText
+    name_length: Annotated[int, Field(ge=0, le=MAX_FULL_NAME_LENGTH)]
     memorial_id: UUID
 
 
 class Scan(NamedTuple):
-    """The rows from `first_token` to `last_token` that follow (`start_token`, `start_id`)."""
+    """The rows from `first_token` to `last_token` whose key follows the `start_` fields."""
 
     tier_index: int
     driver_index: int
@@ -41,7 +44,8 @@ class Scan(NamedTuple):
     first_token: str
     last_token: str
     start_token: str
-    start_id: UUID
+    start_length: int = 0
+    start_id: UUID = MIN_UUID
 
 
 @dataclass(frozen=True)
@@ -60,12 +64,10 @@ class Term:
 @dataclass(frozen=True)
 class Tier:
     terms: list[Term]
-    length_marker: str | None = None
 
     def format_condition(self) -> str:
         """Return a tsquery. Tokens hold only letters, marks and digits, so none needs quoting."""
-        conditions = [term.format_condition() for term in self.terms]
-        return "&".join([*conditions, self.length_marker] if self.length_marker else conditions)
+        return "&".join(term.format_condition() for term in self.terms)
 
     def choose_driver(self) -> int:
         """Return the index of the rarest term; in a tie the last, which is usually a surname."""
@@ -80,23 +82,18 @@ def join_adjacent_tokens(tokens: list[str]) -> list[str]:
     return [first + second for first, second in pairwise(tokens)]
 
 
-def build_tiers(
-    row_counts: dict[str, int],
-    length_marker: str,
-    corrections: list[list[str]],
-    indexed_words: set[str],
-) -> list[Tier]:
+def build_tiers(row_counts: dict[str, int], similar_words: set[str]) -> list[Tier]:
     """Return the tiers, best first. The keys of `row_counts` are the query's tokens."""
     exact_terms = [Term([token], False, row_count) for token, row_count in row_counts.items()]
     prefix_terms = [Term([token], True, row_count) for token, row_count in row_counts.items()]
 
     def replace_terms(index: int, term_count: int, words: list[str]) -> Tier:
-        term = Term([word for word in words if word in indexed_words])
+        term = Term([word for word in words if word in similar_words])
         return Tier([*prefix_terms[:index], *prefix_terms[index + term_count :], term])
 
     joined_tokens = join_adjacent_tokens(list(row_counts))
+    corrections = [select_corrections(token, similar_words) for token in row_counts]
     return [
-        Tier(exact_terms, length_marker),
         Tier(exact_terms),
         Tier(prefix_terms),
         *(replace_terms(index, 2, [word]) for index, word in enumerate(joined_tokens)),
@@ -125,12 +122,16 @@ def plan_tier_scans(
     condition = tier.format_condition() + exclusions
     for word in driver.words:
         last_token = word + MAX_CHARACTER if driver.is_prefix else word
-        yield Scan(tier_index, driver_index, condition, word, last_token, word, MIN_UUID)
+        yield Scan(tier_index, driver_index, condition, word, last_token, word)
         condition += f"&!{word}"
 
 
 def resume_scans(scans: Iterator[Scan], position: Position) -> Iterator[Scan]:
     for scan in scans:
         if scan.first_token <= position.token <= scan.last_token:
-            yield scan._replace(start_token=position.token, start_id=position.memorial_id)
+            yield scan._replace(
+                start_token=position.token,
+                start_length=position.name_length,
+                start_id=position.memorial_id,
+            )
             yield from scans

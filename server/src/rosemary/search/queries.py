@@ -13,18 +13,25 @@ from sqlalchemy import (
     cast,
     func,
     literal_column,
-    or_,
     select,
     true,
+    tuple_,
 )
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import defer
 from sqlalchemy.types import TypeEngine
 
-from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial, NameToken, Visibility
+from rosemary.memorials.models import (
+    MEMORIAL_IS_AVAILABLE,
+    Memorial,
+    NameToken,
+    NameWord,
+    Visibility,
+)
 from rosemary.search.planning import MAX_CHARACTER, MAX_COUNTED_ROWS, Scan
 
 PAGE_SIZE = 20
+SCAN_FIELD_TYPES = (Integer, Integer, TSQUERY, Text, Text, Text, Integer, Uuid)
 
 
 def bind_array(name: str, item_type: type[TypeEngine[Any]]) -> ScalarSelect[Any]:
@@ -44,26 +51,26 @@ prefix_rows = (
     .correlate_except(NameToken)
     .subquery()
 )
-word = func.unnest(bind_array("words", Text), type_=Text).column_valued("word")
-word_row = select(NameToken.token).where(NameToken.token == word).limit(inline_constant(1))
+similar_words = select(NameWord.word).where(NameWord.variants.overlap(bind_array("variants", Text)))
 
-# Returns the bounded row count of each of `prefixes`, and those of `words` that are indexed.
+# Returns the bounded row count of each of `prefixes`, and the words that have one of `variants`.
 STATISTICS_QUERY = select(
     func.array(
         select(select(func.count()).select_from(prefix_rows).scalar_subquery())
         .select_from(prefix.scalar_alias)
         .scalar_subquery()
     ),
-    func.array(select(word).where(word_row.scalar_subquery().is_not(None)).scalar_subquery()),
+    func.array(similar_words.scalar_subquery()),
 )
 
 scans = (
-    func.unnest(*map(bind_array, Scan._fields, (Integer, Integer, TSQUERY, Text, Text, Text, Uuid)))
+    func.unnest(*map(bind_array, Scan._fields, SCAN_FIELD_TYPES))
     .table_valued(*Scan._fields, with_ordinality="scan_number")
     .render_derived("scans")
 )
+sort_key = (NameToken.token, NameToken.name_length, NameToken.memorial_id)
 matches = (
-    select(NameToken.token, NameToken.memorial_id)
+    select(*sort_key)
     .join(Memorial)
     .where(
         NameToken.token.between(scans.c.start_token, scans.c.last_token),
@@ -71,11 +78,11 @@ matches = (
         NameToken.death_year.between(bindparam("min_death_year"), bindparam("max_death_year")),
         NameToken.name_vector.bool_op("@@")(scans.c.condition),
         NameToken.previous_token < scans.c.first_token,
-        or_(NameToken.token > scans.c.start_token, NameToken.memorial_id > scans.c.start_id),
+        tuple_(*sort_key) > tuple_(scans.c.start_token, scans.c.start_length, scans.c.start_id),
         Memorial.visibility == Visibility.PUBLIC,
         MEMORIAL_IS_AVAILABLE,
     )
-    .order_by(NameToken.token, NameToken.memorial_id)
+    .order_by(*sort_key)
     .limit(inline_constant(PAGE_SIZE + 1))
     .correlate(scans)
     .lateral("matches")
@@ -87,7 +94,7 @@ MATCH_QUERY = (
     .select_from(scans)
     .join(matches, true())
     .join(Memorial, Memorial.id == matches.c.memorial_id)
-    .order_by(scans.c.scan_number, matches.c.token, matches.c.memorial_id)
+    .order_by(scans.c.scan_number, *matches.c)
     .limit(inline_constant(PAGE_SIZE + 1))
     .options(defer(Memorial.obituary, raiseload=True))
 )

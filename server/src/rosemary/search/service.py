@@ -5,8 +5,7 @@ from itertools import chain
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.memorials.models import Memorial
-from rosemary.memorials.name_tokens import build_length_marker, fold_text, tokenize_query
-from rosemary.search.corrections import generate_corrections
+from rosemary.memorials.name_tokens import list_deletion_variants, tokenize_query
 from rosemary.search.planning import Position, Scan, build_tiers, join_adjacent_tokens, plan_scans
 from rosemary.search.queries import MATCH_QUERY, PAGE_SIZE, STATISTICS_QUERY
 
@@ -21,23 +20,16 @@ class SearchQuery:
 
 
 async def plan_search(session: AsyncSession, name: str, position: Position | None) -> list[Scan]:
-    folded_name = fold_text(name)
-    tokens = tokenize_query(folded_name)[:MAX_QUERY_TOKENS]
+    tokens = tokenize_query(name)[:MAX_QUERY_TOKENS]
     if not tokens:
         return []
-    corrections = [generate_corrections(token) for token in tokens]
-    words = list(chain(join_adjacent_tokens(tokens), *corrections))
-    result = await session.execute(STATISTICS_QUERY, {"prefixes": tokens, "words": words})
-    row_counts, indexed_words = result.one()
+    variants = list(chain(join_adjacent_tokens(tokens), *map(list_deletion_variants, tokens)))
+    result = await session.execute(STATISTICS_QUERY, {"prefixes": tokens, "variants": variants})
+    row_counts, similar_words = result.one()
     if position is not None:
         # The scan to resume must be planned even if its last row was deleted meanwhile.
-        indexed_words.append(position.token)
-    tiers = build_tiers(
-        dict(zip(tokens, row_counts, strict=True)),
-        build_length_marker(folded_name),
-        corrections,
-        set(indexed_words),
-    )
+        similar_words += tokenize_query(position.token)
+    tiers = build_tiers(dict(zip(tokens, row_counts, strict=True)), set(similar_words))
     return list(plan_scans(tiers, position))
 
 
@@ -63,4 +55,6 @@ async def find_memorials(
     if len(rows) <= PAGE_SIZE:
         return memorials, None
     memorial, tier_index, driver_index, token = rows[PAGE_SIZE - 1]
-    return memorials, Position(tier_index, driver_index, token, memorial.id)
+    return memorials, Position(
+        tier_index, driver_index, token, len(memorial.full_name), memorial.id
+    )
