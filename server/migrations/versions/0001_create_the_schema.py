@@ -36,6 +36,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_run_at"), "jobs", ["run_at"], unique=False)
     op.create_table(
+        "name_words",
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("variants", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_name_words")),
+    )
+    op.create_index(
+        op.f("ix_name_words_variants"),
+        "name_words",
+        ["variants"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
         "plaque_products",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -616,6 +630,7 @@ def upgrade() -> None:
         sa.Column("token", sa.Text(collation="C"), nullable=False),
         sa.Column("previous_token", sa.Text(collation="C"), nullable=False),
         sa.Column("name_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("name_length", sa.SmallInteger(), nullable=False),
         sa.Column("birth_year", sa.SmallInteger(), nullable=False),
         sa.Column("death_year", sa.SmallInteger(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -629,7 +644,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_name_tokens_token",
         "name_tokens",
-        ["token", "memorial_id", "birth_year", "death_year"],
+        ["token", "name_length", "memorial_id", "birth_year", "death_year"],
         unique=False,
         postgresql_include=["previous_token", "name_vector"],
     )

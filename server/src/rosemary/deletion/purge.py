@@ -15,8 +15,9 @@ from rosemary.core.settings import Settings
 from rosemary.core.storage import enqueue_file_deletion
 from rosemary.core.tasks import SEND_MAIL_JOB
 from rosemary.deletion.accounts import delete_owned_memorials
-from rosemary.invites.models import Invite
+from rosemary.invites.membership import delete_user_invites
 from rosemary.memorials.models import Memorial
+from rosemary.memorials.name_index import replace_token_rows
 from rosemary.memorials.succession import Succession
 from rosemary.orders.anonymization import anonymize_user_orders
 
@@ -35,12 +36,12 @@ async def purge_memorial(session: AsyncSession, memorial_id: UUID) -> None:
     """Delete the memorial's rows and files, unless it was restored or claimed meanwhile."""
     # The conditions are checked in a later statement, whose snapshot follows the lock.
     await session.execute(select(Memorial.id).where(Memorial.id == memorial_id).with_for_update())
-    purged_id = await session.scalar(
-        delete(Memorial)
-        .where(Memorial.id == memorial_id, build_expiry_condition(Memorial), ~PURGE_IS_POSTPONED)
-        .returning(Memorial.id)
+    is_due = exists().where(
+        Memorial.id == memorial_id, build_expiry_condition(Memorial), ~PURGE_IS_POSTPONED
     )
-    if purged_id is not None:
+    if await session.scalar(select(is_due)):
+        await replace_token_rows(session, memorial_id, [])
+        await session.execute(delete(Memorial).where(Memorial.id == memorial_id))
         enqueue_file_deletion(session, memorial_id)
 
 
@@ -65,7 +66,7 @@ async def purge_account(session: AsyncSession, settings: Settings, user_id: UUID
     await anonymize_user_orders(session, user_id)
     # An unverified address may be someone else's, and so may the invites and mail to it.
     if user.email_verified:
-        await session.execute(delete(Invite).where(Invite.email == user.email))
+        await delete_user_invites(session, user)
         await session.execute(
             delete(Job).where(
                 Job.name == SEND_MAIL_JOB.name, Job.payload["recipient"].astext == user.email
