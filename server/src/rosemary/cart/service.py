@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +14,7 @@ from rosemary.memorials.access import Permission, require_permission
 from rosemary.memorials.slugs import build_memorial_link
 from rosemary.plaques.layout import PlaqueDesign, compute_layout
 from rosemary.plaques.products import build_sample_design, get_active_product
+from rosemary.plaques.qr_codes import preload_qr_code
 from rosemary.plaques.schemas import PlaqueLayout
 
 MAX_LINE_COUNT = 20
@@ -35,7 +35,9 @@ async def compute_requested_layout(
         access = await require_permission(session, request.memorial_id, user_id, Permission.VIEW)
         link = build_memorial_link(settings, access.qr_slug)
         design = PlaqueDesign(*options, link, access.qr_slug)
-    return await run_in_threadpool(compute_layout, design)
+    # Apart from encoding the QR code, a layout takes no longer than a switch to a thread.
+    await preload_qr_code(design.link, design.material.is_dark)
+    return compute_layout(design)
 
 
 async def add_cart_item(

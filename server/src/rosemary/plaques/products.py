@@ -1,5 +1,6 @@
 """Products as the shop lists them."""
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.settings import Settings
@@ -18,11 +19,14 @@ from rosemary.plaques.shaping import PlaqueFont
 SAMPLE_TEXT = "Ada Quill\n1938 – 2024\nForever loved"
 # U is not in the slug alphabet, so no memorial can have this slug.
 SAMPLE_SLUG = "YOURCODE"
+ACTIVE_PRODUCT_QUERY = select(PlaqueProduct).where(
+    PlaqueProduct.id == bindparam("product_id"), PlaqueProduct.active
+)
 
 
 async def get_active_product(session: AsyncSession, product_id: str) -> PlaqueProduct:
-    product = await session.get(PlaqueProduct, product_id)
-    if product is None or not product.active:
+    product = await session.scalar(ACTIVE_PRODUCT_QUERY, {"product_id": product_id})
+    if product is None:
         raise ProductUnavailableError(f"Product {product_id} is not on sale.", field="productId")
     return product
 
