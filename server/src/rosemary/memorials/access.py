@@ -14,6 +14,7 @@ from rosemary.memorials.errors import (
     MemorialPrivateError,
     MemorialRemovedError,
 )
+from rosemary.memorials.locking import lock_memorial_row
 from rosemary.memorials.models import IssuedSlug, MemberRole, Memorial, MemorialMember, Visibility
 from rosemary.memorials.slugs import normalize_slug
 from rosemary.subscriptions.entitlement import has_plus
@@ -114,8 +115,6 @@ async def lock_memorial(
 
     Checking under the lock means that a concurrent revocation, transfer or deletion is seen.
     """
-    await session.execute(
-        select(Memorial.id).where(Memorial.id == memorial_id).with_for_update(key_share=True)
-    )
+    memorial = await lock_memorial_row(session, memorial_id)
     await require_permission(session, memorial_id, user_id, permission)
-    return await session.get_one(Memorial, memorial_id, populate_existing=True)
+    return memorial

@@ -47,7 +47,7 @@ main { flex: 1 }
 
 .hero { position: relative; isolation: isolate; overflow: hidden; padding: 28px 20px; background: var(--hero); color: var(--onHero); text-align: center }
 .hero-card { border-radius: var(--heroRadius) var(--smallRadius) }
-.hero :is(h1, p) { max-width: 28em; margin: 8px auto 0 }
+.hero :is(h1, p) { max-width: 28em; margin: 8px auto 0; text-wrap: balance }
 .hero .overline { color: var(--heroAccent) }
 .hero a { color: inherit; outline-color: var(--heroAccent) }
 .hero-sprig { position: absolute; z-index: -1; bottom: 20px; left: -70px; height: 240px; aspect-ratio: .6; fill: var(--onHero); opacity: .07; transform: rotate(18deg); transform-origin: bottom }

@@ -2,7 +2,7 @@ html { scroll-padding-top: 52px }
 .memorial { width: 100%; max-width: 42.5rem; margin: 0 auto; padding: 0 20px 20px }
 .memorial > section { padding: 20px 0 }
 .multiline { white-space: pre-line }
-.cards { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px }
+.cards:not(:empty) { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px }
 .section-heading, figcaption { display: flex; align-items: baseline; justify-content: space-between; gap: 12px }
 .section-heading { margin-bottom: 12px }
 figcaption > :first-child { min-width: 0 }
@@ -60,6 +60,7 @@ figcaption > :first-child { min-width: 0 }
 .tiles img { position: absolute; width: 100%; height: 100%; border-radius: inherit; object-fit: cover; color: transparent }
 audio { display: block; width: 100%; height: 44px }
 .recording audio { margin-top: 12px }
+audio::-webkit-media-controls-enclosure { background: var(--primaryMuted) }
 .video { overflow: hidden; padding: 0 }
 .video div { position: relative; width: 100%; min-height: 150px; max-height: 70vh; background: {{ tokens.fixedColors.mediaBackground }} }
 .video :is(img, video) { position: absolute; width: 100%; height: 100%; object-fit: contain }
@@ -69,7 +70,8 @@ audio { display: block; width: 100%; height: 44px }
 .viewer:target { display: grid; visibility: visible }
 {# Hiding the page keeps keyboard focus and screen readers inside the open viewer. #}
 body:has(.viewer:target) { visibility: hidden; overflow: hidden }
-.viewer picture { position: relative; grid-area: photo }
+.viewer picture { position: relative; grid-area: photo; background: var(--smallImage) center / contain no-repeat }
+@media (scripting: none) { .viewer img { content: var(--largeImage) } }
 .viewer img { position: absolute; width: 100%; height: 100%; object-fit: contain; color: transparent }
 .viewer p { grid-area: caption; justify-self: center; max-width: min(100%, 42rem); padding: 16px 20px 0; text-align: center }
 .viewer a { margin: 16px }
@@ -82,9 +84,9 @@ body:has(.viewer:target) { visibility: hidden; overflow: hidden }
 .comment h3 { font: 600 1rem/1.4 var(--sans) }
 .comment > p { margin-top: 10px }
 .initial { display: grid; place-items: center; width: 40px; height: 40px; padding-top: 3px; border-radius: 50%; color: {{ tokens.colors.light.onHero }}; font: 20px/1 var(--serif) }
-.comment-prompt { margin-top: 20px; padding: 28px 20px 20px; border-radius: var(--heroRadius) var(--smallRadius); background: var(--primaryMuted); text-align: center; scroll-margin-top: 20px }
+.comment-prompt { margin-top: 12px; padding: 28px 20px 20px; border-radius: var(--heroRadius) var(--smallRadius); background: var(--primaryMuted); text-align: center; scroll-margin-top: 20px }
 .comment-prompt .sprig { height: 44px }
-.comment-prompt :is(h3, p) { max-width: 24rem; margin: 8px auto 0 }
+.comment-prompt :is(h3, p) { max-width: 24rem; margin: 8px auto 0; text-wrap: balance }
 .comment-prompt .actions { max-width: 24rem; margin-inline: auto }
 
 @media (min-width: 48rem) {

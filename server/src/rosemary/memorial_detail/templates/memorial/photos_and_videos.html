@@ -29,7 +29,12 @@
 {% for item in photos %}
 <div class="viewer" id="photo-{{ loop.index }}" role="dialog" aria-label="Photo {{ loop.index }}" tabindex="-1">
 <a class="icon-button close" href="#tile-{{ loop.index }}" aria-label="Close">{{ icon("close") }}</a>
-<picture><source media="(max-width: 30rem)" srcset="{{ item.image.medium_url }}"><img loading="lazy" src="{{ item.image.large_url }}" alt="Photo {{ loop.index }}"></picture>
+<picture style="--smallImage: url('{{ item.image.small_url }}'); --largeImage: url('{{ item.image.large_url }}')">
+{# With scripting off, browsers ignore loading="lazy", so the style sheet loads the large image. #}
+<source media="(scripting: none)" srcset="{{ item.image.small_url }}">
+<source media="(max-width: 30rem)" srcset="{{ item.image.medium_url }}">
+<img loading="lazy" src="{{ item.image.large_url }}" alt="Photo {{ loop.index }}">
+</picture>
 {% if item.caption %}<p class="reading multiline" dir="auto">{{ item.caption }}</p>{% endif %}
 {% if not loop.first %}<a class="icon-button previous" href="#photo-{{ loop.index - 1 }}" aria-label="Previous photo">{{ icon("previous") }}</a>{% endif %}
 {% if not loop.last or next_page_url %}<a class="icon-button next" href="{{ next_page_url ~ '#photo-1' if loop.last else '#photo-' ~ (loop.index + 1) }}" aria-label="Next photo">{{ icon("next") }}</a>{% endif %}
