@@ -12,17 +12,18 @@
 {% block head %}{% endblock %}
 <link rel="icon" href="{{ build_static_url('icon.svg') }}">
 <link rel="apple-touch-icon" href="{{ build_static_url('icon.png') }}">
-{% block preload %}
-{% for file_name in ("newsreader-normal-latin.woff2", "ibm-plex-mono-latin.woff2") %}
-<link rel="preload" as="font" href="{{ build_static_url(file_name) }}" crossorigin>
-{% endfor %}
-{% endblock %}
 <style>
 {% include "page.css" %}
 {% block styles %}{% endblock %}
 </style>
 </head>
 <body>
+{# In the head, a font preload would delay Chromium's first paint. #}
+{% block preload %}
+{% for file_name in ("newsreader-normal-latin.woff2", "ibm-plex-mono-latin.woff2") %}
+<link rel="preload" as="font" href="{{ build_static_url(file_name) }}" crossorigin>
+{% endfor %}
+{% endblock %}
 <svg class="definitions" aria-hidden="true"><path id="sprig" d="{{ tokens.sprig.path }}"/></svg>
 {% block header %}
 <header class="site-header"><a class="wordmark" href="{{ link_origin }}/">{{ sprig() }}Rosemary</a></header>

@@ -2,7 +2,7 @@ html { scroll-padding-top: 52px }
 .memorial { width: 100%; max-width: 42.5rem; margin: 0 auto; padding: 0 20px 20px }
 .memorial > section { padding: 20px 0 }
 .multiline { white-space: pre-line }
-.cards:not(:empty) { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px }
+.cards { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px }
 .section-heading, figcaption { display: flex; align-items: baseline; justify-content: space-between; gap: 12px }
 .section-heading { margin-bottom: 12px }
 figcaption > :first-child { min-width: 0 }
