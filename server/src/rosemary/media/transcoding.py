@@ -12,7 +12,9 @@ from rosemary.media.sizes import Size, calculate_rendition_size
 
 MAX_VIDEO_BIT_RATE = 4_000_000
 H264_ARGUMENTS = (
-    *("-c:v", "libx264", "-preset", "veryfast", "-crf", "22", "-fpsmax", "60"),
+    *("-c:v", "libx264", "-preset", "superfast", "-crf", "22", "-fpsmax", "60"),
+    # The preset disables macroblock-tree rate control, which keeps the file small at little cost.
+    *("-mbtree", "1", "-rc-lookahead", "10"),
     *("-maxrate", str(MAX_VIDEO_BIT_RATE), "-bufsize", str(2 * MAX_VIDEO_BIT_RATE)),
 )
 # NAL unit type 6 is SEI, where camcorders store GPS positions.
