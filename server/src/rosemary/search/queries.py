@@ -7,18 +7,20 @@ from sqlalchemy import (
     ColumnClause,
     Integer,
     ScalarSelect,
+    SmallInteger,
     Text,
     Uuid,
     bindparam,
     cast,
     func,
     literal_column,
+    or_,
     select,
     true,
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import TSQUERY
-from sqlalchemy.orm import defer
+from sqlalchemy.orm import load_only
 from sqlalchemy.types import TypeEngine
 
 from rosemary.memorials.models import (
@@ -28,15 +30,24 @@ from rosemary.memorials.models import (
     NameWord,
     Visibility,
 )
+from rosemary.memorials.schemas import MemorialIdentity
 from rosemary.search.planning import MAX_CHARACTER, MAX_COUNTED_ROWS, Scan
 
 PAGE_SIZE = 20
 SCAN_FIELD_TYPES = (Integer, Integer, TSQUERY, Text, Text, Text, Integer, Uuid)
 
 
+def bind_value(name: str, value_type: TypeEngine[Any]) -> ScalarSelect[Any]:
+    """Hide a parameter's value from the planner, so that PostgreSQL reuses one generic plan."""
+    return select(cast(bindparam(name), value_type)).scalar_subquery()
+
+
 def bind_array(name: str, item_type: type[TypeEngine[Any]]) -> ScalarSelect[Any]:
-    """Hide the array's length in a subquery, so that PostgreSQL reuses one generic plan."""
-    return select(cast(bindparam(name), ARRAY(item_type))).scalar_subquery()
+    return bind_value(name, ARRAY(item_type, dimensions=1))
+
+
+def bind_range(name: str) -> tuple[ScalarSelect[int], ScalarSelect[int]]:
+    return bind_value(f"min_{name}", SmallInteger()), bind_value(f"max_{name}", SmallInteger())
 
 
 def inline_constant(value: int) -> ColumnClause[int]:
@@ -74,11 +85,14 @@ matches = (
     .join(Memorial)
     .where(
         NameToken.token.between(scans.c.start_token, scans.c.last_token),
-        NameToken.birth_year.between(bindparam("min_birth_year"), bindparam("max_birth_year")),
-        NameToken.death_year.between(bindparam("min_death_year"), bindparam("max_death_year")),
+        NameToken.birth_year.between(*bind_range("birth_year")),
+        NameToken.death_year.between(*bind_range("death_year")),
         NameToken.name_vector.bool_op("@@")(scans.c.condition),
         NameToken.previous_token < scans.c.first_token,
-        tuple_(*sort_key) > tuple_(scans.c.start_token, scans.c.start_length, scans.c.start_id),
+        or_(
+            NameToken.token > scans.c.start_token,
+            tuple_(*sort_key[1:]) > tuple_(scans.c.start_length, scans.c.start_id),
+        ),
         Memorial.visibility == Visibility.PUBLIC,
         MEMORIAL_IS_AVAILABLE,
     )
@@ -88,13 +102,21 @@ matches = (
     .lateral("matches")
 )
 
+# A lateral join keeps the order of each scan's rows. Naming their key here would add a sort, which
+# reads into the next scan even when the page is full.
+page = (
+    select(scans.c.scan_number, scans.c.tier_index, scans.c.driver_index, matches)
+    .join_from(scans, matches, true())
+    .order_by(scans.c.scan_number)
+    .limit(inline_constant(PAGE_SIZE + 1))
+    .subquery("page")
+)
+summary_columns = [getattr(Memorial, name) for name in MemorialIdentity.model_fields]
+
 # Takes one array for each field of `Scan`, and runs the scans in order until the page is full.
 MATCH_QUERY = (
-    select(Memorial, scans.c.tier_index, scans.c.driver_index, matches.c.token)
-    .select_from(scans)
-    .join(matches, true())
-    .join(Memorial, Memorial.id == matches.c.memorial_id)
-    .order_by(scans.c.scan_number, *matches.c)
-    .limit(inline_constant(PAGE_SIZE + 1))
-    .options(defer(Memorial.obituary, raiseload=True))
+    select(Memorial, page.c.tier_index, page.c.driver_index, page.c.token)
+    .join_from(page, Memorial, Memorial.id == page.c.memorial_id)
+    .order_by(page.c.scan_number, page.c.token, page.c.name_length, page.c.memorial_id)
+    .options(load_only(*summary_columns, Memorial.photo_placeholder))
 )

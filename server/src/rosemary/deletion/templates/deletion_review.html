@@ -1,6 +1,7 @@
 {% extends "page.html" %}
 {% block title %}Before you go{% endblock %}
 {% block styles %}
+.actions > * { flex-basis: 12rem }
 .memorials { padding-block: 0; list-style: none }
 .memorials li { display: grid; gap: 4px; margin: 0; padding: 16px 0; overflow-wrap: anywhere }
 .memorials li + li { border-top: 1px solid var(--border) }
@@ -26,7 +27,7 @@
 </li>
 {% endfor %}
 </ul>
-<p class="notice">Would your family like to keep a memorial? In the app you can download a copy of it first, or hand it over to someone you’ve invited, so its QR code keeps working.</p>
+<p class="notice">Would your family like to keep a memorial? In the app you can hand it over to someone you’ve invited, and its QR code will keep working. You can also download a copy there first.</p>
 {% endif %}
 {% if preview.plus_status == "active" %}
 <h2>Cancel Plus as well</h2>
