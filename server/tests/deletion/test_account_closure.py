@@ -1,3 +1,4 @@
+import asyncio
 from datetime import datetime, timedelta
 
 from rosemary.core.database import get_current_time
@@ -33,6 +34,27 @@ async def test_closure_removes_memorials_at_once(client, owner, public_memorial,
     await close_account(owner)
 
     assert (await client.get(f"/memorials/{public_memorial.id}")).status_code == 404
+
+
+async def test_no_concurrently_created_memorial_stays_available(
+    client, owner, close_account, search_names
+):
+    body = {
+        "fullName": "Ada Quill",
+        "birthDate": "1938-03-14",
+        "passingDate": "2024-11-02",
+        "visibility": "public",
+    }
+
+    async def create_memorials_until_refused():
+        while (await client.post("/memorials", json=body, headers=owner.headers)).is_success:
+            pass
+
+    await asyncio.gather(
+        close_account(owner), *(create_memorials_until_refused() for _ in range(3))
+    )
+
+    assert await search_names("ada") == []
 
 
 async def test_login_to_closed_account_gives_the_purge_time(client, user, close_account):

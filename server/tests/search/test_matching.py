@@ -1,4 +1,6 @@
 # ruff: noqa: RUF001 (names in other scripts are the subject of these tests)
+from random import Random
+
 import pytest
 
 
@@ -114,6 +116,15 @@ async def test_longest_name_is_searchable(create_public_memorials, search_names,
     await create_public_memorials(full_name)
 
     assert await search_names(full_name) == [full_name]
+
+
+async def test_name_in_any_script_finds_itself(create_public_memorials, search_names):
+    random = Random(0)
+    letters = [chr(code_point) for code_point in range(0x21, 0x3400)]
+    names = ["".join(random.choices(letters, k=12)) + "x" for _ in range(25)]
+
+    for memorial in await create_public_memorials(*names):
+        assert memorial.full_name in await search_names(memorial.full_name)
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.errors import UnauthenticatedError
@@ -16,6 +16,15 @@ from rosemary.core.settings import Settings
 JWT_ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=180)
 RENEWAL_INTERVAL = timedelta(days=1)
+TOKEN_USER_QUERY = (
+    select(User, AuthToken.expires_at)
+    .join(AuthToken)
+    .where(
+        AuthToken.id == bindparam("token_id"),
+        AuthToken.expires_at > bindparam("now"),
+        User.deleted_at.is_(None),
+    )
+)
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -43,11 +52,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     """Return the user of `token` and renew its lifetime."""
     token_id = decode_token_id(settings, token)
     now = get_current_time()
-    result = await session.execute(
-        select(User, AuthToken.expires_at)
-        .join(AuthToken)
-        .where(AuthToken.id == token_id, AuthToken.expires_at > now, User.deleted_at.is_(None))
-    )
+    result = await session.execute(TOKEN_USER_QUERY, {"token_id": token_id, "now": now})
     row = result.one_or_none()
     if row is None:
         raise UnauthenticatedError("The bearer token is expired or revoked.")
