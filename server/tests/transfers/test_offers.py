@@ -1,0 +1,201 @@
+import asyncio
+
+import pytest
+from sqlalchemy import update
+
+from rosemary.accounts.models import User
+from rosemary.core.database import get_current_time
+from rosemary.memorials.models import MemberRole
+
+
+async def test_offer_is_mailed_once(member, create_offer, inbox):
+    await create_offer(member)
+    await create_offer(member)
+
+    [mail] = inbox.list_mail(member.email)
+    assert mail.subject == "Will you look after the memorial for Ada Quill?"
+
+
+async def test_offer_is_listed_for_both_parties(owner, member, create_offer, list_transfers):
+    await create_offer(member)
+
+    [received], [sent] = await list_transfers(member), await list_transfers(owner)
+
+    assert (received["kind"], received["isIncoming"]) == ("offer", True)
+    assert (sent["kind"], sent["isIncoming"]) == ("offer", False)
+
+
+async def test_accepting_makes_the_former_owner_an_editor(
+    owner, member, create_offer, accept_offer, get_role
+):
+    await create_offer(member)
+
+    await accept_offer(member)
+
+    assert (await get_role(member), await get_role(owner)) == ("owner", "editor")
+
+
+async def test_slug_opens_the_memorial_after_a_transfer(
+    client, private_memorial, member, create_offer, accept_offer
+):
+    await create_offer(member)
+    await accept_offer(member)
+
+    path = f"/memorials/by-slug/{private_memorial.qr_slug}"
+    response = await client.get(path, headers=member.headers)
+
+    assert response.json()["ownerId"] == str(member.id)
+
+
+async def test_new_owner_can_revoke_the_former_owner(
+    client, memorial_path, owner, member, create_offer, accept_offer
+):
+    await create_offer(member)
+    await accept_offer(member)
+    invites = await client.get(f"{memorial_path}/invites", headers=member.headers)
+
+    await client.delete(f"/invites/{invites.json()['items'][0]['id']}", headers=member.headers)
+
+    assert (await client.get(memorial_path, headers=owner.headers)).status_code == 403
+
+
+async def test_double_tap_on_accept_succeeds_twice(member, create_offer, accept_offer):
+    await create_offer(member)
+
+    responses = await asyncio.gather(accept_offer(member), accept_offer(member))
+
+    assert [response.status_code for response in responses] == [204, 204]
+
+
+async def test_exactly_one_of_accept_and_cancel_succeeds(
+    client, memorial_path, owner, member, create_offer, accept_offer
+):
+    await create_offer(member)
+
+    responses = await asyncio.gather(
+        accept_offer(member),
+        client.delete(f"{memorial_path}/transfer-offer", headers=owner.headers),
+    )
+
+    assert sum(response.is_success for response in responses) == 1
+
+
+async def test_new_offer_replaces_the_earlier_one(
+    private_memorial, member, create_member, create_offer, accept_offer
+):
+    await create_offer(member)
+    await create_offer(await create_member(private_memorial))
+
+    response = await accept_offer(member)
+
+    assert response.json()["code"] == "transfer_offer_not_found"
+
+
+async def test_declining_ends_the_offer_and_tells_the_owner(
+    client, memorial_path, owner, member, create_offer, get_ownership, inbox
+):
+    await create_offer(member)
+
+    await client.post(f"{memorial_path}/transfer-offer/decline", headers=member.headers)
+
+    assert (await get_ownership(owner))["offer"] is None
+    assert "has declined" in inbox.list_mail(owner.email)[0].text
+
+
+async def test_offer_needs_an_invited_member(owner, user, create_offer):
+    responses = [await create_offer(user), await create_offer(owner)]
+
+    assert {response.json()["code"] for response in responses} == {"recipient_not_member"}
+
+
+async def test_closed_account_gets_no_offer(member, create_offer, execute_statement):
+    await execute_statement(
+        update(User).where(User.id == member.id).values(deleted_at=get_current_time())
+    )
+
+    assert (await create_offer(member)).json()["code"] == "recipient_not_member"
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("PUT", "transfer-offer"),
+        ("DELETE", "transfer-offer"),
+        ("PUT", "successor"),
+        ("DELETE", "successor"),
+        ("POST", "claim/decline"),
+    ],
+)
+async def test_editor_cannot_manage_ownership(
+    client, private_memorial, memorial_path, create_member, method, path
+):
+    editor = await create_member(private_memorial, MemberRole.EDITOR)
+
+    response = await client.request(
+        method, f"{memorial_path}/{path}", json={"userId": str(editor.id)}, headers=editor.headers
+    )
+
+    assert response.json()["code"] == "forbidden"
+
+
+async def test_other_members_see_neither_offer_nor_successor(
+    private_memorial, successor, create_member, create_offer, get_ownership, list_transfers
+):
+    await create_offer(successor)
+    other_member = await create_member(private_memorial)
+
+    ownership = await get_ownership(other_member)
+
+    assert (ownership["offer"], ownership["succession"]) == (None, None)
+    assert await list_transfers(other_member) == []
+
+
+async def test_non_member_cannot_see_who_owns_a_public_memorial(client, public_memorial, user):
+    response = await client.get(f"/memorials/{public_memorial.id}/ownership", headers=user.headers)
+
+    assert response.json()["code"] == "forbidden"
+
+
+async def test_transfer_cancels_the_claim_of_another_member(
+    private_memorial, claimant, create_member, create_offer, accept_offer, list_transfers
+):
+    recipient = await create_member(private_memorial)
+    await create_offer(recipient)
+
+    await accept_offer(recipient)
+
+    assert await list_transfers(claimant) == []
+
+
+async def test_revoking_an_invite_cancels_its_offer_nomination_and_claim(
+    client,
+    private_memorial,
+    owner,
+    user,
+    create_accepted_invite,
+    create_offer,
+    nominate_successor,
+    start_claim,
+    list_transfers,
+):
+    invite = await create_accepted_invite(private_memorial, user)
+    for send_request in (create_offer, nominate_successor, start_claim):
+        (await send_request(user)).raise_for_status()
+
+    await client.delete(f"/invites/{invite['id']}", headers=owner.headers)
+
+    assert await list_transfers(owner) == []
+
+
+async def test_media_above_the_new_owners_quota_stays_visible(
+    client, private_memorial, memorial_path, member, create_media_item, create_offer, accept_offer
+):
+    for _ in range(4):
+        await create_media_item(private_memorial, "video")
+    await create_offer(member)
+
+    await accept_offer(member)
+
+    memorial = (await client.get(memorial_path, headers=member.headers)).json()
+    assert (memorial["role"], memorial["plusEnabled"]) == ("owner", False)
+    assert len(memorial["gallery"]["items"]) == 4
