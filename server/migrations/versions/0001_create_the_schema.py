@@ -781,6 +781,23 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "export_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("memorial_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["memorial_id", "owner_id"],
+            ["memorial_members.memorial_id", "memorial_members.user_id"],
+            name=op.f("fk_export_links_memorial_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_export_links")),
+    )
+    op.create_index(
+        op.f("ix_export_links_memorial_id"), "export_links", ["memorial_id"], unique=False
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("memorial_id", sa.Uuid(), nullable=False),
