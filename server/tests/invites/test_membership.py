@@ -25,6 +25,18 @@ async def test_revoking_ends_access(client, memorial_url, owner, user, invite):
     assert (await client.get(memorial_url, headers=user.headers)).status_code == 403
 
 
+async def test_revoking_ends_media_urls(
+    client, private_memorial, memorial_url, owner, user, invite, create_media_item
+):
+    await create_media_item(private_memorial)
+    [item] = (await client.get(memorial_url, headers=user.headers)).json()["gallery"]["items"]
+    response_before = await client.get(item["url"])
+
+    await client.delete(f"/invites/{invite['id']}", headers=owner.headers)
+
+    assert (response_before.status_code, (await client.get(item["url"])).status_code) == (200, 403)
+
+
 async def test_revoking_refreshes_memorial_and_home(
     client, owner, user, invite, record_published_events
 ):

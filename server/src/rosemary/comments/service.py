@@ -29,7 +29,8 @@ async def create_comment(
     if comment := await session.get(Comment, comment_id):
         return comment
     is_moderator = author.id in await list_moderator_ids(session, memorial_id)
-    if not is_moderator and await session.get(BlockedAuthor, (memorial_id, author.id)):
+    blocked_author = await session.get(BlockedAuthor, (memorial_id, author.id))
+    if blocked_author and not is_moderator:
         raise AuthorBlockedError(f"User {author.id} is blocked on memorial {memorial_id}.")
     await count_attempt(session, NEW_COMMENTS_PER_USER, author.id)
     comment = Comment(

@@ -46,7 +46,7 @@ class ReportedContent(ContentSummary):
 
 @dataclass(frozen=True)
 class TakenDownContent(ContentSummary):
-    taken_down_at: datetime
+    taken_down_at: datetime | None
 
 
 def build_open_report_filter(memorial_id: UUID, comment_id: UUID | None) -> ColumnElement[bool]:

@@ -6,7 +6,7 @@
 {% block title %}Review a tribute{% endblock %}
 {% block content %}
 {% call heading("Review", "A tribute to " ~ memorial.full_name) %}
-{% if comment.is_taken_down %}<span class="badge problem">Taken down</span>{% else %}<span class="badge">{{ comment_status_labels[comment.status] }}</span>{% endif %}
+{% if comment.is_taken_down %}<span class="badge danger">Taken down</span>{% else %}<span class="badge">{{ comment_status_labels[comment.status] }}</span>{% endif %}
 {% endcall %}
 <div class="columns">
   <article class="card">
@@ -16,6 +16,6 @@
     </div>
     <p class="reading user-text" dir="auto">{{ comment.text }}</p>
   </article>
-  {{ review_sidebar("/staff/comments/" ~ comment.id, "tribute", comment.is_taken_down, "It disappears at once and cannot be approved again.") }}
+  {{ review_sidebar("/staff/comments/" ~ comment.id, "tribute", comment.is_taken_down, "It disappears at once, and the family cannot approve it again.") }}
 </div>
 {% endblock %}

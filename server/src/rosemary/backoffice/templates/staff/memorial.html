@@ -5,8 +5,8 @@
 {% block title %}Review a memorial{% endblock %}
 {% block content %}
 {% call heading("Review · " ~ memorial.qr_slug, memorial.full_name) %}
-{% if memorial.taken_down_at %}<span class="badge problem">Taken down</span>
-{% elif memorial.deleted_at %}<span class="badge attention">Deleted by its owner</span>
+{% if memorial.taken_down_at %}<span class="badge danger">Taken down</span>
+{% elif memorial.deleted_at %}<span class="badge warning">Deleted by its owner</span>
 {% else %}<span class="badge">{{ memorial.visibility|capitalize }}</span>{% endif %}
 {% endcall %}
 <div class="columns">

@@ -5,7 +5,7 @@
 {% block title %}Order {{ order.number }}{% endblock %}
 {% block content %}
 {% call heading(order.created_at|format_time, "Order " ~ order.number) %}
-<span class="badge{{ ' problem' if order.status in ('cancelled', 'payment_failed') else '' }}">{{ order_status_labels[order.status] }}</span>
+<span class="badge{{ ' danger' if order.status in ('cancelled', 'payment_failed') else '' }}">{{ order_status_labels[order.status] }}</span>
 {% endcall %}
 {% if has_conflict is defined %}<p class="error" role="alert">This order’s status had already changed, so nothing more was done. It is shown as it stands now.</p>{% endif %}
 {% if order.cancellation_reason %}<p class="notice">{{ cancellation_messages[order.cancellation_reason] }} Do not make or send it.</p>{% endif %}
@@ -27,8 +27,8 @@
         <dt>Shipping</dt><dd>{{ order.shipping_cents|format_amount(order.currency) }}</dd>
         <dt>Total</dt><dd><strong>{{ order.total_cents|format_amount(order.currency) }}</strong></dd>
         {% if order.refund_status %}<dt>Refund</dt><dd>{{ refund_status_labels[order.refund_status] }}</dd>{% endif %}
-        {% if order.payment_id %}<dt>Reference</dt><dd class="identifier">{{ order.payment_id }}</dd>{% endif %}
       </dl>
+      {% if order.payment_id %}<p class="caption divided">Card processor’s reference<br><span class="identifier">{{ order.payment_id }}</span></p>{% endif %}
     </section>
     <section class="card">
       <h2 class="overline">History</h2>

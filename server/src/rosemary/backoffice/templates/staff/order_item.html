@@ -1,5 +1,5 @@
 <article class="card">
-  <div class="heading"><h2>{{ item.product_name }}</h2><span class="badge attention">Quantity {{ item.quantity }}</span></div>
+  <div class="heading"><h2>{{ item.product_name }}</h2><span class="badge warning">Quantity {{ item.quantity }}</span></div>
   {% if item.proof_svg %}
   <div class="proof"><img src="data:image/svg+xml,{{ item.proof_svg|urlencode }}" alt="The proof that the buyer confirmed"></div>
   <h3 class="overline">Engraved exactly as written</h3>

@@ -10,7 +10,7 @@
 {% if result in decision_messages %}<p class="notice" role="status">{{ decision_messages[result] }}</p>{% endif %}
 {% call(row) table(rows, ["Kind", "Memorial", "Reasons", "Reports", "First reported"], "No reports waiting", pagination) %}
   {{ content_cells(row) }}
-  <td>{% for reason in row.reasons|unique|sort %}<p>{{ report_reason_labels[reason] }}</p>{% endfor %}</td>
+  <td class="reasons">{% for reason in row.reasons|unique|sort %}<p>{{ report_reason_labels[reason] }}</p>{% endfor %}</td>
   <td>{{ row.reasons|length }}</td>
   <td class="numeric">{{ row.first_reported_at|format_time }}</td>
 {% endcall %}

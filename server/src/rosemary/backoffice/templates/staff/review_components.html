@@ -2,7 +2,7 @@
 {% from "staff/labels.html" import report_reason_labels %}
 
 {% macro reports_header(current_url, code="") %}
-{% call heading("Care", "Reports") %}{{ search_form("/staff/reports", "code", "Memorial link or code", code) }}{% endcall %}
+{% call heading("Memorials and tributes", "Reports") %}{{ search_form("/staff/reports", "code", "Memorial link or code", code) }}{% endcall %}
 <nav class="tabs" aria-label="Reports">
   {{ tab("To review", "/staff/reports", current_url == "/staff/reports", reported_content_count) }}
   {{ tab("Taken down", "/staff/takedowns", current_url == "/staff/takedowns") }}
@@ -10,10 +10,10 @@
 {% endmacro %}
 
 {% macro content_cells(row) %}
-<td><span class="badge{{ ' attention' if row.comment_id else '' }}">{{ "Tribute" if row.comment_id else "Memorial" }}</span></td>
+<td><span class="badge{{ ' warning' if row.comment_id else '' }}">{{ "Tribute" if row.comment_id else "Memorial" }}</span></td>
 <td>
   <a class="row-link" href="/staff/{{ 'comments' if row.comment_id else 'memorials' }}/{{ row.comment_id or row.memorial_id }}"><bdi>{{ row.memorial_name }}</bdi></a>
-  {% if row.comment_id %}<p class="caption"><bdi>{{ row.comment_text|truncate(90, end="…") }}</bdi></p>{% endif %}
+  {% if row.comment_id %}<p class="caption"><bdi>{{ row.comment_text|truncate(70, end="…") }}</bdi></p>{% endif %}
 </td>
 {% endmacro %}
 

@@ -26,8 +26,8 @@
 .card .button { width: 100% }
 .card .overline + * { margin-top: 8px }
 .card .divided { padding-top: 16px; border-top: 1px solid var(--border) }
-.badge.attention { background: var(--accentMuted); color: var(--accentText) }
-.badge.problem { background: var(--dangerMuted); color: var(--danger) }
+.badge.warning { background: var(--accentMuted); color: var(--accentText) }
+.badge.danger { background: var(--dangerMuted); color: var(--danger) }
 .user-text { white-space: pre-wrap }
 .identifier { font: 500 .8125rem/1.7 var(--mono); overflow-wrap: anywhere }
 
@@ -35,7 +35,7 @@
 .table tbody tr { position: relative }
 .table tbody tr:last-child td { border-bottom: 0 }
 .table td { vertical-align: middle }
-.table .numeric, .table td:first-child .row-link { white-space: nowrap }
+.table :is(.numeric, .reasons), .table td:first-child .row-link { white-space: nowrap }
 .row-link { font-weight: 600 }
 .row-link::after { position: absolute; inset: 0; content: "" }
 .amount { text-align: end }
