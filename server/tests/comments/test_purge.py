@@ -1,10 +1,6 @@
-from rosemary.comments.models import CommentStatus
+from rosemary.comments.models import CommentCounter, CommentStatus
 from rosemary.comments.purge import delete_user_comments
-from rosemary.comments.queries import (
-    count_pending_comments,
-    get_approved_comment_count,
-    list_approved_comments,
-)
+from rosemary.comments.queries import count_pending_comments, list_approved_comments
 from rosemary.memorials.models import Memorial
 
 
@@ -32,6 +28,6 @@ async def test_purge_recalculates_the_aggregates(context, user, public_memorial,
         await delete_user_comments(session, user.id)
 
         memorial = await session.get_one(Memorial, public_memorial.id)
-        approved_count = await get_approved_comment_count(session, memorial.id)
-    assert (memorial.rating_avg, memorial.rating_count, approved_count) == (5, 1, 1)
+        counter = await session.get_one(CommentCounter, memorial.id)
+    assert (memorial.rating_avg, memorial.rating_count, counter.approved_count) == (5, 1, 1)
     assert memorial.content_version == public_memorial.content_version + 3

@@ -9,7 +9,7 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import ColumnElement, and_, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rosemary.comments.models import Comment, CommentCounter, CommentStatus
+from rosemary.comments.models import Comment, CommentStatus
 from rosemary.comments.schemas import CommentResponse
 from rosemary.core.pagination import Page, decode_cursor, encode_cursor
 
@@ -50,11 +50,6 @@ async def list_approved_comments(
 ) -> Page[CommentResponse]:
     condition = build_status_filter(memorial_id, CommentStatus.APPROVED)
     return await list_comments(session, condition, cursor)
-
-
-async def get_approved_comment_count(session: AsyncSession, memorial_id: UUID) -> int:
-    query = select(CommentCounter.approved_count).where(CommentCounter.memorial_id == memorial_id)
-    return await session.scalar(query) or 0
 
 
 async def count_comments(session: AsyncSession, memorial_id: UUID, status: CommentStatus) -> int:

@@ -54,6 +54,7 @@ summary { padding: 11px 0; color: var(--danger); font-weight: 600; cursor: point
 .media { display: grid; grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr)); gap: 12px }
 .media :is(img, video) { display: block; width: 100%; aspect-ratio: 4 / 3; border-radius: var(--smallRadius); background: var(--surfaceMuted); object-fit: contain }
 .media audio { width: 100% }
+.media figcaption { margin-top: 4px }
 .media .audio { grid-column: 1 / -1; order: 1 }
 
 @media (max-width: 56rem) {
