@@ -112,7 +112,7 @@ async def test_page_refers_only_to_files_in_the_archive(
     zip_file = await download_archive()
 
     html = zip_file.read("index.html").decode()
-    urls = set(re.findall(r"[^\s\"(]+\.(?:webp|mp4|m4a|woff2|svg)[^\s\",)#]*", html))
+    urls = set(re.findall(r"[^\s'\"(]+\.(?:webp|mp4|m4a|woff2|svg)[^\s'\",)#]*", html))
     assert {Path(url).suffix for url in urls} == {".webp", ".mp4", ".m4a", ".woff2", ".svg"}
     assert urls <= set(zip_file.namelist())
 

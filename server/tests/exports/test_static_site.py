@@ -45,7 +45,7 @@ async def test_plain_file_server_serves_a_plaques_path(
 
     page = await file_client.get(f"/m/{public_memorial.qr_slug}")
 
-    urls = set(re.findall(r"[^\s\"(]+\.(?:webp|mp4|m4a|woff2)", page.text))
+    urls = set(re.findall(r"[^\s'\"(]+\.(?:webp|mp4|m4a|woff2)", page.text))
     assert "Ada Quill" in page.text
     assert {(await file_client.get(page.url.join(url))).status_code for url in urls} == {200}
 

@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from rosemary.core.database import get_current_time
-from rosemary.deletion.tasks import purge_expired_deletions
+from rosemary.core.events import build_user_topic
 from rosemary.transfers.tasks import advance_pending_claims
 
 
@@ -18,25 +18,6 @@ def advance_claims(context):
             await advance_pending_claims(context)
 
     return advance_claims
-
-
-@pytest.fixture
-def run_purge(context):
-    async def run_purge(**elapsed_time):
-        with time_machine.travel(get_current_time() + timedelta(**elapsed_time)):
-            await purge_expired_deletions(context)
-
-    return run_purge
-
-
-@pytest.fixture
-def close_account(client):
-    async def close_account(user):
-        body = {"password": user.password}
-        response = await client.request("DELETE", "/me", json=body, headers=user.headers)
-        response.raise_for_status()
-
-    return close_account
 
 
 @pytest.fixture
@@ -146,27 +127,27 @@ async def test_memorial_of_a_closed_account_is_listed_for_its_successor(
 
 
 async def test_claim_brings_back_the_memorial_of_a_closed_account(
-    owner, successor, close_account, start_claim, advance_claims, run_purge, get_role
+    owner, successor, close_account, start_claim, advance_claims, run_deletion_jobs, get_role
 ):
     await close_account(owner)
-    with time_machine.travel(get_current_time() + timedelta(days=20)):
-        await start_claim(successor)
+    await run_deletion_jobs(after_days=20)
+    await start_claim(successor)
 
-    await run_purge(days=31)
-    await advance_claims(days=51)
-    await run_purge(days=52)
+    await run_deletion_jobs(after_days=29)
+    await advance_claims(days=1)
+    await run_deletion_jobs(after_days=2)
 
     assert await get_role(successor) == "owner"
 
 
 async def test_transferred_memorial_outlives_the_former_owners_account(
-    owner, member, create_offer, accept_offer, close_account, run_purge, get_role
+    owner, member, create_offer, accept_offer, close_account, run_deletion_jobs, get_role
 ):
     await create_offer(member)
     await accept_offer(member)
 
     await close_account(owner)
-    await run_purge(days=31)
+    await run_deletion_jobs(after_days=31)
 
     assert await get_role(member) == "owner"
 
@@ -199,3 +180,12 @@ async def test_claim_of_a_closed_account_never_completes(
     await advance_claims(days=30)
 
     assert await get_role(owner) == "owner"
+
+
+async def test_claim_publishes_a_live_event_to_the_owner(
+    owner, successor, start_claim, record_published_events
+):
+    async with record_published_events() as resources_by_topic:
+        await start_claim(successor)
+
+    assert "transfers" in resources_by_topic[build_user_topic(owner.id)]
