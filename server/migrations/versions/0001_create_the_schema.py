@@ -642,9 +642,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("memorial_id", "token", name=op.f("pk_name_tokens")),
     )
     op.create_index(
+        "ix_name_tokens_birth_year",
+        "name_tokens",
+        ["birth_year", "token", "name_length", "memorial_id", "death_year"],
+        unique=False,
+        postgresql_include=["previous_token", "name_vector"],
+    )
+    op.create_index(
+        "ix_name_tokens_death_year",
+        "name_tokens",
+        ["death_year", "token", "name_length", "memorial_id"],
+        unique=False,
+        postgresql_include=["previous_token", "name_vector"],
+    )
+    op.create_index(
         "ix_name_tokens_token",
         "name_tokens",
-        ["token", "name_length", "memorial_id", "birth_year", "death_year"],
+        ["token", "name_length", "memorial_id"],
         unique=False,
         postgresql_include=["previous_token", "name_vector"],
     )

@@ -123,16 +123,18 @@ class NameToken(Base):
     """
 
     __tablename__ = "name_tokens"
-    __table_args__ = (
+    # One index for each year filter, so that a short prefix reads only that year's rows.
+    __table_args__ = tuple(
         Index(
-            "ix_name_tokens_token",
-            "token",
-            "name_length",
-            "memorial_id",
-            "birth_year",
-            "death_year",
+            f"ix_name_tokens_{columns[0]}",
+            *columns,
             postgresql_include=["previous_token", "name_vector"],
-        ),
+        )
+        for columns in (
+            ("token", "name_length", "memorial_id"),
+            ("birth_year", "token", "name_length", "memorial_id", "death_year"),
+            ("death_year", "token", "name_length", "memorial_id"),
+        )
     )
 
     memorial_id: Mapped[UUID] = mapped_column(

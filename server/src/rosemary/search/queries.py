@@ -1,10 +1,12 @@
 """The two statements of a search. Each is built once, because building costs more than running."""
 
+from functools import cache
 from typing import Any
 
 from sqlalchemy import (
     ARRAY,
     ColumnClause,
+    Executable,
     Integer,
     ScalarSelect,
     SmallInteger,
@@ -46,10 +48,6 @@ def bind_array(name: str, item_type: type[TypeEngine[Any]]) -> ScalarSelect[Any]
     return bind_value(name, ARRAY(item_type, dimensions=1))
 
 
-def bind_range(name: str) -> tuple[ScalarSelect[int], ScalarSelect[int]]:
-    return bind_value(f"min_{name}", SmallInteger()), bind_value(f"max_{name}", SmallInteger())
-
-
 def inline_constant(value: int) -> ColumnClause[int]:
     return literal_column(str(value), Integer)
 
@@ -80,13 +78,11 @@ scans = (
     .render_derived("scans")
 )
 sort_key = (NameToken.token, NameToken.name_length, NameToken.memorial_id)
-matches = (
+scan_rows = (
     select(*sort_key)
     .join(Memorial)
     .where(
         NameToken.token.between(scans.c.start_token, scans.c.last_token),
-        NameToken.birth_year.between(*bind_range("birth_year")),
-        NameToken.death_year.between(*bind_range("death_year")),
         NameToken.name_vector.bool_op("@@")(scans.c.condition),
         NameToken.previous_token < scans.c.first_token,
         or_(
@@ -99,24 +95,31 @@ matches = (
     .order_by(*sort_key)
     .limit(inline_constant(PAGE_SIZE + 1))
     .correlate(scans)
-    .lateral("matches")
 )
 
-# A lateral join keeps the order of each scan's rows. Naming their key here would add a sort, which
-# reads into the next scan even when the page is full.
-page = (
-    select(scans.c.scan_number, scans.c.tier_index, scans.c.driver_index, matches)
-    .join_from(scans, matches, true())
-    .order_by(scans.c.scan_number)
-    .limit(inline_constant(PAGE_SIZE + 1))
-    .subquery("page")
-)
-summary_columns = [getattr(Memorial, name) for name in MemorialIdentity.model_fields]
 
-# Takes one array for each field of `Scan`, and runs the scans in order until the page is full.
-MATCH_QUERY = (
-    select(Memorial, page.c.tier_index, page.c.driver_index, page.c.token)
-    .join_from(page, Memorial, Memorial.id == page.c.memorial_id)
-    .order_by(page.c.scan_number, page.c.token, page.c.name_length, page.c.memorial_id)
-    .options(load_only(*summary_columns, Memorial.photo_placeholder))
-)
+@cache
+def build_match_query(*year_fields: str) -> Executable:
+    """Return a statement that runs scans in order until the page is full.
+
+    Its parameters are an array for each field of `Scan`, and a year for each of `year_fields`.
+    """
+    years = {field: bind_value(field, SmallInteger()) for field in year_fields}
+    year_conditions = [getattr(NameToken, field) == year for field, year in years.items()]
+    matches = scan_rows.where(*year_conditions).lateral("matches")
+    # A lateral join keeps the order of each scan's rows. Naming their key here would add a sort,
+    # which reads into the next scan even when the page is full.
+    page = (
+        select(scans.c.scan_number, scans.c.tier_index, scans.c.driver_index, matches)
+        .join_from(scans, matches, true())
+        .order_by(scans.c.scan_number)
+        .limit(inline_constant(PAGE_SIZE + 1))
+        .subquery("page")
+    )
+    summary_columns = [getattr(Memorial, name) for name in MemorialIdentity.model_fields]
+    return (
+        select(Memorial, page.c.tier_index, page.c.driver_index, page.c.token)
+        .join_from(page, Memorial, Memorial.id == page.c.memorial_id)
+        .order_by(page.c.scan_number, page.c.token, page.c.name_length, page.c.memorial_id)
+        .options(load_only(*summary_columns, Memorial.photo_placeholder))
+    )

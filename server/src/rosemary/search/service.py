@@ -1,5 +1,4 @@
 from dataclasses import dataclass
-from datetime import MAXYEAR, MINYEAR
 from itertools import chain
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.memorials.models import Memorial
 from rosemary.memorials.name_tokens import list_deletion_variants, tokenize_query
 from rosemary.search.planning import Position, Scan, build_tiers, join_adjacent_tokens, plan_scans
-from rosemary.search.queries import MATCH_QUERY, PAGE_SIZE, STATISTICS_QUERY
+from rosemary.search.queries import PAGE_SIZE, STATISTICS_QUERY, build_match_query
 
 MAX_QUERY_TOKENS = 8
 
@@ -40,16 +39,10 @@ async def find_memorials(
     scans = await plan_search(session, query.name, position)
     if not scans:
         return [], None
-    result = await session.execute(
-        MATCH_QUERY,
-        {
-            **{field: [getattr(scan, field) for scan in scans] for field in Scan._fields},
-            "min_birth_year": query.birth_year or MINYEAR,
-            "max_birth_year": query.birth_year or MAXYEAR,
-            "min_death_year": query.death_year or MINYEAR,
-            "max_death_year": query.death_year or MAXYEAR,
-        },
-    )
+    filters = {"birth_year": query.birth_year, "death_year": query.death_year}
+    years = {field: year for field, year in filters.items() if year is not None}
+    scan_arrays = {field: [getattr(scan, field) for scan in scans] for field in Scan._fields}
+    result = await session.execute(build_match_query(*years), {**scan_arrays, **years})
     rows = result.all()
     memorials = [row.Memorial for row in rows[:PAGE_SIZE]]
     if len(rows) <= PAGE_SIZE:
