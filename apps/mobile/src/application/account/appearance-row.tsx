@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from '../../shared/components/icon';
+import { ListRow } from '../../shared/components/list-row';
+import { showActionSheet } from '../../shared/feedback/feedback';
+import { useAppearanceStore } from '../../shared/theme/appearance-store';
+
+const OPTIONS = [
+  { preference: 'system', label: 'Same as my phone' },
+  { preference: 'light', label: 'Light' },
+  { preference: 'dark', label: 'Dark' },
+] as const;
+
+export function AppearanceRow(): ReactNode {
+  const currentPreference = useAppearanceStore((state) => state.preference);
+  const actions = OPTIONS.map(({ preference, label }) => ({
+    label,
+    trailing: preference === currentPreference ? <Icon name="check" /> : null,
+    onPress: () => useAppearanceStore.setState({ preference }),
+  }));
+  return (
+    <ListRow
+      label="Appearance"
+      detail={OPTIONS.find(({ preference }) => preference === currentPreference)?.label}
+      icon="appearance"
+      onPress={() => showActionSheet({ title: 'Appearance', actions })}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
+import { VerificationNotice } from '../../features/accounts/verification-notice';
+import WelcomeScreen from '../../features/accounts/welcome-screen';
+import { useMemorialList } from '../../features/memorials/memorial-queries';
+import { QueryView } from '../../features/requests/query-view';
+import { ListCard } from '../../shared/components/card';
+import { TabHeader } from '../../shared/components/headers';
+import { IconButton } from '../../shared/components/icon-button';
+import { ListRow } from '../../shared/components/list-row';
+import { PullToRefresh } from '../../shared/components/pull-to-refresh';
+import { Screen, ScreenScrollView } from '../../shared/components/screen';
+import { Skeleton } from '../../shared/components/skeleton';
+import { OwnedMemorials } from './owned-memorials';
+import { useShowsWelcome } from './use-shows-welcome';
+
+function formatToday(): string {
+  return new Date().toLocaleDateString(undefined, { weekday: 'long', day: 'numeric', month: 'long' });
+}
+
+export default function HomeScreen(): ReactNode {
+  const query = useMemorialList();
+  if (useShowsWelcome()) return <WelcomeScreen />;
+
+  const ownedMemorials = query.data?.filter(({ role }) => role === 'owner') ?? [];
+  const skeleton = (
+    <>
+      <Skeleton height={234} />
+      <Skeleton height={92} />
+    </>
+  );
+  return (
+    <Screen>
+      <TabHeader overline={formatToday()} title="My memorials">
+        {ownedMemorials.length > 0 && (
+          <IconButton
+            icon="add"
+            label="New memorial"
+            onPress={() => openWithVerifiedUser('/memorials/new')}
+          />
+        )}
+      </TabHeader>
+      <QueryView query={query} skeleton={skeleton}>
+        {() => (
+          <ScreenScrollView refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
+            <VerificationNotice />
+            <OwnedMemorials memorials={ownedMemorials} />
+            {ownedMemorials.length < 2 && (
+              <ListCard>
+                <ListRow label="Scan a plaque" icon="scan" onPress={() => router.navigate('/scan')} />
+              </ListCard>
+            )}
+          </ScreenScrollView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

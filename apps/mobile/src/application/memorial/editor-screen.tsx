@@ -1,0 +1,127 @@
+import { sizes } from '@rosemary/tokens';
+import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+
+import { AccountGate } from '../../features/accounts/account-gate';
+import { BasicsStep } from '../../features/editor/basics-step';
+import type { EditorStepProps, StepDestination } from '../../features/editor/editor-step';
+import { StepIndicator } from '../../features/editor/step-indicator';
+import { StoryStep } from '../../features/editor/story-step';
+import { canEditMemorial } from '../../features/memorials/memorial';
+import { useMemorial } from '../../features/memorials/memorial-queries';
+import { MemorialQueryView } from '../../features/memorials/memorial-query-view';
+import { Button } from '../../shared/components/button';
+import { PageTitle, StackHeader } from '../../shared/components/headers';
+import { MessageState } from '../../shared/components/message-state';
+import { Screen } from '../../shared/components/screen';
+import { Skeleton } from '../../shared/components/skeleton';
+import { useAndroidBack } from '../../shared/hooks/use-android-back';
+import { goBack } from '../../shared/navigation';
+
+interface EditorStep {
+  key: string;
+  title: string;
+  /** The label of the button that leads to this step. */
+  entryLabel?: string;
+  Content: ComponentType<EditorStepProps>;
+}
+
+const BASICS_STEP: EditorStep = { key: 'basics', title: 'The basics', Content: BasicsStep };
+const STEPS: EditorStep[] = [
+  BASICS_STEP,
+  { key: 'story', title: 'Their story', entryLabel: 'Next: their story', Content: StoryStep },
+];
+const STEP_TITLES = STEPS.map(({ title }) => title);
+
+/** `id` is absent for a new memorial. `isNew` means that no Memorial view lies under the editor. */
+type EditorParams = { id?: string; step?: string; isNew?: string };
+
+export default function EditorScreen(): ReactNode {
+  const { id, step: stepKey, isNew } = useLocalSearchParams<EditorParams>();
+  const navigation = useNavigation();
+  const step = (id && STEPS.find(({ key }) => key === stepKey)) || BASICS_STEP;
+  const stepIndex = STEPS.indexOf(step);
+  const nextStep = STEPS[stepIndex + 1];
+
+  function leaveStep(destination: StepDestination, memorialId: string): void {
+    // The user can close the editor while a slow save is running.
+    if (!navigation.isFocused()) return;
+    const path = `/memorials/${memorialId}`;
+    if (destination === 'memorial') {
+      if (id && !isNew) goBack();
+      else router.replace(path);
+    } else if (id) {
+      selectStep(stepIndex + 1);
+    } else {
+      router.replace(`${path}/edit?isNew=true&step=${nextStep?.key}`);
+    }
+  }
+
+  const stepProps = {
+    heading: <PageTitle overline={`Step ${stepIndex + 1} of ${STEPS.length}`} title={step.title} />,
+    nextLabel: nextStep?.entryLabel,
+    leaveStep,
+  };
+  if (id) return <ExistingMemorialEditor memorialId={id} step={step} stepProps={stepProps} />;
+  return (
+    <Screen>
+      <StackHeader title="New memorial" leadingIcon="close" />
+      <StepIndicator titles={STEP_TITLES} currentIndex={0} />
+      <AccountGate>{() => <BasicsStep memorial={undefined} {...stepProps} />}</AccountGate>
+    </Screen>
+  );
+}
+
+function selectStep(index: number): void {
+  router.setParams({ step: STEPS[index]?.key });
+}
+
+interface ExistingMemorialEditorProps {
+  memorialId: string;
+  step: EditorStep;
+  stepProps: Omit<EditorStepProps, 'memorial'>;
+}
+
+function ExistingMemorialEditor({
+  memorialId,
+  step,
+  stepProps,
+}: ExistingMemorialEditorProps): ReactNode {
+  const stepIndex = STEPS.indexOf(step);
+  const hasPreviousStep = stepIndex > 0;
+  const selectPreviousStep = (): void => selectStep(stepIndex - 1);
+  useAndroidBack(useIsFocused() && hasPreviousStep, selectPreviousStep);
+
+  const skeleton = (
+    <>
+      <Skeleton height={62} width="60%" />
+      <Skeleton height={140} />
+      <Skeleton height={sizes.control} />
+    </>
+  );
+  return (
+    <Screen>
+      <StackHeader
+        title={useMemorial(memorialId).data?.fullName}
+        leadingIcon={hasPreviousStep ? 'back' : 'close'}
+        onLeadingPress={hasPreviousStep ? selectPreviousStep : goBack}
+      />
+      <StepIndicator titles={STEP_TITLES} currentIndex={stepIndex} onSelect={selectStep} />
+      <AccountGate>
+        {() => (
+          <MemorialQueryView memorialId={memorialId} skeleton={skeleton}>
+            {(memorial) =>
+              canEditMemorial(memorial) ? (
+                <step.Content key={memorial.id} memorial={memorial} {...stepProps} />
+              ) : (
+                <MessageState icon="lock" title="Only its owner and editors can change this memorial">
+                  <Button label="Go back" variant="secondary" onPress={goBack} />
+                </MessageState>
+              )
+            }
+          </MemorialQueryView>
+        )}
+      </AccountGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ComponentType, type ReactNode } from 'react';
+
+import type { MemorialDetail } from '../../features/memorials/memorial';
+import { isAccessRefusal } from '../../features/memorials/memorial-error-state';
+import { useMemorial } from '../../features/memorials/memorial-queries';
+import { MemorialTopBar } from '../../features/memorials/memorial-top-bar';
+import { Screen } from '../../shared/components/screen';
+import { TabStrip } from '../../shared/components/tab-strip';
+import { MemorialFallback } from './memorial-fallback';
+import { StoryTab } from './story-tab';
+import { TopBarActions } from './top-bar-actions';
+
+interface MemorialTab {
+  key: string;
+  label: string;
+  /** Fills the screen under the compact header. Story has the hero instead. */
+  Content?: ComponentType<{ memorial: MemorialDetail }>;
+}
+
+const TABS: MemorialTab[] = [
+  { key: 'story', label: 'Story' },
+];
+
+export function MemorialView({ memorialId }: { memorialId: string }): ReactNode {
+  const { data: memorial, error, refetch } = useMemorial(memorialId);
+  const [selectedKey, setSelectedKey] = useState('story');
+  if (!memorial || isAccessRefusal(error)) {
+    return <MemorialFallback error={error} onRetry={refetch} />;
+  }
+
+  const tabStrip = <TabStrip tabs={TABS} selectedKey={selectedKey} onSelect={setSelectedKey} />;
+  const Content = TABS.find(({ key }) => key === selectedKey)?.Content;
+  return (
+    <Screen hasDarkTop>
+      {Content ? (
+        <>
+          <MemorialTopBar memorial={memorial}>
+            <TopBarActions memorial={memorial} isCompact />
+          </MemorialTopBar>
+          {tabStrip}
+          <Content memorial={memorial} />
+        </>
+      ) : (
+        <StoryTab memorial={memorial} tabStrip={tabStrip} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { queryClient } from '../infrastructure/api/query-client';
+import { FeedbackHost } from '../shared/feedback/feedback-host';
+import { RootStack } from './root-stack';
+import { useStartup } from './use-startup';
+
+// Puts Home under a screen that a link opens.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  const isReady = useStartup();
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <FeedbackHost>
+            <RootStack />
+          </FeedbackHost>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

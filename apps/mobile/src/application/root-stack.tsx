@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+
+import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
+import { useActiveColorScheme, useColors } from '../shared/theme/theme';
+import { useSessionEffects } from './use-session-effects';
+
+/** Routes with a Close button. They are not native modals, which would cover `FeedbackHost`. */
+const MODAL_ROUTE = /(^|\/)(new|edit|share|scan|enter-code)$/;
+
+export function RootStack(): ReactNode {
+  const { background } = useColors();
+  const isDark = useActiveColorScheme() === 'dark';
+  useProfileRefresh();
+  useSessionEffects();
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor: background },
+          animation: MODAL_ROUTE.test(route.name) ? 'fade_from_bottom' : 'default',
+        })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+/** What one user keeps on the phone. */
+import { Image } from 'expo-image';
+
+import { useDraftStore } from '../features/editor/draft-store';
+import { queryClient } from '../infrastructure/api/query-client';
+import { getServices } from '../infrastructure/services';
+
+export async function restoreUserData(): Promise<void> {
+  await useDraftStore.persist.rehydrate();
+}
+
+export function hasUnsentUserData(): boolean {
+  return Object.keys(useDraftStore.getState().drafts).length > 0;
+}
+
+export async function clearUserData(): Promise<void> {
+  useDraftStore.setState({ drafts: {} });
+  await Promise.all([
+    queryClient.resetQueries(),
+    getServices().pendingFiles.deleteAllFiles(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+}

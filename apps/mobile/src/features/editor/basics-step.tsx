@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { callApi } from '../../infrastructure/api/client';
+import { describeError } from '../../infrastructure/api/error-messages';
+import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
+import { FormLayout } from '../../shared/components/form-layout';
+import { FormTextField } from '../../shared/components/form-text-field';
+import { showDialog } from '../../shared/feedback/feedback';
+import { playSuccessHaptic } from '../../shared/haptics';
+import { DateField } from '../dates/date-field';
+import type { MemorialDetail } from '../memorials/memorial';
+import { refreshMemorial } from '../memorials/memorial-queries';
+import {
+  basicsSchema,
+  convertToMemorialFields,
+  getBasicsValues,
+  type BasicsValues,
+} from './basics-values';
+import { DraftNotice } from './draft-notice';
+import { diffValues, setDraft } from './draft-store';
+import { StepButtons, useStepSubmit, type EditorStepProps } from './editor-step';
+import { applyPhotoChange, deletePendingPhoto } from './profile-photo';
+import { ProfilePhotoField } from './profile-photo-field';
+import { saveMemorialFields } from './save-memorial-fields';
+import { useDraftForm } from './use-draft-form';
+import { VisibilityField } from './visibility-field';
+
+function getDraftKey(memorialId = 'new'): string {
+  return `${memorialId}/basics`;
+}
+
+/** The first step. Without `memorial`, saving creates one. */
+export function BasicsStep({
+  memorial,
+  heading,
+  nextLabel,
+  leaveStep,
+}: EditorStepProps<MemorialDetail | undefined>): ReactNode {
+  const getIdempotencyHeader = useIdempotencyKey();
+  const { form, baseValues, isRestored, discardDraft, markSaved } = useDraftForm(
+    getDraftKey(memorial?.id),
+    getBasicsValues(memorial),
+    zodResolver(basicsSchema),
+  );
+
+  /** Saves all but the photo, which stays in the memorial's draft. Returns the memorial's id. */
+  async function saveFields(values: BasicsValues): Promise<string> {
+    const body = convertToMemorialFields(values);
+    if (memorial) {
+      await saveMemorialFields(memorial.id, body, convertToMemorialFields(baseValues));
+      markSaved({ ...values, photoChange: 'none' });
+      return memorial.id;
+    }
+    const params = { header: getIdempotencyHeader(body) };
+    const { id } = await callApi((api) => api.POST('/memorials', { params, body }));
+    setDraft(getDraftKey(id), diffValues(values, { ...values, photoChange: 'none' }));
+    markSaved(form.getValues());
+    playSuccessHaptic();
+    void refreshMemorial(id);
+    return id;
+  }
+
+  const buttonProps = useStepSubmit(form, async (values, destination) => {
+    const memorialId = await saveFields(values);
+    try {
+      await applyPhotoChange(memorialId, values.photoChange);
+    } catch (error) {
+      if (!memorial) router.replace(`/memorials/${memorialId}/edit?isNew=true`);
+      const message = `${describeError(error)} Everything else is saved.`;
+      void showDialog({ title: 'The photo wasn’t saved', message, choices: [], cancelLabel: 'OK' });
+      return;
+    }
+    markSaved(values);
+    if (!memorial) setDraft(getDraftKey(memorialId), undefined);
+    await deletePendingPhoto(values.photoChange);
+    leaveStep(destination, memorialId);
+  });
+
+  function discardChanges(): void {
+    void deletePendingPhoto(form.getValues('photoChange'));
+    discardDraft();
+  }
+
+  return (
+    <FormLayout footer={<StepButtons nextLabel={nextLabel} {...buttonProps} />}>
+      {heading}
+      {isRestored && <DraftNotice onDiscard={discardChanges} />}
+      <ProfilePhotoField control={form.control} savedPhoto={memorial?.photo} />
+      <FormTextField
+        control={form.control}
+        name="fullName"
+        label="Full name"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('birthDate')}
+      />
+      <DateField
+        control={form.control}
+        name="birthDate"
+        label="Born"
+        hint={memorial ? undefined : 'The year is enough if you aren’t sure.'}
+      />
+      <DateField control={form.control} name="passingDate" label="Passed away" />
+      {memorial?.role !== 'editor' && <VisibilityField control={form.control} />}
+    </FormLayout>
+  );
+}

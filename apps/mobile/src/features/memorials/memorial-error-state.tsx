@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { hasErrorCode } from '../../infrastructure/api/api-error';
+import { describeError } from '../../infrastructure/api/error-messages';
+import { useCurrentUser } from '../../infrastructure/session/session-store';
+import { Button } from '../../shared/components/button';
+import { MessageState } from '../../shared/components/message-state';
+import { goBack } from '../../shared/navigation';
+import { ErrorState } from '../requests/query-view';
+
+/** Whether `error` means that the memorial's content, cached or not, must not be shown. */
+export function isAccessRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'memorial_private', 'memorial_removed', 'memorial_not_found');
+}
+
+interface MemorialErrorStateProps {
+  error: unknown;
+  onRetry: () => Promise<unknown>;
+}
+
+export function MemorialErrorState({ error, onRetry }: MemorialErrorStateProps): ReactNode {
+  const user = useCurrentUser();
+  const title = describeError(error);
+  const backButton = <Button label="Go back" variant="secondary" onPress={goBack} />;
+
+  if (hasErrorCode(error, 'memorial_private')) {
+    return (
+      <MessageState icon="lock" title={title} message="Only people the family has invited can see it.">
+        {user ? backButton : <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />}
+      </MessageState>
+    );
+  }
+  if (hasErrorCode(error, 'memorial_removed')) {
+    return <MessageState title={title}>{backButton}</MessageState>;
+  }
+  if (hasErrorCode(error, 'memorial_not_found')) {
+    return (
+      <MessageState icon="search" title={title} message="Check the 10 characters under the QR code.">
+        <Button label="Enter the code" icon="keyboard" onPress={() => router.replace('/enter-code')} />
+      </MessageState>
+    );
+  }
+  return <ErrorState error={error} onRetry={onRetry} />;
+}

@@ -1,0 +1,70 @@
+import { formatCount } from '../../shared/formatting/text';
+import { ApiError, type ErrorCode, type ErrorDetails } from './api-error';
+
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+
+function formatDelay(seconds: number): string {
+  const minuteCount = Math.ceil(seconds / 60);
+  if (minuteCount <= 90) return formatCount(minuteCount, 'minute');
+  return formatCount(Math.ceil(minuteCount / 60), 'hour');
+}
+
+const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetails) => string)>> = {
+  // General
+  network_error: 'This needs a connection, and we can’t reach Rosemary. Please try again.',
+  internal_error: 'Something went wrong on our side. Please try again.',
+  bad_request: UNEXPECTED_ERROR_MESSAGE,
+  forbidden: 'Only the people who look after this memorial can do that.',
+  not_found: 'We couldn’t find that. It may have been removed.',
+  payload_too_large: 'That is too large to send.',
+  rate_limited: ({ retryAfterSeconds }) =>
+    `Too many tries for now. Please try again in ${formatDelay(Number(retryAfterSeconds))}.`,
+  validation_failed: 'Please check what you entered.',
+  required: 'Please fill this in.',
+  too_short: 'This is too short.',
+  too_long: 'This is too long.',
+  invalid_characters: 'This has a hidden character that can’t be saved. Try typing it again.',
+  invalid_email: 'This doesn’t look like an email address.',
+  invalid_value: 'Please check this.',
+
+  // Accounts
+  unauthenticated: 'Please sign in to continue.',
+  invalid_credentials: 'That email and password don’t match an account.',
+  invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  email_not_verified: 'Please confirm your email address first.',
+  email_taken: 'There is already an account with this email.',
+  wrong_password: 'That isn’t your password.',
+
+  // Memorials
+  memorial_private: 'This memorial is private',
+  memorial_removed: 'This memorial is no longer available',
+  memorial_not_found: 'No memorial has this code',
+  edit_conflict: 'This was changed on another device. Your version is still here.',
+  date_in_future: 'This date is in the future.',
+  passing_before_birth: 'The date of passing is before the birth date.',
+
+  // Timeline
+
+  // Media
+
+  // Comments, invites and reports
+
+  // Plaques and cart
+
+  // Addresses and orders
+
+  // Plus and deletion
+
+  // Ownership, reminders and exports
+};
+
+export function describeErrorCode(code: ErrorCode, details: ErrorDetails = {}): string {
+  // A newer server can send a code that this release does not know.
+  const message = MESSAGE_BY_CODE[code] ?? UNEXPECTED_ERROR_MESSAGE;
+  return typeof message === 'string' ? message : message(details);
+}
+
+export function describeError(error: unknown): string {
+  if (!(error instanceof ApiError)) return UNEXPECTED_ERROR_MESSAGE;
+  return describeErrorCode(error.code, error.details);
+}

@@ -1,0 +1,27 @@
+import Constants from 'expo-constants';
+import * as SecureStore from 'expo-secure-store';
+
+import type { Services } from '../services';
+import { DeviceDatePicker } from './date-picker';
+import { deviceFileSharing } from './file-sharing';
+import { devicePendingFiles } from './pending-files';
+import { deviceQrCamera } from './qr-camera';
+
+// iOS can relaunch the app on a locked phone when a background upload ends.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+export function createDeviceServices(): Services {
+  return {
+    appOrigin: String(Constants.expoConfig?.extra?.appOrigin),
+    fetch: (request) => fetch(request),
+    secureStorage: {
+      getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+      setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+      removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
+    },
+    pendingFiles: devicePendingFiles,
+    fileSharing: deviceFileSharing,
+    qrCamera: deviceQrCamera,
+    DatePicker: DeviceDatePicker,
+  };
+}

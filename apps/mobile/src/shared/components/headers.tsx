@@ -1,0 +1,95 @@
+import { sizes, spacing } from '@rosemary/tokens';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '../navigation';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface StackHeaderProps {
+  title?: string;
+  leadingIcon?: 'back' | 'close';
+  onLeadingPress?: () => void;
+}
+
+/** The bar of a pushed screen. `children` are its trailing buttons. */
+export function StackHeader({
+  title,
+  leadingIcon = 'back',
+  onLeadingPress = goBack,
+  children,
+}: PropsWithChildren<StackHeaderProps>): ReactNode {
+  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  return (
+    <View style={[styles.stackHeader, { paddingTop }]}>
+      <IconButton
+        variant="plain"
+        icon={leadingIcon}
+        label={leadingIcon === 'back' ? 'Back' : 'Close'}
+        onPress={() => onLeadingPress()}
+      />
+      {title !== undefined && (
+        <Text role="heading" variant="heading" isCentered numberOfLines={1} style={styles.barTitle}>
+          {title}
+        </Text>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+interface PageTitleProps {
+  overline: string;
+  title: string;
+  description?: string;
+}
+
+export function PageTitle({ overline, title, description }: PageTitleProps): ReactNode {
+  return (
+    <View style={styles.pageTitle}>
+      <Text variant="overline" color="primary">
+        {overline}
+      </Text>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {description !== undefined && <Text color="textSecondary">{description}</Text>}
+    </View>
+  );
+}
+
+/** The large title of a tab. `children` are its trailing buttons. */
+export function TabHeader({ children, ...titleProps }: PropsWithChildren<PageTitleProps>): ReactNode {
+  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  return (
+    <View style={[styles.tabHeader, { paddingTop }]}>
+      <View style={styles.tabTitle}>
+        <PageTitle {...titleProps} />
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stackHeader: {
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  barTitle: { flex: 1, paddingTop: spacing.xs },
+  actions: { minWidth: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  pageTitle: { gap: 6 },
+  tabHeader: {
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  tabTitle: { flex: 1 },
+});

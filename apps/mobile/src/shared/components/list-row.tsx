@@ -1,0 +1,76 @@
+import { radii, sizes, spacing } from '@rosemary/tokens';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { usePendingAction } from '../hooks/use-pending-action';
+import { createStyleHook, useColors } from '../theme/theme';
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  /** Replaces the chevron; `null` removes it. */
+  trailing?: ReactNode;
+  onPress: () => unknown;
+}
+
+export function ListRow({
+  label,
+  detail,
+  icon,
+  isDestructive,
+  trailing = <Icon name="forward" size={20} color="textSecondary" />,
+  onPress,
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [handlePress, isPending] = usePendingAction(onPress);
+  return (
+    <Touchable
+      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-busy={isPending}
+      onPress={handlePress}
+      style={styles.row}
+    >
+      {icon && (
+        <View style={[styles.iconCircle, isDestructive && styles.destructiveCircle]}>
+          <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : trailing}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: {
+    minHeight: sizes.control,
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  iconCircle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryMuted,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  destructiveCircle: { backgroundColor: colors.dangerMuted },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,63 @@
+import { spacing } from '@rosemary/tokens';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../hooks/use-announcement';
+import { useColors } from '../theme/theme';
+import { Arch } from './arch';
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Sprig } from './sprig';
+import { Text } from './text';
+
+export interface MessageStateProps {
+  title: string;
+  message?: string;
+  /** Replaces the sprig in the illustration. */
+  icon?: IconName;
+}
+
+/** An empty, error or permission state that fills its parent. `children` are its buttons. */
+export function MessageState({
+  title,
+  message,
+  icon,
+  children,
+}: PropsWithChildren<MessageStateProps>): ReactNode {
+  const colors = useColors();
+  useAnnouncement(title);
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <Arch width={96} isFramed backgroundColor={colors.primaryMuted}>
+        {icon ? <Icon name={icon} size={40} /> : <Sprig height={72} color="primary" />}
+      </Arch>
+      <View style={styles.group}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+        )}
+      </View>
+      <View style={styles.group}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    padding: spacing.screen,
+    paddingBottom: spacing.xxxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+  },
+  group: { width: '100%', maxWidth: 320, gap: spacing.sm },
+});

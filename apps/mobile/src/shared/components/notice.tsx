@@ -1,0 +1,45 @@
+import { radii, sizes, spacing } from '@rosemary/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../theme/theme';
+import { Button, type ButtonProps } from './button';
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+import { tones, type Tone } from './tones';
+
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: ButtonProps;
+}
+
+export function Notice({ message, icon = 'info', tone = 'accent', action }: NoticeProps): ReactNode {
+  const colors = useColors();
+  const { fill, content } = tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <View style={styles.row}>
+        <Icon name={icon} size={20} color={content} />
+        <Text variant="caption" color={content} style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Button
+          variant="text"
+          style={{ minHeight: sizes.touchTarget, backgroundColor: colors.surface }}
+          {...action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md, borderRadius: radii.control, gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  message: { flex: 1 },
+});

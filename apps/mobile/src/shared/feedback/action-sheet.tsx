@@ -1,0 +1,111 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { motion, radii, spacing } from '@rosemary/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../components/button';
+import { ListRow } from '../components/list-row';
+import { Text } from '../components/text';
+import { useAndroidBack } from '../hooks/use-android-back';
+import { createStyleHook } from '../theme/theme';
+import { useFeedbackStore, type ActionSheetRequest } from './feedback';
+
+const ANIMATION = { duration: motion.standard };
+
+function closeActionSheet(): void {
+  useFeedbackStore.setState({ actionSheet: null });
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close menu"
+    />
+  );
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+export function ActionSheet({ title, actions }: ActionSheetRequest): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAndroidBack(true, closeActionSheet);
+  return (
+    <BottomSheet
+      // By default, screen readers get the whole sheet as one adjustable element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      topInset={insets.top + spacing.xl}
+      animationConfigs={ANIMATION}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      style={styles.sheet}
+      onClose={closeActionSheet}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title ?? 'Menu'}
+          onAccessibilityEscape={closeActionSheet}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          {title !== undefined && (
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+          )}
+          {actions.map((action, index) => (
+            <ListRow
+              key={index}
+              trailing={null}
+              {...action}
+              onPress={() => {
+                closeActionSheet();
+                action.onPress();
+              }}
+            />
+          ))}
+          <Button
+            label="Cancel"
+            variant="secondary"
+            onPress={closeActionSheet}
+            style={styles.cancelButton}
+          />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  sheet: {
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    margin: spacing.md,
+    borderRadius: radii.pill,
+    alignSelf: 'center',
+    backgroundColor: colors.border,
+  },
+  content: { paddingHorizontal: spacing.screen },
+  title: { marginVertical: spacing.sm },
+  cancelButton: { marginTop: spacing.sm },
+}));

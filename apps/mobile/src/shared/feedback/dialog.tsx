@@ -1,0 +1,79 @@
+import { fixedColors, motion, radii, spacing } from '@rosemary/tokens';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Button } from '../components/button';
+import { Text } from '../components/text';
+import { useAndroidBack } from '../hooks/use-android-back';
+import { useAnnouncement } from '../hooks/use-announcement';
+import { createStyleHook } from '../theme/theme';
+import type { OpenDialog } from './feedback';
+
+export function Dialog({ dialog }: { dialog: OpenDialog }): ReactNode {
+  const styles = useStyles();
+  const { title, message, quotation, choices, cancelLabel = 'Cancel', close } = dialog;
+  useAndroidBack(true, close);
+  useAnnouncement(title);
+  return (
+    <Animated.View
+      entering={FadeIn.duration(motion.fast)}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => close()}
+        style={styles.dialog}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message !== undefined && <Text color="textSecondary">{message}</Text>}
+          {quotation !== undefined && (
+            <ScrollView nestedScrollEnabled tabIndex={0} style={styles.quotationBox}>
+              <Text selectable style={styles.quotation}>
+                {quotation}
+              </Text>
+            </ScrollView>
+          )}
+          <View style={styles.buttons}>
+            {choices.map(({ label, variant }, index) => (
+              <Button key={label} label={label} variant={variant} onPress={() => close(index)} />
+            ))}
+            <Button
+              label={cancelLabel}
+              variant={choices.length > 0 ? 'text' : 'secondary'}
+              onPress={() => close()}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: {
+    padding: spacing.screen,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: fixedColors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '88%',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.hero,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  content: { padding: spacing.xl, paddingTop: spacing.xxl, gap: spacing.sm },
+  quotationBox: { maxHeight: 160, borderRadius: radii.control, backgroundColor: colors.background },
+  quotation: { padding: spacing.md },
+  buttons: { marginTop: spacing.md, gap: spacing.sm },
+}));

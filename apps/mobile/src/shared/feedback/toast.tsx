@@ -1,0 +1,70 @@
+import { motion, radii, sizes, spacing } from '@rosemary/tokens';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '../components/text';
+import { Touchable } from '../components/touchable';
+import { useAnnouncement } from '../hooks/use-announcement';
+import { createStyleHook } from '../theme/theme';
+import { useFeedbackStore, type ToastRequest } from './feedback';
+
+const DURATION_MS = 5000;
+const DURATION_WITH_ACTION_MS = 10_000;
+// Clears the tab bar with its raised button, and a screen's footer.
+const BOTTOM_OFFSET = 96;
+
+function hideToast(): void {
+  useFeedbackStore.setState({ toast: null });
+}
+
+export function Toast({ toast }: { toast: ToastRequest }): ReactNode {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const { message, action } = toast;
+  useAnnouncement(message);
+  useEffect(() => {
+    const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <KeyboardStickyView
+      style={[styles.position, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
+    >
+      <Animated.View entering={FadeIn.duration(motion.standard)} style={styles.toast}>
+        <Text role="status" color="background" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  position: { position: 'absolute', left: spacing.screen, right: spacing.screen },
+  toast: {
+    minHeight: sizes.control,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { minHeight: sizes.control, paddingHorizontal: spacing.lg, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
