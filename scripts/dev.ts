@@ -1,15 +1,14 @@
 /** Starts the API, workers, scheduler, SMTP inbox and Expo. Options: `--reset`, `--no-app`. */
 import { findServerPython, runCommand, serverDirectory } from './commands';
-import { apiPort, appPort, startProcesses } from './processes';
+import { apiHost, apiPort, appPort, startProcesses } from './processes';
 
 const python = findServerPython();
 const resetArguments = process.argv.includes('--reset') ? ['--reset'] : [];
 runCommand(python, ['-m', 'dev.prepare', ...resetArguments], { cwd: serverDirectory });
 
-// With the app, the API listens on every interface so that a phone can connect.
 const apiOptions = process.argv.includes('--no-app')
   ? '--no-access-log'
-  : `--host ${process.env.API_HOST ?? '0.0.0.0'} --reload --reload-dir src --reload-dir dev`;
+  : `--host ${apiHost} --reload --reload-dir src --reload-dir dev`;
 const celery = 'celery --quiet --app dev.worker';
 const worker = `${celery} worker --without-mingle --without-gossip`;
 const moduleByName = {

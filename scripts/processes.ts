@@ -2,10 +2,13 @@ import { spawn } from 'node:child_process';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
+import { APP_PORT_OFFSET } from '../apps/mobile/dev/ports';
 import { mobileDirectory } from './commands';
 
 export const apiPort = process.env.API_PORT ?? '8000';
-export const appPort = process.env.APP_PORT ?? '8081';
+export const appPort = String(Number(apiPort) + APP_PORT_OFFSET);
+// Every interface by default, so that a phone can connect.
+export const apiHost = process.env.API_HOST ?? '0.0.0.0';
 
 /** Runs `commands`, and Expo unless `--no-app` is given. When one process ends, all are stopped. */
 export function startProcesses(commands: ConcurrentlyCommandInput[]): void {

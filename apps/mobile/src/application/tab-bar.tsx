@@ -51,7 +51,10 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
 
   const middleIndex = Math.ceil(TABS.length / 2);
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       {TABS.slice(0, middleIndex).map(renderTab)}
       <Touchable aria-label="Scan" onPress={() => router.navigate('/scan')} style={styles.scanItem}>
         <View style={styles.scanButton}>

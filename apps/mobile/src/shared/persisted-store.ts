@@ -15,7 +15,7 @@ export function createPersistedStore<State extends object>(
   options: PersistOptions<State, Partial<State>> & { version: number },
 ): PersistedStore<State> {
   return create<State>()(
-    persist(() => initialState, {
+    persist<State, [], [], Partial<State>>(() => initialState, {
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
       ...options,

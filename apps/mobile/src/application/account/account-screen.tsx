@@ -27,7 +27,11 @@ export default function AccountScreen(): ReactNode {
         <VerificationNotice />
         {user && (
           <ListCard>
-            <ListRow label="Profile" icon="account" onPress={() => router.navigate('/account/profile')} />
+            <ListRow
+              label="Profile"
+              icon="account"
+              onPress={() => router.navigate('/account/profile')}
+            />
           </ListCard>
         )}
         <ListCard>

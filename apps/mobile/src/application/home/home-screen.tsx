@@ -17,7 +17,11 @@ import { OwnedMemorials } from './owned-memorials';
 import { useShowsWelcome } from './use-shows-welcome';
 
 function formatToday(): string {
-  return new Date().toLocaleDateString(undefined, { weekday: 'long', day: 'numeric', month: 'long' });
+  return new Date().toLocaleDateString(undefined, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+  });
 }
 
 export default function HomeScreen(): ReactNode {
@@ -49,7 +53,11 @@ export default function HomeScreen(): ReactNode {
             <OwnedMemorials memorials={ownedMemorials} />
             {ownedMemorials.length < 2 && (
               <ListCard>
-                <ListRow label="Scan a plaque" icon="scan" onPress={() => router.navigate('/scan')} />
+                <ListRow
+                  label="Scan a plaque"
+                  icon="scan"
+                  onPress={() => router.navigate('/scan')}
+                />
               </ListCard>
             )}
           </ScreenScrollView>

@@ -42,7 +42,13 @@ function FirstMemorialCard(): ReactNode {
         <Arch width={120} isFramed backgroundColor={fixedColors.heroOverlay}>
           <Sprig height={96} color="heroAccent" />
         </Arch>
-        <Text role="heading" variant="title" color="onHero" isCentered style={styles.invitationTitle}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHero"
+          isCentered
+          style={styles.invitationTitle}
+        >
           Create your first memorial
         </Text>
         <Text color="onHero" isCentered>
@@ -78,7 +84,12 @@ function FeaturedMemorialCard({ memorial }: { memorial: MemorialListItem }): Rea
 }
 
 const styles = StyleSheet.create({
-  invitation: { paddingTop: spacing.lg, paddingBottom: spacing.sm, alignItems: 'center', gap: spacing.sm },
+  invitation: {
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   invitationTitle: { marginTop: spacing.lg, maxWidth: 260, fontSize: 28, lineHeight: 32 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   summaryText: { flex: 1 },

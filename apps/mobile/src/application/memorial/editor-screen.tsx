@@ -114,7 +114,10 @@ function ExistingMemorialEditor({
               canEditMemorial(memorial) ? (
                 <step.Content key={memorial.id} memorial={memorial} {...stepProps} />
               ) : (
-                <MessageState icon="lock" title="Only its owner and editors can change this memorial">
+                <MessageState
+                  icon="lock"
+                  title="Only its owner and editors can change this memorial"
+                >
                   <Button label="Go back" variant="secondary" onPress={goBack} />
                 </MessageState>
               )

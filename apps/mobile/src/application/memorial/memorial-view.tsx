@@ -17,9 +17,7 @@ interface MemorialTab {
   Content?: ComponentType<{ memorial: MemorialDetail }>;
 }
 
-const TABS: MemorialTab[] = [
-  { key: 'story', label: 'Story' },
-];
+const TABS: MemorialTab[] = [{ key: 'story', label: 'Story' }];
 
 export function MemorialView({ memorialId }: { memorialId: string }): ReactNode {
   const { data: memorial, error, refetch } = useMemorial(memorialId);

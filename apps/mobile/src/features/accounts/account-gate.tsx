@@ -26,5 +26,9 @@ interface AccountGateProps {
 /** Guards the body of a screen that needs an account. */
 export function AccountGate({ allowsUnverified, children }: AccountGateProps): ReactNode {
   const user = useCurrentUser();
-  return user && (user.emailVerified || allowsUnverified) ? children(user) : <AccountRequiredState />;
+  return user && (user.emailVerified || allowsUnverified) ? (
+    children(user)
+  ) : (
+    <AccountRequiredState />
+  );
 }

@@ -9,5 +9,7 @@ export function ResendCodeButton({ sendCode }: { sendCode: () => Promise<unknown
     await sendCode();
     showToast('A new code is on its way. Check your junk folder too.');
   }
-  return <Button label="Send a new code" variant="secondary" onPress={() => runAction(resendCode)} />;
+  return (
+    <Button label="Send a new code" variant="secondary" onPress={() => runAction(resendCode)} />
+  );
 }

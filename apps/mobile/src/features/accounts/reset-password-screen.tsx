@@ -84,7 +84,9 @@ function NewPasswordForm({ email }: { email: string }): ReactNode {
   });
   const submission = useSubmit(form, async (values) => {
     const body = { email, ...values };
-    await completeSignIn(await callApi((api) => api.POST('/auth/password-reset/confirm', { body })));
+    await completeSignIn(
+      await callApi((api) => api.POST('/auth/password-reset/confirm', { body })),
+    );
     showToast('Your password has been changed.');
   });
 

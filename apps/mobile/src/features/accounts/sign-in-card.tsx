@@ -15,7 +15,11 @@ export function SignInCard(): ReactNode {
       <Text color="onHero">With an account you can create a memorial and write tributes.</Text>
       <ButtonRow>
         <Button label="Sign in" variant="heroOutline" onPress={() => router.navigate('/sign-in')} />
-        <Button label="Create an account" variant="hero" onPress={() => router.navigate('/sign-up')} />
+        <Button
+          label="Create an account"
+          variant="hero"
+          onPress={() => router.navigate('/sign-up')}
+        />
       </ButtonRow>
     </HeroCard>
   );

@@ -14,7 +14,12 @@ import { SprigDivider } from '../../shared/components/sprig';
 import { emailSchema } from '../../shared/validation';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
-import { emailFieldProps, nextFieldProps, passwordFieldProps, passwordSchema } from './account-fields';
+import {
+  emailFieldProps,
+  nextFieldProps,
+  passwordFieldProps,
+  passwordSchema,
+} from './account-fields';
 import { useAuthNavigation } from './auth-navigation';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });

@@ -73,7 +73,13 @@ function CodeForm(props: { email: string; onCorrectEmail: () => void }): ReactNo
   );
 }
 
-function EmailCorrectionForm({ email, onSaved }: { email: string; onSaved: () => void }): ReactNode {
+function EmailCorrectionForm({
+  email,
+  onSaved,
+}: {
+  email: string;
+  onSaved: () => void;
+}): ReactNode {
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email } });
   const submission = useSubmit(form, async (body) => {
     updateCurrentUser(await callApi((api) => api.PATCH('/me', { body })));

@@ -7,14 +7,25 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInputInstance } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInputInstance,
+} from 'react-native';
 
 import { getServices } from '../../infrastructure/services';
 import { Checkbox } from '../../shared/components/checkbox';
 import { Field } from '../../shared/components/field';
 import { IconButton } from '../../shared/components/icon-button';
 import { Input, type InputProps } from '../../shared/components/input';
-import { completeMonthName, convertToDateParts, parseDateParts, type DateParts } from './date-parts';
+import {
+  completeMonthName,
+  convertToDateParts,
+  parseDateParts,
+  type DateParts,
+} from './date-parts';
 
 const MIN_WIDTH_BY_PART = { day: 58, month: 76, year: 70 };
 

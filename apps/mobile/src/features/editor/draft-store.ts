@@ -24,7 +24,10 @@ export function setDraft(draftKey: string, draft: Draft | undefined): void {
 }
 
 /** Returns the fields of `values` that differ from `baseValues`, from both sides. */
-export function diffValues<Values extends object>(values: Values, baseValues: Values): Draft<Values> {
+export function diffValues<Values extends object>(
+  values: Values,
+  baseValues: Values,
+): Draft<Values> {
   const draft: Draft<Values> = { changes: {}, previous: {} };
   for (const name of Object.keys(values) as (keyof Values)[]) {
     if (JSON.stringify(values[name]) !== JSON.stringify(baseValues[name])) {

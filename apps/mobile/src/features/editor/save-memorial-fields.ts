@@ -4,7 +4,11 @@ import { queryClient } from '../../infrastructure/api/query-client';
 import type { Schemas } from '../../infrastructure/api/types';
 import { showDialog } from '../../shared/feedback/feedback';
 import { formatLifeDates, type MemorialDetail } from '../memorials/memorial';
-import { fetchMemorial, getMemorialDetailKey, refreshMemorial } from '../memorials/memorial-queries';
+import {
+  fetchMemorial,
+  getMemorialDetailKey,
+  refreshMemorial,
+} from '../memorials/memorial-queries';
 
 export type MemorialFields = Schemas['MemorialFields'];
 type FieldName = keyof MemorialFields;

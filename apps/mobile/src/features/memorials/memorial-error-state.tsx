@@ -26,7 +26,11 @@ export function MemorialErrorState({ error, onRetry }: MemorialErrorStateProps):
 
   if (hasErrorCode(error, 'memorial_private')) {
     return (
-      <MessageState icon="lock" title={title} message="Only people the family has invited can see it.">
+      <MessageState
+        icon="lock"
+        title={title}
+        message="Only people the family has invited can see it."
+      >
         {user ? backButton : <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />}
       </MessageState>
     );
@@ -36,8 +40,16 @@ export function MemorialErrorState({ error, onRetry }: MemorialErrorStateProps):
   }
   if (hasErrorCode(error, 'memorial_not_found')) {
     return (
-      <MessageState icon="search" title={title} message="Check the 10 characters under the QR code.">
-        <Button label="Enter the code" icon="keyboard" onPress={() => router.replace('/enter-code')} />
+      <MessageState
+        icon="search"
+        title={title}
+        message="Check the 10 characters under the QR code."
+      >
+        <Button
+          label="Enter the code"
+          icon="keyboard"
+          onPress={() => router.replace('/enter-code')}
+        />
       </MessageState>
     );
   }

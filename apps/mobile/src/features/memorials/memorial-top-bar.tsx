@@ -64,7 +64,12 @@ export function MemorialTopBar({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: { paddingHorizontal: spacing.lg, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: {
+    paddingHorizontal: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   opaqueBar: { backgroundColor: colors.hero },
   identity: { flex: 1, paddingStart: spacing.xs },
 }));

@@ -9,7 +9,9 @@ export function canEditMemorial({ role }: Pick<MemorialDetail, 'role'>): boolean
   return role === 'owner' || role === 'editor';
 }
 
-export function getLifeDates(memorial: MemorialSummary): [birth: PartialDate, passing: PartialDate] {
+export function getLifeDates(
+  memorial: MemorialSummary,
+): [birth: PartialDate, passing: PartialDate] {
   return [
     {
       date: memorial.birthDate,

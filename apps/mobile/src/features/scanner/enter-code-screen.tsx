@@ -64,7 +64,12 @@ export default function EnterCodeScreen(): ReactNode {
           onSubmitEditing={submission.submit}
           style={styles.code}
         />
-        <Button label="Scan instead" icon="scan" variant="text" onPress={() => router.replace('/scan')} />
+        <Button
+          label="Scan instead"
+          icon="scan"
+          variant="text"
+          onPress={() => router.replace('/scan')}
+        />
       </FormLayout>
     </Screen>
   );

@@ -37,7 +37,10 @@ function useScanHandler(): { handleScan: (content: string) => void; isForeignCod
     }
     setIsForeignCode(true);
     clearTimeout(messageTimer.current);
-    messageTimer.current = setTimeout(() => setIsForeignCode(false), FOREIGN_CODE_MESSAGE_DURATION_MS);
+    messageTimer.current = setTimeout(
+      () => setIsForeignCode(false),
+      FOREIGN_CODE_MESSAGE_DURATION_MS,
+    );
   }
 
   return { handleScan, isForeignCode };
@@ -88,7 +91,9 @@ export function Viewfinder({ onError }: { onError: () => void }): ReactNode {
               </Text>
             )}
             <Text color="onHero" isCentered>
-              {isForeignCode ? 'Try the code on a Rosemary plaque' : 'Hold the code inside the frame'}
+              {isForeignCode
+                ? 'Try the code on a Rosemary plaque'
+                : 'Hold the code inside the frame'}
             </Text>
           </View>
           <Button
@@ -108,7 +113,12 @@ const useStyles = createStyleHook((colors) => ({
   upperArea: { flex: 4, zIndex: 1, paddingHorizontal: spacing.lg },
   bar: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  frame: { alignSelf: 'center', borderWidth: 2, borderColor: colors.onHero, borderRadius: radii.hero },
+  frame: {
+    alignSelf: 'center',
+    borderWidth: 2,
+    borderColor: colors.onHero,
+    borderRadius: radii.hero,
+  },
   lowerArea: { flex: 6, zIndex: 1, paddingHorizontal: spacing.screen },
   hint: { flex: 1, justifyContent: 'center', gap: spacing.xs },
 }));

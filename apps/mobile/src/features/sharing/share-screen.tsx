@@ -102,7 +102,12 @@ function ShareContent({ memorial }: { memorial: MemorialDetail }): ReactNode {
           <Text selectable variant="caption" style={styles.link}>
             {link.replace('https://', '')}
           </Text>
-          <IconButton variant="plain" icon="copy" label="Copy link" onPress={() => runAction(copyLink)} />
+          <IconButton
+            variant="plain"
+            icon="copy"
+            label="Copy link"
+            onPress={() => runAction(copyLink)}
+          />
         </Card>
       </ScreenScrollView>
       <ScreenFooter>

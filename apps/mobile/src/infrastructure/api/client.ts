@@ -17,8 +17,8 @@ export async function sendWithSession(
   send: (headers: Record<string, string>) => Promise<{ status: number; body: unknown }>,
 ): Promise<unknown> {
   const { token } = useSessionStore.getState();
-  const { status, body } = await send(token ? { Authorization: `Bearer ${token}` } : {}).catch(
-    () => Promise.reject(createNetworkError()),
+  const { status, body } = await send(token ? { Authorization: `Bearer ${token}` } : {}).catch(() =>
+    Promise.reject(createNetworkError()),
   );
   if (status < 300) return body;
 

@@ -32,7 +32,12 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNo
 }
 
 const useStyles = createStyleHook((colors) => ({
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   box: {
     width: 26,
     height: 26,

@@ -60,7 +60,10 @@ export function PageTitle({ overline, title, description }: PageTitleProps): Rea
 }
 
 /** The large title of a tab. `children` are its trailing buttons. */
-export function TabHeader({ children, ...titleProps }: PropsWithChildren<PageTitleProps>): ReactNode {
+export function TabHeader({
+  children,
+  ...titleProps
+}: PropsWithChildren<PageTitleProps>): ReactNode {
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   return (
     <View style={[styles.tabHeader, { paddingTop }]}>

@@ -16,7 +16,12 @@ interface NoticeProps {
   action?: ButtonProps;
 }
 
-export function Notice({ message, icon = 'info', tone = 'accent', action }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  icon = 'info',
+  tone = 'accent',
+  action,
+}: NoticeProps): ReactNode {
   const colors = useColors();
   const { fill, content } = tones[tone];
   return (

@@ -20,7 +20,7 @@ export function Portrait({ name, uri, blurhash, ...archProps }: PortraitProps): 
       {uri !== undefined && (
         <Image
           accessible={false}
- accessibilityLabel=""
+          accessibilityLabel=""
           source={{ uri }}
           placeholder={blurhash ? { blurhash } : undefined}
           recyclingKey={uri}

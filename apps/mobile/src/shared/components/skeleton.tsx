@@ -7,5 +7,7 @@ import { useColors } from '../theme/theme';
 /** A block that stands in for content while it loads. Its props are its style. */
 export function Skeleton(style: ViewStyle): ReactNode {
   const colors = useColors();
-  return <View style={{ borderRadius: radii.card, backgroundColor: colors.surfaceMuted, ...style }} />;
+  return (
+    <View style={{ borderRadius: radii.card, backgroundColor: colors.surfaceMuted, ...style }} />
+  );
 }

@@ -1,0 +1,69 @@
+import type { ExpoConfig } from 'expo/config';
+
+// Only the host is read, because a release always uses HTTPS.
+const appHost = new URL(process.env.APP_ORIGIN ?? 'https://rosemary.example').host;
+const appIdentifier = process.env.APP_IDENTIFIER ?? 'app.rosemary.memorials';
+
+const BRAND_COLOR = '#2A5246';
+const cameraPermission = 'Rosemary uses the camera to scan plaques and to take photos and videos.';
+const microphonePermission =
+  'Rosemary uses the microphone to record audio and video for a memorial.';
+const photosPermission = 'Rosemary adds the photos and videos that you choose to a memorial.';
+
+const config: ExpoConfig = {
+  name: 'Rosemary',
+  slug: 'rosemary',
+  version: '1.0.0',
+  scheme: 'rosemary',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appIdentifier,
+    associatedDomains: [`applinks:${appHost}`],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appIdentifier,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: ['/m/', '/i/'].map((pathPrefix) => ({
+          scheme: 'https',
+          host: appHost,
+          pathPrefix,
+        })),
+      },
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', { cameraPermission, microphonePermission }],
+    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    [
+      'expo-media-library',
+      {
+        photosPermission,
+        savePhotosPermission: 'Rosemary saves a memorial’s QR code to your photos.',
+        granularPermissions: [],
+      },
+    ],
+  ],
+  extra: { appOrigin: `https://${appHost}` },
+};
+
+export default config;

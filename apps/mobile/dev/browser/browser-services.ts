@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '../../src/infrastructure/services';
+import { getApiOrigin } from '../ports';
+import { BrowserDatePicker } from './date-picker';
+import { browserFileSharing } from './file-sharing';
+import { browserPendingFiles } from './pending-files';
+import { browserQrCamera } from './qr-camera';
+
+export function createBrowserServices(): Services {
+  return {
+    appOrigin: getApiOrigin(window.location.host),
+    fetch: (request) => fetch(request),
+    secureStorage: AsyncStorage,
+    pendingFiles: browserPendingFiles,
+    fileSharing: browserFileSharing,
+    qrCamera: browserQrCamera,
+    DatePicker: BrowserDatePicker,
+  };
+}

@@ -1,0 +1,12 @@
+import { FakeAccounts } from './accounts';
+import { FakeFiles } from './files';
+import { FakeMedia } from './media';
+import { FakeMemorials } from './memorials';
+
+/** The stored data, by capability. `FakeServer` serves the `handlers` of each field. */
+export class FakeResources {
+  readonly accounts = new FakeAccounts();
+  readonly files = new FakeFiles();
+  readonly memorials = new FakeMemorials();
+  readonly media = new FakeMedia(this.memorials, this.files);
+}

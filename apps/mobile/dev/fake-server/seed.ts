@@ -1,0 +1,31 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { FakeServer } from './fake-server';
+
+const SEED_MEDIA_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seed/media');
+
+export function readSeedPhoto(name: string): Blob {
+  const content = readFileSync(path.join(SEED_MEDIA_DIRECTORY, `${name}.jpg`));
+  return new Blob([content], { type: 'image/jpeg' });
+}
+
+export function seedFakeServer(server: FakeServer): void {
+  const margaret = server.accounts.createUser({ email: 'margaret@example.com' });
+  server.accounts.createUser({ email: 'noor@example.com', displayName: 'Noor' });
+  server.memorials.createMemorial({
+    ownerId: margaret.id,
+    fullName: 'Samuel Quill',
+    birthDate: '1934-09-02',
+    passingDate: '2011-01-19',
+    visibility: 'private',
+    photo: server.files.addImage(readSeedPhoto('portrait-2')),
+    bio: 'A boatbuilder, a slow talker and a patient listener.',
+  });
+  server.memorials.createMemorial({
+    ownerId: margaret.id,
+    photo: server.files.addImage(readSeedPhoto('portrait-1')),
+    bio: 'A teacher for forty years, a gardener for eighty.',
+    obituary: 'Ada was born above her father’s chandlery. She never lived out of sight of the sea.',
+  });
+}

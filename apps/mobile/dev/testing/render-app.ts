@@ -1,0 +1,56 @@
+/** Renders the whole app on an in-memory server. Each test gets new ones, and empty storage. */
+import path from 'node:path';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { clearUserData } from '../../src/application/user-data';
+import { queryClient } from '../../src/infrastructure/api/query-client';
+import { setServices } from '../../src/infrastructure/services';
+import { startSession, useSessionStore } from '../../src/infrastructure/session/session-store';
+import { useFeedbackStore } from '../../src/shared/feedback/feedback';
+import { useAppearanceStore } from '../../src/shared/theme/appearance-store';
+import { FakeServer } from '../fake-server/fake-server';
+import { createTestServices } from './test-services';
+
+export let fakeServer: FakeServer;
+export let services: ReturnType<typeof createTestServices>;
+
+async function resetMemory() {
+  for (const store of [useSessionStore, useFeedbackStore, useAppearanceStore]) {
+    store.setState(store.getInitialState());
+  }
+  await clearUserData();
+  queryClient.clear();
+}
+
+beforeEach(async () => {
+  fakeServer = new FakeServer();
+  services = createTestServices(fakeServer);
+  setServices(services);
+  await resetMemory();
+  await AsyncStorage.clear();
+});
+
+export async function renderApp({ initialUrl = '/', user = undefined } = {}) {
+  if (user) await startSession({ token: user.id, user: { ...user } });
+  return renderRouter(path.resolve(__dirname, '../../app'), { initialUrl });
+}
+
+/** Closes the app and opens it again with only what it had stored. */
+export async function restartApp(initialUrl = '/') {
+  await screen.unmount();
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await resetMemory();
+  await AsyncStorage.multiSet(storedEntries);
+  return renderApp({ initialUrl });
+}
+
+export async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+const GRANTED = { granted: true, canAskAgain: true };
+
+/** Returns `Services` made of Jest mocks, connected to `server` in-process. */
+export function createTestServices(server) {
+  const secureItems = new Map();
+  let fileCount = 0;
+  return {
+    appOrigin: 'https://rosemary.example',
+    fetch: server.fetch,
+    secureStorage: {
+      getItem: async (key) => secureItems.get(key) ?? null,
+      setItem: async (key, value) => secureItems.set(key, value),
+      removeItem: async (key) => secureItems.delete(key),
+    },
+    pendingFiles: {
+      addFile: jest.fn(async () => `file-${++fileCount}`),
+      getFileUri: async (fileKey) => `file:///${fileKey}`,
+      uploadFile: jest.fn(async (_fileKey, { url, headers }) => {
+        const response = await server.fetch(new Request(url, { method: 'POST', headers }));
+        return { status: response.status, body: await response.text() };
+      }),
+      deleteFile: jest.fn(async () => undefined),
+      deleteAllFiles: jest.fn(async () => undefined),
+    },
+    fileSharing: {
+      captureView: jest.fn(async () => 'file:///capture.png'),
+      shareFile: jest.fn(async () => undefined),
+      requestSavePermission: jest.fn(async () => GRANTED),
+      saveImage: jest.fn(async () => undefined),
+    },
+    qrCamera: {
+      getPermission: jest.fn(async () => GRANTED),
+      requestPermission: jest.fn(async () => GRANTED),
+      View: (props) => <View testID="camera" {...props} />,
+    },
+    DatePicker: (props) => <View testID="date-picker" {...props} />,
+  };
+}

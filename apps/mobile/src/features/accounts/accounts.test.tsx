@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+
+import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
+import { Refusal } from '../../../dev/fake-server/handlers';
+import {
+  fakeServer,
+  fillField,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../../dev/testing/render-app';
+
+async function submitSignUp() {
+  await renderApp();
+  await pressButton('Create an account');
+  await fillField('Your name', 'Ruth');
+  await fillField('Email', 'ruth@example.com');
+  await fillField('Password', 'a long password');
+  await pressButton('Create account');
+}
+
+async function submitSignIn(email, password) {
+  await renderApp({ initialUrl: '/sign-in' });
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+test('verifying a new account leads to the empty Home', async () => {
+  await submitSignUp();
+
+  await fillField('6-digit code', '123 456');
+  await pressButton('Confirm');
+
+  expect(await screen.findByText('Create your first memorial')).toBeVisible();
+});
+
+test('shows a server error on the field that caused it', async () => {
+  const fieldErrors = { email: 'email_taken' };
+  fakeServer.nextRefusals.set('sign_up', new Refusal(409, 'email_taken', { fieldErrors }));
+
+  await submitSignUp();
+
+  expect(await screen.findByHintText(/already an account/)).toHaveDisplayValue('ruth@example.com');
+});
+
+test('a mistyped email address can be corrected before verification', async () => {
+  await submitSignUp();
+
+  await pressButton('That’s not my address');
+  await fillField('Email', 'ruth.quill@example.com');
+  await pressButton('Send the code');
+
+  expect(await screen.findByText(/We sent a code to ruth.quill@example.com/)).toBeVisible();
+});
+
+test('an unverified user must verify before creating a memorial', async () => {
+  await renderApp({ user: fakeServer.accounts.createUser({ emailVerified: false }) });
+
+  await pressButton('Begin');
+
+  expect(await screen.findByText('Check your email')).toBeVisible();
+});
+
+test('explains a wrong password', async () => {
+  await submitSignIn(fakeServer.accounts.createUser().email, 'wrong password');
+
+  expect(await screen.findByText(/don’t match an account/)).toBeVisible();
+});
+
+test('asks for a retry when the server is unreachable', async () => {
+  fakeServer.switches.offline = true;
+
+  await submitSignIn('ruth@example.com', TEST_PASSWORD);
+
+  expect(await screen.findByText(/needs a connection.*try again/)).toBeVisible();
+});
+
+test('resetting the password signs the user in', async () => {
+  const user = fakeServer.accounts.createUser();
+  await renderApp({ initialUrl: `/reset-password?email=${user.email}` });
+
+  await pressButton('Send the code');
+  await fillField('6-digit code', TEST_CODE);
+  await fillField('New password', 'a new password');
+  await pressButton('Save and sign in');
+
+  expect(await screen.findByText('My memorials')).toBeVisible();
+});
+
+test('the session survives a restart', async () => {
+  await renderApp({ user: fakeServer.accounts.createUser() });
+
+  await restartApp();
+
+  expect(await screen.findByText('My memorials')).toBeVisible();
+});
+
+test('offers sign-in when the server refuses the token', async () => {
+  fakeServer.nextRefusals.set('get_profile', new Refusal(401, 'unauthenticated'));
+
+  await renderApp({ user: fakeServer.accounts.createUser() });
+
+  expect(await screen.findByText('Please sign in again')).toBeVisible();
+});
+
+test('Account shows a changed name', async () => {
+  await renderApp({ initialUrl: '/account', user: fakeServer.accounts.createUser() });
+
+  await pressButton(/^Profile/);
+  await fillField('Your name', 'Maggie');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Maggie')).toBeVisible();
+});
+
+test('signing out leads to Welcome', async () => {
+  await renderApp({ initialUrl: '/account', user: fakeServer.accounts.createUser() });
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Keep theirs close.')).toBeVisible();
+});

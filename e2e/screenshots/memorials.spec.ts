@@ -1,0 +1,87 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  createMemorial,
+  createSeedSession,
+  createVerifiedSession,
+  findSeedMemorial,
+} from '../support/api';
+import { createQrImage, fillField, openApp, pressButton, scanImage } from '../support/app';
+import { captureRequestStates, captureScreen } from '../support/capture';
+import { apiOrigin } from '../support/environment';
+
+const LONG_NAME =
+  'María de los Ángeles Wolfeschlegelsteinhausen-Featherstonehaugh y Fernández Ruiz';
+
+test('empty home', async ({ page }) => {
+  await openApp(page, '/', await createVerifiedSession());
+  await expect(page.getByText('Create your first memorial')).toBeVisible();
+  await captureScreen(page, 'home-empty');
+  await captureRequestStates(page, 'home', `${apiOrigin}/memorials`);
+});
+
+test('memorial and sharing', async ({ page }) => {
+  await openApp(page, '/', await createSeedSession());
+  await expect(page.getByText('Ada Quill')).toBeVisible();
+  await captureScreen(page, 'home');
+
+  await page.getByText('Ada Quill').click();
+  await expect(page.getByText('In loving memory')).toBeVisible();
+  await captureScreen(page, 'memorial-story');
+
+  await page.getByText(/Ada died at home/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'memorial-story-scrolled');
+
+  await pressButton(page, 'Share QR');
+  await captureScreen(page, 'share');
+
+  await pressButton(page, 'Share');
+  await captureScreen(page, 'share-options');
+});
+
+test('editor', async ({ page }) => {
+  const session = await createSeedSession();
+  await openApp(page, `/memorials/${(await findSeedMemorial(session)).id}/edit`, session);
+  await fillField(page, 'Passed away, year', '1924');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'editor-basics-error');
+
+  await page.getByRole('tab', { name: 'Their story' }).click();
+  await captureScreen(page, 'editor-story');
+
+  await openApp(page, '/memorials/new');
+  await expect(page.getByText('The basics')).toBeVisible();
+  await captureScreen(page, 'editor-basics-empty');
+});
+
+test('private memorial with a long name and no photo', async ({ page }) => {
+  const session = await createVerifiedSession();
+  const memorial = await createMemorial(session, { fullName: LONG_NAME, visibility: 'private' });
+  await openApp(page, `/m/${memorial.qrSlug}`);
+  await expect(page.getByText('This memorial is private')).toBeVisible();
+  await captureScreen(page, 'memorial-private');
+  await captureRequestStates(page, 'memorial', `${apiOrigin}/memorials/by-slug/*`);
+
+  await openApp(page, `/m/${memorial.qrSlug}`, session);
+  await expect(page.getByText('In loving memory')).toBeVisible();
+  await captureScreen(page, 'memorial-long-name');
+});
+
+test('scanner', async ({ page }) => {
+  await openApp(page, '/scan');
+  await expect(page.getByText('Scan with your camera')).toBeVisible();
+  await captureScreen(page, 'scanner-prompt');
+
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('The camera is turned off')).toBeVisible();
+  await captureScreen(page, 'scanner-denied');
+
+  await pressButton(page, 'Enter the code instead');
+  await fillField(page, 'Memorial code', '7K2M9 QX4TB');
+  await captureScreen(page, 'enter-code');
+
+  await scanImage(page, await createQrImage('https://other.example'));
+  await expect(page.getByText('Not a memorial code')).toBeVisible();
+  await captureScreen(page, 'scanner-foreign-code');
+});

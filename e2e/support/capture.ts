@@ -1,0 +1,47 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const PHONES = [
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { width: 390, height: 844, insets: { top: 47, bottom: 24 } },
+];
+const SETTLE_DELAY_MS = 300;
+
+/** Saves the current screen as `<name>-<width>-<scheme>.png`, in both sizes and colour schemes. */
+export async function captureScreen(page: Page, name) {
+  const devTools = await page.context().newCDPSession(page);
+  for (const { width, height, insets } of PHONES) {
+    await page.setViewportSize({ width, height });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${name}-${width}-${colorScheme}.png`),
+      });
+    }
+  }
+}
+
+/** Captures the loading, error and offline states of the screen whose request matches `url`. */
+export async function captureRequestStates(page: Page, name, url) {
+  await page.route(url, () => undefined);
+  await page.reload();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, `${name}-loading`);
+
+  await page.route(url, (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.reload();
+  await page.getByRole('heading', { name: 'This didn’t load' }).waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  await page.route(url, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('heading', { name: 'No connection' }).waitFor();
+  await captureScreen(page, `${name}-offline`);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+}
