@@ -9,13 +9,12 @@ runCommand(python, ['-m', 'dev.prepare', ...resetArguments], { cwd: serverDirect
 const apiOptions = process.argv.includes('--no-app')
   ? '--no-access-log'
   : `--host ${apiHost} --reload --reload-dir src --reload-dir dev`;
-const celery = 'celery --quiet --app dev.worker';
-const worker = `${celery} worker --without-mingle --without-gossip`;
+const worker = 'celery --quiet --app dev.worker worker --without-mingle --without-gossip';
+const scheduler = '--beat --scheduler celery.beat:Scheduler';
 const moduleByName = {
   api: `uvicorn dev.main:app --port ${apiPort} --timeout-graceful-shutdown 2 ${apiOptions}`,
-  worker: `${worker} --queues default --concurrency 2 --hostname default@%h`,
+  worker: `${worker} --queues default --concurrency 2 --hostname default@%h ${scheduler}`,
   transcode: `${worker} --queues transcode --concurrency 1 --hostname transcode@%h`,
-  scheduler: `${celery} beat --scheduler celery.beat:Scheduler`,
   inbox: 'dev.smtp_server',
 };
 
