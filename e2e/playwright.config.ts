@@ -9,7 +9,7 @@ const rootDirectory = path.resolve(__dirname, '..');
 const serverOptions = {
   cwd: rootDirectory,
   env: serverEnvironment,
-  timeout: 600_000,
+  timeout: 400_000,
   gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
 } as const;
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 export const rootDirectory = path.resolve(__dirname, '..');
 export const mobileDirectory = path.join(rootDirectory, 'apps/mobile');
+export const devAppDirectory = path.join(mobileDirectory, 'dev');
 export const serverDirectory = path.join(rootDirectory, 'server');
 
 export function exitWithError(message: string): never {

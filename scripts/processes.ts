@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
 import { APP_PORT_OFFSET } from '../apps/mobile/dev/ports';
-import { mobileDirectory } from './commands';
+import { devAppDirectory } from './commands';
 
 export const apiPort = process.env.API_PORT ?? '8000';
 export const appPort = String(Number(apiPort) + APP_PORT_OFFSET);
@@ -19,8 +19,8 @@ export function startProcesses(commands: ConcurrentlyCommandInput[]): void {
   // Expo inherits the terminal, which it needs for its QR code and key commands.
   const expo = process.argv.includes('--no-app')
     ? undefined
-    : spawn('expo', ['start', 'dev', '--port', appPort, '--dev-client', '--scheme', 'rosemary'], {
-        cwd: mobileDirectory,
+    : spawn('expo', ['start', '--port', appPort, '--dev-client', '--scheme', 'rosemary'], {
+        cwd: devAppDirectory,
         stdio: 'inherit',
         env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...process.env },
       });
