@@ -1,3 +1,4 @@
+import { formatDuration } from '../../shared/formatting/durations';
 import { formatCount } from '../../shared/formatting/text';
 import { ApiError, type ErrorCode, type ErrorDetails } from './api-error';
 
@@ -7,6 +8,11 @@ function formatDelay(seconds: number): string {
   const minuteCount = Math.ceil(seconds / 60);
   if (minuteCount <= 90) return formatCount(minuteCount, 'minute');
   return formatCount(Math.ceil(minuteCount / 60), 'hour');
+}
+
+/** Returns the users' word for a media kind. */
+export function getMediaNoun(kind: unknown): string {
+  return kind === 'audio' ? 'recording' : String(kind);
 }
 
 const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetails) => string)>> = {
@@ -46,6 +52,22 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   // Timeline
 
   // Media
+  upload_interrupted: 'The connection dropped before the whole file arrived. Please try again.',
+  quota_exceeded: ({ kind, used, limit }) =>
+    Number(used) > Number(limit)
+      ? `This memorial has ${used} ${getMediaNoun(kind)}s, and the free plan has room for ${limit}. They all stay, but nothing new can be added for now.`
+      : `This memorial has reached its allowance of ${limit} ${getMediaNoun(kind)}s.`,
+  media_too_large: ({ limitBytes }) =>
+    `This file is too large. The limit is ${Math.round(Number(limitBytes) / 2 ** 20)} MB.`,
+  media_empty: 'This file is empty.',
+  media_damaged: 'This file is damaged or incomplete. Try another copy of it.',
+  media_unsupported: 'This file isn’t a photo, video or recording that we can open.',
+  media_too_long: ({ kind, durationSec, limitSec }) =>
+    `This ${getMediaNoun(kind)} is ${formatDuration(Number(durationSec))} long. The limit is ${formatCount(Number(limitSec) / 60, 'minute')}.`,
+  media_too_many_pixels: ({ megapixels, limitMegapixels }) =>
+    `This picture has ${megapixels} megapixels. The limit is ${limitMegapixels}.`,
+  media_processing_failed: 'We couldn’t prepare this file. Please try again.',
+  storage_full: 'We can’t store new files at the moment. Please try again later.',
 
   // Comments, invites and reports
 
