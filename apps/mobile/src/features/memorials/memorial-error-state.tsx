@@ -26,11 +26,7 @@ export function MemorialErrorState({ error, onRetry }: MemorialErrorStateProps):
 
   if (hasErrorCode(error, 'memorial_private')) {
     return (
-      <MessageState
-        icon="lock"
-        title={title}
-        message="Only people the family has invited can see it."
-      >
+      <MessageState icon="lock" title={title} message="Only invited people can see it.">
         {user ? backButton : <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />}
       </MessageState>
     );
