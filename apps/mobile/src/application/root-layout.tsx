@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '../infrastructure/api/query-client';
 import { FeedbackHost } from '../shared/feedback/feedback-host';
@@ -16,13 +17,15 @@ export default function RootLayout(): ReactNode {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <FeedbackHost>
-            <RootStack />
-          </FeedbackHost>
-        </QueryClientProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <FeedbackHost>
+              <RootStack />
+            </FeedbackHost>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
