@@ -2,6 +2,7 @@ import { FakeAccounts } from './accounts';
 import { FakeFiles } from './files';
 import { FakeMedia } from './media';
 import { FakeMemorials } from './memorials';
+import { FakeSearch } from './search';
 
 /** The stored data, by capability. `FakeServer` serves the `handlers` of each field. */
 export class FakeResources {
@@ -9,4 +10,5 @@ export class FakeResources {
   readonly files = new FakeFiles();
   readonly memorials = new FakeMemorials();
   readonly media = new FakeMedia(this.memorials, this.files);
+  readonly search = new FakeSearch(this.memorials);
 }

@@ -19,6 +19,7 @@ interface Tab {
 
 export const TABS: Tab[] = [
   { routeName: 'index', label: 'Home', icon: 'home' },
+  { routeName: 'search', label: 'Search', icon: 'search' },
   { routeName: 'account', label: 'Account', icon: 'account' },
 ];
 

@@ -58,6 +58,11 @@ export default function HomeScreen(): ReactNode {
                   icon="scan"
                   onPress={() => router.navigate('/scan')}
                 />
+                <ListRow
+                  label="Find someone by name"
+                  icon="search"
+                  onPress={() => router.navigate('/search')}
+                />
               </ListCard>
             )}
           </ScreenScrollView>

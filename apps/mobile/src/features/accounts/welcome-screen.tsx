@@ -52,6 +52,12 @@ export default function WelcomeScreen(): ReactNode {
               variant="text"
               onPress={() => router.navigate('/scan')}
             />
+            <Button
+              label="Search"
+              icon="search"
+              variant="text"
+              onPress={() => router.navigate('/search')}
+            />
           </ButtonRow>
         </View>
       </ScrollView>
