@@ -5,6 +5,7 @@ import json
 import subprocess
 import time
 from contextlib import AsyncExitStack, suppress
+from unittest.mock import ANY
 from uuid import uuid4
 
 import httpx
@@ -21,7 +22,7 @@ from rosemary.memorials.models import Memorial, MemorialMember
 from rosemary.realtime.protocol import MAX_MEMORIAL_COUNT, MAX_MESSAGE_BYTES
 
 TIMEOUT_SECONDS = 30
-SUBSCRIBED_EVENT = {"resource": "subscribed"}
+SUBSCRIBED_EVENT = {"resource": "subscribed", "contentVersions": ANY}
 CART_EVENT = {"resource": "cart"}
 
 
@@ -162,6 +163,19 @@ async def test_request_replaces_subscription(
         publish_event(build_memorial_topic(memorial.id), build_memorial_event(memorial))
 
     assert await receive_event(socket) == build_memorial_event(private_memorial)
+
+
+async def test_confirmation_has_content_versions_of_viewable_memorials(
+    open_socket, public_memorial, private_memorial
+):
+    socket = await open_socket()
+    await send_request(socket, None, public_memorial, private_memorial)
+
+    _refusal, confirmation = await receive_event(socket), await receive_event(socket)
+
+    assert confirmation["contentVersions"] == {
+        str(public_memorial.id): public_memorial.content_version
+    }
 
 
 async def test_refused_memorial_sends_no_events(open_socket, publish_event, private_memorial, user):

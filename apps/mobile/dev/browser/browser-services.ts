@@ -11,6 +11,7 @@ export function createBrowserServices(): Services {
   return {
     appOrigin: getApiOrigin(window.location.host),
     fetch: (request) => fetch(request),
+    openWebSocket: (url) => new WebSocket(url),
     secureStorage: AsyncStorage,
     pendingFiles: browserPendingFiles,
     fileSharing: browserFileSharing,

@@ -9,6 +9,7 @@ export function createTestServices(server) {
   return {
     appOrigin: 'https://rosemary.example',
     fetch: server.fetch,
+    openWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     secureStorage: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => secureItems.set(key, value),

@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 
 import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
+import { startLiveUpdates } from '../infrastructure/live/live-updates';
 import { useActiveColorScheme, useColors } from '../shared/theme/theme';
 import { useSessionEffects } from './use-session-effects';
 
@@ -15,6 +16,7 @@ export function RootStack(): ReactNode {
   const isDark = useActiveColorScheme() === 'dark';
   useProfileRefresh();
   useSessionEffects();
+  useEffect(() => startLiveUpdates(), []);
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 
   return (

@@ -54,10 +54,13 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+export type LiveSocket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
+
 export interface Services {
   /** The origin of the API and of memorial links. */
   appOrigin: string;
   fetch(request: Request): Promise<Response>;
+  openWebSocket(url: string): LiveSocket;
   secureStorage: SecureStorage;
   pendingFiles: PendingFiles;
   fileSharing: FileSharing;

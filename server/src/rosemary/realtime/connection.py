@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -16,7 +16,12 @@ from rosemary.core.events import LiveEvent, build_memorial_topic, build_user_top
 from rosemary.core.transactions import open_autocommit_session
 from rosemary.memorials.access import Permission, require_permission
 from rosemary.realtime.broker import EventBroker, Subscriber
-from rosemary.realtime.protocol import CloseCode, SubscriptionRequest, receive_request
+from rosemary.realtime.protocol import (
+    CloseCode,
+    SubscriptionConfirmation,
+    SubscriptionRequest,
+    receive_request,
+)
 
 FIRST_MESSAGE_TIMEOUT_SECONDS = 30
 
@@ -64,10 +69,11 @@ class LiveConnection:
         async with self.open_authenticated_session() as session:
             # Subscribing before the check means that no later loss of access goes unnoticed.
             self.set_memorial_ids(set(request.memorial_ids))
-            refused_ids = await self.drop_refused_memorials(session, self.memorial_ids)
-        for memorial_id in refused_ids:
+            content_versions = await self.drop_refused_memorials(session, self.memorial_ids)
+        for memorial_id in set(request.memorial_ids) - self.memorial_ids:
             await self.send_event(LiveEvent(resource="refused", id=memorial_id))
-        await self.send_event(LiveEvent(resource="subscribed"))
+        confirmation = SubscriptionConfirmation(content_versions=content_versions)
+        await self.websocket.send_text(confirmation.model_dump_json())
 
     async def send_pending_events(self) -> None:
         """Send the pending events. One that finds the viewer without access is their last."""
@@ -101,16 +107,18 @@ class LiveConnection:
 
     async def drop_refused_memorials(
         self, session: AsyncSession, memorial_ids: set[UUID]
-    ) -> set[UUID]:
-        """Unsubscribe from those `memorial_ids` that the viewer may not view, and return them."""
-        refused_ids = set()
+    ) -> dict[UUID, int]:
+        """Unsubscribe from the refused `memorial_ids`, and return the others' content versions."""
+        content_versions = {}
         for memorial_id in memorial_ids:
-            try:
-                await require_permission(session, memorial_id, self.user_id, Permission.VIEW)
-            except ApiError:
-                refused_ids.add(memorial_id)
+            with suppress(ApiError):
+                access = await require_permission(
+                    session, memorial_id, self.user_id, Permission.VIEW
+                )
+                content_versions[memorial_id] = access.content_version
+        refused_ids = memorial_ids.difference(content_versions)
         self.set_memorial_ids(self.memorial_ids - refused_ids)
-        return refused_ids
+        return content_versions
 
     def set_memorial_ids(self, memorial_ids: set[UUID]) -> None:
         self.memorial_ids = memorial_ids

@@ -1,4 +1,4 @@
-"""The messages that a client sends, and the close codes."""
+"""The subscription request, its confirmation, and the close codes."""
 
 from enum import IntEnum
 from uuid import UUID
@@ -22,6 +22,11 @@ class CloseCode(IntEnum):
 class SubscriptionRequest(ApiModel):
     token: str | None = None
     memorial_ids: list[UUID] = Field(max_length=MAX_MEMORIAL_COUNT)
+
+
+class SubscriptionConfirmation(ApiModel):
+    resource: str = "subscribed"
+    content_versions: dict[UUID, int]
 
 
 async def receive_request(websocket: WebSocket) -> SubscriptionRequest:

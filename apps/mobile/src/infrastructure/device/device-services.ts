@@ -14,6 +14,7 @@ export function createDeviceServices(): Services {
   return {
     appOrigin: String(Constants.expoConfig?.extra?.appOrigin),
     fetch: (request) => fetch(request),
+    openWebSocket: (url) => new WebSocket(url),
     secureStorage: {
       getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
       setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
