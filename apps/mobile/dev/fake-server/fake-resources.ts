@@ -1,7 +1,9 @@
 import { FakeAccounts } from './accounts';
+import { FakeCart } from './cart';
 import { FakeFiles } from './files';
 import { FakeMedia } from './media';
 import { FakeMemorials } from './memorials';
+import { FakePlaques } from './plaques';
 import { FakeSearch } from './search';
 
 /** The stored data, by capability. `FakeServer` serves the `handlers` of each field. */
@@ -9,6 +11,8 @@ export class FakeResources {
   readonly accounts = new FakeAccounts();
   readonly files = new FakeFiles();
   readonly memorials = new FakeMemorials();
+  readonly plaques = new FakePlaques();
+  readonly cart = new FakeCart(this.plaques, this.memorials);
   readonly media = new FakeMedia(this.memorials, this.files);
   readonly search = new FakeSearch(this.memorials);
 }

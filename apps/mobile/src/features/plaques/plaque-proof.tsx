@@ -1,0 +1,19 @@
+import { useId, type ReactNode } from 'react';
+import { SvgXml } from 'react-native-svg';
+
+import { PlaqueFrame } from './plaque-frame';
+
+const VIEW_BOX_SIZE = /viewBox="0 0 ([\d.]+) ([\d.]+)"/;
+const ID_PREFIX = / id="|url\(#/g;
+
+/** Draws the server's proof at the width of its parent. */
+export function PlaqueProof({ proofSvg }: { proofSvg: string }): ReactNode {
+  const [, width, height] = VIEW_BOX_SIZE.exec(proofSvg) ?? [];
+  // A gradient id that two proofs share can resolve to the proof on a hidden screen.
+  const xml = proofSvg.replace(ID_PREFIX, `$&${useId()}`);
+  return (
+    <PlaqueFrame label="Proof of the plaque" aspectRatio={Number(width) / Number(height)}>
+      <SvgXml xml={xml} override={{ width: '100%', height: '100%' }} />
+    </PlaqueFrame>
+  );
+}
