@@ -7,7 +7,7 @@ import { browserFileSharing } from './file-sharing';
 import { browserPendingFiles } from './pending-files';
 import { browserQrCamera } from './qr-camera';
 
-export function createBrowserServices(): Services {
+export function createBrowserServices(): Omit<Services, 'billing' | 'crashReporter'> {
   return {
     appOrigin: getApiOrigin(window.location.host),
     fetch: (request) => fetch(request),

@@ -3,12 +3,16 @@ import { FakeCart } from './cart';
 import { FakeFiles } from './files';
 import { FakeMedia } from './media';
 import { FakeMemorials } from './memorials';
+import { FakeOperator } from './operator';
+import { FakeStore } from './store';
 import { FakePlaques } from './plaques';
 import { FakeSearch } from './search';
 
 /** The stored data, by capability. `FakeServer` serves the `handlers` of each field. */
 export class FakeResources {
   readonly accounts = new FakeAccounts();
+  readonly operator = new FakeOperator();
+  readonly store = new FakeStore();
   readonly files = new FakeFiles();
   readonly memorials = new FakeMemorials();
   readonly plaques = new FakePlaques();

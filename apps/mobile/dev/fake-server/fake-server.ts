@@ -22,6 +22,7 @@ export class FakeServer extends FakeResources {
 
   constructor() {
     super();
+    this.app.route('/dev/store', this.store.routes);
     for (const { id, method, path } of OPERATIONS) {
       this.app.on(method, path.replace(/{(\w+)}/g, ':$1'), ({ req }) =>
         this.answerRequest(id, req),

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { FakeBilling } from '../fake-billing';
+
 const GRANTED = { granted: true, canAskAgain: true };
 
 /** Returns `Services` made of Jest mocks, connected to `server` in-process. */
@@ -10,6 +12,8 @@ export function createTestServices(server) {
     appOrigin: 'https://rosemary.example',
     fetch: server.fetch,
     openWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
+    billing: new FakeBilling(),
+    crashReporter: { startReporting: jest.fn(), recordError: jest.fn() },
     secureStorage: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => secureItems.set(key, value),

@@ -3,10 +3,16 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { setServices, type Services } from '../infrastructure/services';
+import { ErrorBoundary } from './error-boundary';
 
 export function registerApp(services: Services): void {
   setServices(services);
+  services.crashReporter.startReporting();
   void preventAutoHideAsync();
   const routes = require.context('../../app');
-  registerRootComponent(() => <ExpoRoot context={routes} />);
+  registerRootComponent(() => (
+    <ErrorBoundary>
+      <ExpoRoot context={routes} />
+    </ErrorBoundary>
+  ));
 }

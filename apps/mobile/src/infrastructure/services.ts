@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ViewInstance } from 'react-native';
 
 import type { PermissionState } from '../shared/permissions';
+import type { Billing } from './billing';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -56,11 +57,20 @@ export interface DatePickerProps {
 
 export type LiveSocket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
 
+export interface CrashReporter {
+  /** Starts to report crashes and uncaught errors. */
+  startReporting(): void;
+  /** Records a non-fatal error. Call it through `reportUnexpectedError`, which redacts `error`. */
+  recordError(error: Error): void;
+}
+
 export interface Services {
   /** The origin of the API and of memorial links. */
   appOrigin: string;
   fetch(request: Request): Promise<Response>;
   openWebSocket(url: string): LiveSocket;
+  billing: Billing;
+  crashReporter: CrashReporter;
   secureStorage: SecureStorage;
   pendingFiles: PendingFiles;
   fileSharing: FileSharing;

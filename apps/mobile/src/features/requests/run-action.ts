@@ -1,5 +1,6 @@
 import { hasErrorCode } from '../../infrastructure/api/api-error';
 import { describeError } from '../../infrastructure/api/error-messages';
+import { reportUnexpectedError } from '../../infrastructure/crash-reports';
 import { showToast } from '../../shared/feedback/feedback';
 
 /** Runs what a tap outside a form starts, and shows its failure as a toast. */
@@ -7,6 +8,7 @@ export async function runAction(action: () => Promise<unknown>): Promise<void> {
   try {
     await action();
   } catch (error) {
+    reportUnexpectedError(error);
     // An expired session has its own dialog.
     if (!hasErrorCode(error, 'unauthenticated')) showToast(describeError(error));
   }

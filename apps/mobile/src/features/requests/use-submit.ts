@@ -3,6 +3,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { ApiError } from '../../infrastructure/api/api-error';
 import { describeError, describeErrorCode } from '../../infrastructure/api/error-messages';
+import { reportUnexpectedError } from '../../infrastructure/crash-reports';
 import { usePendingAction } from '../../shared/hooks/use-pending-action';
 
 export interface Submission {
@@ -20,6 +21,7 @@ export function useSubmit<Values extends FieldValues>(
   const [formError, setFormError] = useState<string>();
 
   function showError(error: unknown): void {
+    reportUnexpectedError(error);
     const { fieldErrors = {}, details } = error instanceof ApiError ? error : {};
     const entries = Object.entries(fieldErrors).filter(([name]) => name in form.getValues());
     if (entries.length === 0) setFormError(describeError(error));

@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
 
 import type { Services } from '../services';
+import { createDeviceBilling } from './billing';
+import { createDeviceCrashReporter } from './crash-reporter';
 import { DeviceDatePicker } from './date-picker';
 import { deviceFileSharing } from './file-sharing';
 import { devicePendingFiles } from './pending-files';
@@ -15,6 +17,8 @@ export function createDeviceServices(): Services {
     appOrigin: String(Constants.expoConfig?.extra?.appOrigin),
     fetch: (request) => fetch(request),
     openWebSocket: (url) => new WebSocket(url),
+    billing: createDeviceBilling(),
+    crashReporter: createDeviceCrashReporter(),
     secureStorage: {
       getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
       setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
