@@ -7,6 +7,7 @@ import { FakeOperator } from './operator';
 import { FakeStore } from './store';
 import { FakePlaques } from './plaques';
 import { FakeSearch } from './search';
+import { FakeTimeline } from './timeline';
 
 /** The stored data, by capability. `FakeServer` serves the `handlers` of each field. */
 export class FakeResources {
@@ -15,6 +16,7 @@ export class FakeResources {
   readonly store = new FakeStore();
   readonly files = new FakeFiles();
   readonly memorials = new FakeMemorials();
+  readonly timeline = new FakeTimeline(this.memorials);
   readonly plaques = new FakePlaques();
   readonly cart = new FakeCart(this.plaques, this.memorials);
   readonly media = new FakeMedia(this.memorials, this.files);

@@ -28,4 +28,8 @@ export function seedFakeServer(server: FakeServer): void {
     bio: 'A teacher for forty years, a gardener for eighty.',
     obituary: 'Ada was born above her father’s chandlery. She never lived out of sight of the sea.',
   });
+  for (const { id, birthDate } of server.memorials.items) {
+    server.timeline.createEvent(id, { date: birthDate, title: 'Born by the harbour' });
+    server.timeline.createEvent(id, { title: 'Married', description: 'It rained. Nobody minded.' });
+  }
 }

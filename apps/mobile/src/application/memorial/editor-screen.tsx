@@ -10,6 +10,7 @@ import { StoryStep } from '../../features/editor/story-step';
 import { canEditMemorial } from '../../features/memorials/memorial';
 import { useMemorial } from '../../features/memorials/memorial-queries';
 import { MemorialQueryView } from '../../features/memorials/memorial-query-view';
+import { TimelineStep } from '../../features/timeline/timeline-step';
 import { Button } from '../../shared/components/button';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { MessageState } from '../../shared/components/message-state';
@@ -30,6 +31,7 @@ const BASICS_STEP: EditorStep = { key: 'basics', title: 'The basics', Content: B
 const STEPS: EditorStep[] = [
   BASICS_STEP,
   { key: 'story', title: 'Their story', entryLabel: 'Next: their story', Content: StoryStep },
+  { key: 'timeline', title: 'Their timeline', entryLabel: 'Next: timeline', Content: TimelineStep },
 ];
 const STEP_TITLES = STEPS.map(({ title }) => title);
 

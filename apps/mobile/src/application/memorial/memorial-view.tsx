@@ -4,6 +4,7 @@ import type { MemorialDetail } from '../../features/memorials/memorial';
 import { isAccessRefusal } from '../../features/memorials/memorial-error-state';
 import { useMemorial } from '../../features/memorials/memorial-queries';
 import { MemorialTopBar } from '../../features/memorials/memorial-top-bar';
+import { TimelineTab } from '../../features/timeline/timeline-tab';
 import { Screen } from '../../shared/components/screen';
 import { TabStrip } from '../../shared/components/tab-strip';
 import { MemorialFallback } from './memorial-fallback';
@@ -17,7 +18,10 @@ interface MemorialTab {
   Content?: ComponentType<{ memorial: MemorialDetail }>;
 }
 
-const TABS: MemorialTab[] = [{ key: 'story', label: 'Story' }];
+const TABS: MemorialTab[] = [
+  { key: 'story', label: 'Story' },
+  { key: 'timeline', label: 'Timeline', Content: TimelineTab },
+];
 
 export function MemorialView({ memorialId }: { memorialId: string }): ReactNode {
   const { data: memorial, error, refetch } = useMemorial(memorialId);

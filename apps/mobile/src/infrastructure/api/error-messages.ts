@@ -50,6 +50,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   passing_before_birth: 'The date of passing is before the birth date.',
 
   // Timeline
+  timeline_full: ({ limit }) => `A timeline holds up to ${limit} events. Delete one to add this.`,
 
   // Media
   upload_interrupted: 'The connection dropped before the whole file arrived. Please try again.',

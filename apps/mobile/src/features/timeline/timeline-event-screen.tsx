@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../shared/components/button';
+import { StackHeader } from '../../shared/components/headers';
+import { MessageState } from '../../shared/components/message-state';
+import { Screen } from '../../shared/components/screen';
+import { Skeleton } from '../../shared/components/skeleton';
+import { goBack } from '../../shared/navigation';
+import { AccountGate } from '../accounts/account-gate';
+import { canEditMemorial, type MemorialDetail } from '../memorials/memorial';
+import { MemorialQueryView } from '../memorials/memorial-query-view';
+import { EventForm } from './event-form';
+
+export default function TimelineEventScreen(): ReactNode {
+  const { id, eventId } = useLocalSearchParams<{ id: string; eventId?: string }>();
+  const skeleton = (
+    <>
+      <Skeleton height={80} />
+      <Skeleton height={80} />
+      <Skeleton height={200} />
+    </>
+  );
+  return (
+    <Screen>
+      <StackHeader title={eventId ? 'Edit event' : 'New event'} leadingIcon="close" />
+      <AccountGate>
+        {() => (
+          <MemorialQueryView memorialId={id} skeleton={skeleton}>
+            {(memorial) => <EventEditor key={eventId} memorial={memorial} eventId={eventId} />}
+          </MemorialQueryView>
+        )}
+      </AccountGate>
+    </Screen>
+  );
+}
+
+interface EventEditorProps {
+  memorial: MemorialDetail;
+  eventId: string | undefined;
+}
+
+function EventEditor({ memorial, eventId }: EventEditorProps): ReactNode {
+  const currentEvent = memorial.timelineEvents.find(({ id }) => id === eventId);
+  // Keeps the form and its text on screen when another device deletes the event.
+  const [initialEvent] = useState(currentEvent);
+  const event = currentEvent ?? initialEvent;
+  const backButton = <Button label="Go back" variant="secondary" onPress={goBack} />;
+
+  if (!canEditMemorial(memorial)) {
+    return (
+      <MessageState icon="lock" title="Only its owner and editors can change this timeline">
+        {backButton}
+      </MessageState>
+    );
+  }
+  if (eventId && !event) {
+    return <MessageState title="This event has been deleted">{backButton}</MessageState>;
+  }
+  return <EventForm memorial={memorial} event={event} />;
+}
