@@ -364,6 +364,7 @@ def upgrade() -> None:
                 "view",
                 "start_production",
                 "mark_shipped",
+                "correct_tracking_number",
                 "mark_delivered",
                 "cancel_order",
                 "retry_refund",

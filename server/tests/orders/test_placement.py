@@ -152,6 +152,13 @@ async def test_list_omits_orders_of_other_users(client, owner):
     assert (await client.get("/orders", headers=owner.headers)).json()["items"] == []
 
 
+@pytest.mark.usefixtures("paid_order")
+async def test_list_omits_proofs(client, buyer):
+    [order] = (await client.get("/orders", headers=buyer.headers)).json()["items"]
+
+    assert order["items"][0].keys() == {"productName", "memorialName", "quantity"}
+
+
 @pytest.mark.usefixtures("buyer_cart_item")
 async def test_list_is_paginated_newest_first(client, buyer, monkeypatch):
     monkeypatch.setattr(router, "PAGE_SIZE", 2)

@@ -17,6 +17,7 @@ class StaffAction(StrEnum):
     VIEW = "view"
     START_PRODUCTION = "start_production"
     MARK_SHIPPED = "mark_shipped"
+    CORRECT_TRACKING_NUMBER = "correct_tracking_number"
     MARK_DELIVERED = "mark_delivered"
     CANCEL_ORDER = "cancel_order"
     RETRY_REFUND = "retry_refund"

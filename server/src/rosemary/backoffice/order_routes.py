@@ -16,7 +16,7 @@ from rosemary.core.transactions import DatabaseSession
 from rosemary.orders import fulfilment
 from rosemary.orders.errors import OrderStatusConflictError
 from rosemary.orders.models import Order, OrderStatus
-from rosemary.orders.queries import find_order, get_order
+from rosemary.orders.queries import find_order, get_order, lock_order
 
 router = APIRouter()
 
@@ -103,6 +103,29 @@ async def submit_order_status(
         order = await get_order(session, order_id)
         return await render_order(renderer, order, 409, has_conflict=True)
     record_action(session, account, ACTION_BY_STATUS[order.status], order)
+    return RedirectResponse(f"/staff/orders/{order_id}", 303)
+
+
+@router.post("/orders/{order_id}/tracking-number")
+async def submit_tracking_correction(
+    order_id: UUID,
+    account: CurrentStaff,
+    renderer: Renderer,
+    session: DatabaseSession,
+    context: Context,
+    tracking_number: Annotated[str, Form()] = "",
+) -> Response:
+    order = await lock_order(session, order_id)
+    try:
+        has_changed = await fulfilment.correct_tracking_number(
+            session, context.settings, order, tracking_number
+        )
+    except ValidationFailedError:
+        return await render_order(renderer, order, 422, refused_tracking_number=tracking_number)
+    except OrderStatusConflictError:
+        return await render_order(renderer, order, 409, has_conflict=True)
+    if has_changed:
+        record_action(session, account, StaffAction.CORRECT_TRACKING_NUMBER, order)
     return RedirectResponse(f"/staff/orders/{order_id}", 303)
 
 

@@ -14,12 +14,12 @@ from rosemary.core.schemas import SingleLineText
 from rosemary.core.settings import Settings
 from rosemary.orders.cancellation import can_buyer_view_memorials, cancel_and_refund_order
 from rosemary.orders.errors import OrderStatusConflictError
-from rosemary.orders.mail import enqueue_shipping_mail
+from rosemary.orders.mail import enqueue_shipping_mail, enqueue_tracking_correction_mail
 from rosemary.orders.models import CancellationReason, Order, OrderItem, OrderStatus
 from rosemary.orders.placement import hash_production_file
 from rosemary.orders.queries import ORDER_QUERY, get_order, lock_order
 from rosemary.orders.refunds import enqueue_refund
-from rosemary.orders.status import change_status
+from rosemary.orders.status import change_status, notify_order_changed
 from rosemary.payments.interface import RefundStatus
 
 MAX_TRACKING_NUMBER_LENGTH = 60
@@ -106,6 +106,21 @@ async def transition_order(
         change_status(session, order, status)
     await session.flush()
     return order
+
+
+async def correct_tracking_number(
+    session: AsyncSession, settings: Settings, order: Order, text: str
+) -> bool:
+    """Replace the tracking number of the locked `order`, and return whether it changed."""
+    if order.status is not OrderStatus.SHIPPED:
+        raise OrderStatusConflictError(f"Order {order.id} has status {order.status}, not shipped.")
+    tracking_number = parse_tracking_number(text)
+    if tracking_number == order.tracking_number:
+        return False
+    order.tracking_number = tracking_number
+    notify_order_changed(session, order)
+    await enqueue_tracking_correction_mail(session, settings, order)
+    return True
 
 
 async def retry_refund(session: AsyncSession, order_id: UUID) -> Order:

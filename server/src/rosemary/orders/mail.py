@@ -88,6 +88,22 @@ async def enqueue_shipping_mail(session: AsyncSession, settings: Settings, order
     )
 
 
+async def enqueue_tracking_correction_mail(
+    session: AsyncSession, settings: Settings, order: Order
+) -> None:
+    await enqueue_buyer_mail(
+        session,
+        settings,
+        order,
+        subject=f"A corrected tracking number for order {order.number}",
+        heading="Your tracking number has changed",
+        paragraphs=[
+            "Please use this number instead of the one we sent before.",
+            f"Tracking number: {order.tracking_number}",
+        ],
+    )
+
+
 async def enqueue_cancellation_mail(
     session: AsyncSession, settings: Settings, order: Order, reason: CancellationReason
 ) -> None:

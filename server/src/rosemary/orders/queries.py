@@ -7,10 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from rosemary.orders.errors import OrderNotFoundError
-from rosemary.orders.models import Order
+from rosemary.orders.models import Order, OrderItem
 
 MAX_ORDER_NUMBER = 2**31 - 1
 ORDER_QUERY = select(Order).options(selectinload(Order.items), selectinload(Order.status_history))
+SUMMARY_QUERY = select(Order).options(
+    selectinload(Order.items).defer(OrderItem.proof_svg, raiseload=True)
+)
 
 
 async def find_order(session: AsyncSession, *conditions: ColumnElement[bool]) -> Order | None:

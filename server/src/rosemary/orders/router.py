@@ -20,7 +20,7 @@ from rosemary.core.transactions import DatabaseSession, open_transaction
 from rosemary.orders import checkout, queries
 from rosemary.orders.cancellation import cancel_order_as_buyer
 from rosemary.orders.models import Order
-from rosemary.orders.schemas import OrderCreate, OrderResponse
+from rosemary.orders.schemas import OrderCreate, OrderResponse, OrderSummary
 from rosemary.orders.settlement import synchronize_payment
 from rosemary.payments.interface import WEBHOOK_PATH, WebhookSignatureError
 from rosemary.payments.service import get_payments
@@ -64,12 +64,12 @@ async def create_order(
 @router.get("/orders")
 async def list_orders(
     user: CurrentUser, session: DatabaseSession, cursor: str | None = None
-) -> Page[OrderResponse]:
-    query = queries.ORDER_QUERY.where(Order.user_id == user.id).order_by(Order.number.desc())
+) -> Page[OrderSummary]:
+    query = queries.SUMMARY_QUERY.where(Order.user_id == user.id).order_by(Order.number.desc())
     if cursor:
         query = query.where(Order.number < decode_cursor(cursor, CURSOR_TYPE))
     orders = (await session.scalars(query.limit(PAGE_SIZE + 1))).all()
-    items = [OrderResponse.model_validate(order) for order in orders[:PAGE_SIZE]]
+    items = [OrderSummary.model_validate(order) for order in orders[:PAGE_SIZE]]
     next_cursor = encode_cursor(items[-1].number) if len(orders) > PAGE_SIZE else None
     return Page(items=items, next_cursor=next_cursor)
 

@@ -83,3 +83,21 @@ class OrderResponse(ApiModel):
     tracking_number: str | None
     can_cancel: bool
     created_at: datetime
+
+
+class OrderItemSummary(ApiModel):
+    product_name: str
+    memorial_name: str
+    quantity: int
+
+
+class OrderSummary(ApiModel):
+    """A row of the order list. It omits the proofs, which are tens of kilobytes each."""
+
+    id: UUID
+    number: int
+    status: OrderStatus
+    items: list[OrderItemSummary]
+    total_cents: int
+    currency: str
+    created_at: datetime

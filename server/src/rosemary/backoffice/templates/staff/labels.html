@@ -37,6 +37,7 @@
   "view": "Viewed",
   "start_production": "Started production",
   "mark_shipped": "Marked as shipped",
+  "correct_tracking_number": "Corrected the tracking number",
   "mark_delivered": "Marked as delivered",
   "cancel_order": "Cancelled",
   "retry_refund": "Retried the refund",

@@ -47,6 +47,7 @@ dl { display: grid; grid-template-columns: auto minmax(0, 1fr); align-items: bas
 dt { color: var(--textSecondary) }
 dd { text-align: end }
 summary { padding: 11px 0; color: var(--danger); font-weight: 600; cursor: pointer }
+summary.routine { color: var(--primary) }
 .proof { padding: 28px; border-radius: var(--controlRadius); background: var(--surfaceMuted) }
 .proof img { display: block; width: 100%; max-height: 20rem }
 .engraving { overflow-x: auto; padding: 12px 16px; border: 1px solid var(--border); border-radius: var(--controlRadius); font: 1.125rem/1.6 ui-monospace, monospace }
