@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const PHONES = [
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   { width: 390, height: 844, insets: { top: 47, bottom: 24 } },

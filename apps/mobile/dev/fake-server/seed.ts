@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { FakeServer } from './fake-server';
+import { seedArtworks } from './seed-artworks';
 
 const SEED_MEDIA_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seed/media');
 
@@ -11,6 +12,7 @@ export function readSeedPhoto(name: string): Blob {
 }
 
 export function seedFakeServer(server: FakeServer): void {
+  seedArtworks(server);
   const margaret = server.accounts.createUser({ email: 'margaret@example.com' });
   server.accounts.createUser({ email: 'noor@example.com', displayName: 'Noor' });
   server.memorials.createMemorial({

@@ -20,6 +20,7 @@ interface Tab {
 export const TABS: Tab[] = [
   { routeName: 'index', label: 'Home', icon: 'home' },
   { routeName: 'search', label: 'Search', icon: 'search' },
+  { routeName: 'shop', label: 'Shop', icon: 'shop' },
   { routeName: 'account', label: 'Account', icon: 'account' },
 ];
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
 import { VerificationNotice } from '../../features/accounts/verification-notice';
 import WelcomeScreen from '../../features/accounts/welcome-screen';
+import { CartButton } from '../../features/cart/cart-button';
 import { useMemorialList } from '../../features/memorials/memorial-queries';
 import { QueryView } from '../../features/requests/query-view';
 import { ListCard } from '../../shared/components/card';
@@ -45,6 +46,7 @@ export default function HomeScreen(): ReactNode {
             onPress={() => openWithVerifiedUser('/memorials/new')}
           />
         )}
+        <CartButton />
       </TabHeader>
       <QueryView query={query} skeleton={skeleton}>
         {() => (

@@ -14,6 +14,11 @@ export function HeroActions({ memorial }: { memorial: MemorialDetail }): ReactNo
         variant="heroOutline"
         onPress={() => router.navigate(`/memorials/${memorial.id}/share`)}
       />
+      <Button
+        label="Order plaque"
+        variant="hero"
+        onPress={() => router.navigate(`/memorials/${memorial.id}/plaques`)}
+      />
     </ButtonRow>
   );
 }

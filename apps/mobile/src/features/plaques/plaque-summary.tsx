@@ -6,6 +6,7 @@ import type { Schemas } from '../../infrastructure/api/types';
 import { Card } from '../../shared/components/card';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
+import { formatPrice } from '../../shared/formatting/prices';
 import { createStyleHook } from '../../shared/theme/theme';
 import { PlaqueProof } from './plaque-proof';
 import { WhitespaceNotice } from './whitespace-notice';
@@ -54,6 +55,9 @@ export function PlaqueSummary({
               For {memorialName}
             </Text>
           ) : null}
+          {isCartItem && (
+            <Text variant="bodyStrong">{formatPrice(item.totalCents, item.product.currency)}</Text>
+          )}
         </View>
       </View>
       <EngravingText text={item.engravingText} />

@@ -73,6 +73,20 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   // Comments, invites and reports
 
   // Plaques and cart
+  engraving_too_long: ({ length, maxLength }) =>
+    `This is ${formatCount(Number(length) - Number(maxLength), 'character')} too long for this plaque.`,
+  engraving_character_missing: ({ character, line }) =>
+    `This font can’t engrave “${character}” on line ${line}. Remove it, or try another font.`,
+  engraving_character_invisible: ({ characterName, line }) =>
+    `Line ${line} has a hidden character (${String(characterName).toLowerCase()}). Try typing the line again.`,
+  engraving_line_too_wide: ({ line }) =>
+    `Line ${line} is too long to engrave clearly. Shorten it, or split it in two.`,
+  engraving_too_many_lines: ({ line, maxLines }) =>
+    `Line ${line} doesn’t fit. This design has room for ${formatCount(Number(maxLines), 'line')}.`,
+  qr_code_too_large: 'The code doesn’t fit on this plaque. Please choose a larger one.',
+  product_unavailable: 'We no longer make this plaque.',
+  cart_full: 'Your cart is full. Order or remove a plaque to make room.',
+  cart_item_not_found: 'This plaque is no longer in your cart.',
 
   // Addresses and orders
 

@@ -1,0 +1,120 @@
+import { spacing } from '@rosemary/tokens';
+import { router, useNavigation } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentUser, type User } from '../../infrastructure/session/session-store';
+import { Button, type ButtonProps } from '../../shared/components/button';
+import { Notice } from '../../shared/components/notice';
+import { Text } from '../../shared/components/text';
+import { playSuccessHaptic } from '../../shared/haptics';
+import { getDraft, setDraft } from '../editor/draft-store';
+import { PrivateMemorialNotice } from '../plaques/private-memorial-notice';
+import { runAction } from '../requests/run-action';
+import { ArtworkPicker } from './artwork-picker';
+import { getEngravingText, useDesign, type DesignSource, type PlaqueOptions } from './design-draft';
+import { DesignerLayout } from './designer-layout';
+import { EngravingField, EngravingNotices } from './engraving-field';
+import { FontPicker } from './font-picker';
+import { LivePreview } from './live-preview';
+import { MemorialPicker } from './memorial-picker';
+import { formatProductPrice, formatProductSize } from './product';
+import { ProductFacts } from './product-facts';
+
+interface PlaqueDesignerProps extends DesignSource {
+  submitLabel: string;
+  saveDesign: (
+    values: PlaqueOptions & { memorialId: string; engravingText: string },
+  ) => Promise<void>;
+  onSaved: () => void;
+}
+
+/** Returns the button that leads to what `user` still needs before ordering. */
+function getPrerequisiteButton(user: User | null): ButtonProps {
+  if (!user) return { label: 'Sign in to order', onPress: () => router.navigate('/sign-in') };
+  if (!user.emailVerified) {
+    return { label: 'Confirm your email', onPress: () => router.navigate('/verify-email') };
+  }
+  return { label: 'Create a memorial', onPress: () => router.navigate('/memorials/new') };
+}
+
+export function PlaqueDesigner({
+  submitLabel,
+  saveDesign,
+  onSaved,
+  ...source
+}: PlaqueDesignerProps): ReactNode {
+  const user = useCurrentUser();
+  const navigation = useNavigation();
+  const design = useDesign(source);
+  const { draftKey, product, memorial } = design;
+  const isEditing = source.savedValues !== undefined;
+  const [isRestored, setIsRestored] = useState(isEditing && getDraft(draftKey) !== undefined);
+
+  function discardDraft(): void {
+    setDraft(draftKey, undefined);
+    setIsRestored(false);
+  }
+
+  async function submitDesign(memorialId: string): Promise<void> {
+    await saveDesign({ ...design.options, memorialId, engravingText: getEngravingText(design) });
+    playSuccessHaptic();
+    // The user can leave the screen while a slow request is running.
+    if (navigation.isFocused()) onSaved();
+    discardDraft();
+  }
+
+  const button =
+    user?.emailVerified && memorial
+      ? { label: submitLabel, onPress: () => runAction(() => submitDesign(memorial.id)) }
+      : getPrerequisiteButton(user);
+  return (
+    <DesignerLayout
+      title={product.name}
+      leadingIcon={isEditing ? 'close' : 'back'}
+      preview={<LivePreview design={design} />}
+      caption={`${formatProductSize(product)} · ${memorial ? `for ${memorial.fullName}` : 'sample code'}`}
+      introduction={
+        <>
+          {isRestored && (
+            <Notice
+              tone="primary"
+              icon="edit"
+              message="We kept your earlier changes. They aren’t in your cart yet."
+              action={{ label: 'Discard changes', onPress: discardDraft }}
+            />
+          )}
+          <MemorialPicker design={design} memorials={source.memorials} />
+          {!memorial && (
+            <Notice
+              tone="primary"
+              icon="qrCode"
+              message={`The code opens a memorial. We’ll keep your design while you ${user ? 'create one' : 'sign in'}.`}
+            />
+          )}
+        </>
+      }
+      textField={<EngravingField design={design} />}
+      footer={
+        <View style={styles.footer}>
+          <Text variant="title" style={styles.price}>
+            {formatProductPrice(product)}
+          </Text>
+          <Button {...button} style={styles.button} />
+        </View>
+      }
+    >
+      <EngravingNotices design={design} />
+      <FontPicker design={design} />
+      <ArtworkPicker design={design} />
+      {memorial && <PrivateMemorialNotice memorial={memorial} />}
+      <ProductFacts product={product} />
+    </DesignerLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
+  price: { paddingTop: spacing.xs },
+  button: { flexGrow: 1 },
+});

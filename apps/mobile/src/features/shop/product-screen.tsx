@@ -1,0 +1,53 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
+import { Screen } from '../../shared/components/screen';
+import { addCartItem } from '../cart/cart-queries';
+import type { MemorialSummary } from '../memorials/memorial';
+import { useMemorial } from '../memorials/memorial-queries';
+import { DesignerFallback, DesignerLoader } from './designer-loader';
+import { PlaqueDesigner } from './plaque-designer';
+
+export default function ProductScreen(): ReactNode {
+  const { id, memorialId } = useLocalSearchParams<{ id: string; memorialId?: string }>();
+  return (
+    <Screen>
+      {memorialId ? (
+        <NewPlaqueForMemorial productId={id} memorialId={memorialId} />
+      ) : (
+        <NewPlaque productId={id} />
+      )}
+    </Screen>
+  );
+}
+
+function NewPlaqueForMemorial(props: { productId: string; memorialId: string }): ReactNode {
+  const query = useMemorial(props.memorialId);
+  if (!query.data) return <DesignerFallback query={query} />;
+  return <NewPlaque productId={props.productId} memorial={query.data} />;
+}
+
+interface NewPlaqueProps {
+  productId: string;
+  memorial?: MemorialSummary;
+}
+
+function NewPlaque({ productId, memorial }: NewPlaqueProps): ReactNode {
+  const getIdempotencyHeader = useIdempotencyKey();
+  return (
+    <DesignerLoader productId={productId} defaultMemorial={memorial}>
+      {(source) => (
+        <PlaqueDesigner
+          {...source}
+          draftKey={`plaque:${memorial?.id ?? 'shop'}`}
+          submitLabel="Add to cart"
+          saveDesign={(values) =>
+            addCartItem({ ...values, quantity: 1 }, getIdempotencyHeader(values))
+          }
+          onSaved={() => router.replace('/cart')}
+        />
+      )}
+    </DesignerLoader>
+  );
+}

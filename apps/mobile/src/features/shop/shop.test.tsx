@@ -1,0 +1,263 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { Refusal } from '../../../dev/fake-server/handlers';
+import {
+  fakeServer,
+  fillField,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../../dev/testing/render-app';
+import * as touchableModule from '../../shared/components/touchable';
+
+const PRODUCT_URL = '/products/brass-150x100';
+const VERBATIM_TEXT = '  Forever Loved\nada ';
+
+function createOwner(memorialFields = {}) {
+  const user = fakeServer.accounts.createUser();
+  const memorial = fakeServer.memorials.createMemorial({ ownerId: user.id, ...memorialFields });
+  return { user, memorial };
+}
+
+async function openProduct(memorialFields = {}) {
+  const owner = createOwner(memorialFields);
+  await renderApp({ initialUrl: PRODUCT_URL, user: owner.user });
+  await waitForPreviewLine(owner.memorial.fullName);
+  return owner;
+}
+
+async function openCart(itemFields = {}) {
+  const { user, memorial } = createOwner();
+  const item = fakeServer.cart.createItem({
+    userId: user.id,
+    memorialId: memorial.id,
+    ...itemFields,
+  });
+  await renderApp({ initialUrl: '/cart', user });
+  await screen.findByText('Brushed brass');
+  return item;
+}
+
+function getPreviewLines() {
+  return screen
+    .getByRole('img', { name: 'Preview of the plaque' })
+    .queryAll((element) => element.type === 'RNSVGTSpan')
+    .map((element) => element.props.content);
+}
+
+function waitForPreviewLine(text) {
+  return waitFor(() => expect(getPreviewLines()).toContain(text));
+}
+
+function refuseNextLayout(code, details) {
+  const refusal = new Refusal(422, code, { fieldErrors: { engravingText: code }, details });
+  fakeServer.nextRefusals.set('compute_plaque_layout', refusal);
+}
+
+describe('shop', () => {
+  test('counts the plaques in the cart', async () => {
+    const { user, memorial } = createOwner();
+    fakeServer.cart.createItem({ userId: user.id, memorialId: memorial.id, quantity: 3 });
+
+    await renderApp({ initialUrl: '/shop', user });
+
+    expect(await screen.findByRole('button', { name: 'Cart, 3 plaques' })).toBeVisible();
+  });
+
+  test('orders for the memorial that the buyer came from', async () => {
+    const { user } = createOwner();
+    const memorial = fakeServer.memorials.createMemorial({ fullName: 'Edith Harker' });
+    await renderApp({ initialUrl: `/memorials/${memorial.id}`, user });
+
+    await pressButton('Order plaque');
+    await pressButton(/^Natural slate/);
+    await pressButton('Add to cart');
+
+    expect(await screen.findByText('For Edith Harker')).toBeVisible();
+  });
+});
+
+describe('product', () => {
+  test('prefills the name and years', async () => {
+    await openProduct({ fullName: 'Edith Harker' });
+
+    expect(screen.getByLabelText('Engraving')).toHaveDisplayValue('Edith Harker 1938 – 2024');
+  });
+
+  test('adds the chosen options and the verbatim text to the cart', async () => {
+    await openProduct();
+
+    await fillField('Engraving', VERBATIM_TEXT);
+    await fireEvent.press(screen.getByRole('radio', { name: 'Script' }));
+    await fireEvent.press(screen.getByRole('radio', { name: 'No artwork' }));
+    await pressButton('Add to cart');
+
+    await screen.findByRole('button', { name: 'Checkout' });
+    expect(fakeServer.cart.items).toMatchObject([
+      { engravingText: VERBATIM_TEXT, font: 'script', artworkId: null },
+    ]);
+  });
+
+  test('typing updates the preview and re-renders no other control', async () => {
+    const renderTouchable = jest.spyOn(touchableModule, 'Touchable');
+    await openProduct();
+    expect(renderTouchable).toHaveBeenCalled();
+    renderTouchable.mockClear();
+
+    await fillField('Engraving', VERBATIM_TEXT);
+    await waitForPreviewLine('  Forever Loved');
+
+    expect(renderTouchable).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['engraving_character_missing', { character: '♥', line: 2 }, /“♥” on line 2/],
+    ['engraving_character_invisible', { characterName: 'TAB', line: 1 }, /Line 1 .*\(tab\)/],
+    ['engraving_line_too_wide', { line: 3 }, /Line 3 is too long/],
+  ])('names the cause of %s and keeps the last preview', async (code, details, expectedMessage) => {
+    await openProduct();
+    refuseNextLayout(code, details);
+
+    await fillField('Engraving', 'Refused');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(getPreviewLines()).toContain('Ada Quill');
+  });
+
+  test('Retry updates a preview that failed offline', async () => {
+    await openProduct();
+    fakeServer.switches.offline = true;
+    await fillField('Engraving', 'At rest');
+    await screen.findByText(/The preview isn’t up to date/, {}, { timeout: 5000 });
+    fakeServer.switches.offline = false;
+
+    await pressButton('Retry');
+
+    await waitForPreviewLine('At rest');
+  });
+
+  test('keeps the design after a restart', async () => {
+    await openProduct();
+    await fillField('Engraving', VERBATIM_TEXT);
+    await fireEvent.press(screen.getByRole('radio', { name: 'Dove' }));
+
+    await restartApp(PRODUCT_URL);
+
+    expect(await screen.findByLabelText('Engraving')).toHaveProp('value', VERBATIM_TEXT);
+    expect(screen.getByRole('radio', { name: 'Dove' })).toBeChecked();
+  });
+
+  test('keeps the design after signing in', async () => {
+    const { user } = createOwner();
+    await renderApp({ initialUrl: PRODUCT_URL });
+    await fillField('Engraving', VERBATIM_TEXT);
+
+    await pressButton('Sign in to order');
+    await fillField('Email', user.email);
+    await fillField('Password', 'rosemary-dev');
+    await pressButton('Sign in');
+
+    await screen.findByRole('button', { name: 'Add to cart' });
+    expect(screen.getByLabelText('Engraving')).toHaveProp('value', VERBATIM_TEXT);
+  });
+
+  test('offers to create a memorial to a user who has none', async () => {
+    await renderApp({ initialUrl: PRODUCT_URL, user: fakeServer.accounts.createUser() });
+
+    await pressButton('Create a memorial');
+
+    expect(await screen.findByText('New memorial')).toBeVisible();
+  });
+
+  test('choosing another memorial replaces typed text, with Undo', async () => {
+    const { user } = createOwner({ fullName: 'Samuel Quill' });
+    fakeServer.memorials.createMemorial({ ownerId: user.id });
+    await renderApp({ initialUrl: PRODUCT_URL, user });
+    await fillField('Engraving', 'Our Ada');
+
+    await pressButton(/^Change the memorial/);
+    await pressButton(/^Samuel Quill/);
+    await waitForPreviewLine('Samuel Quill');
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Engraving')).toHaveDisplayValue('Our Ada');
+  });
+
+  test('the owner can make a private memorial public', async () => {
+    const { memorial } = await openProduct({ visibility: 'private' });
+
+    await pressButton('Make public');
+    await screen.findByText('Make this memorial public?');
+    await pressButton('Make public');
+
+    await screen.findByText('The memorial is now public');
+    expect(memorial.visibility).toBe('public');
+  });
+
+  test('an invited buyer is warned about a private memorial without Make public', async () => {
+    const user = fakeServer.accounts.createUser();
+    createOwner({ visibility: 'private', roleByUserId: { [user.id]: 'viewer' } });
+
+    await renderApp({ initialUrl: PRODUCT_URL, user });
+
+    expect(await screen.findByText(/“This memorial is private”/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Make public' })).toBeNull();
+  });
+});
+
+describe('cart', () => {
+  test('stops the quantity at 10', async () => {
+    await openCart({ quantity: 9 });
+
+    await pressButton('Increase quantity');
+
+    expect(await screen.findByText(/Quantity\s10/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Increase quantity' })).toBeDisabled();
+  });
+
+  test('Undo restores a removed item', async () => {
+    const fields = { engravingText: VERBATIM_TEXT, artworkId: null, quantity: 2 };
+    await openCart(fields);
+    await pressButton('Remove Brushed brass');
+    await screen.findByText('Your cart is empty');
+
+    await pressButton('Undo');
+
+    await screen.findByText('Brushed brass');
+    expect(fakeServer.cart.items).toMatchObject([fields]);
+  });
+
+  test('editing changes the text and keeps the other fields', async () => {
+    const fields = { font: 'classic', artworkId: null, quantity: 2 };
+    await openCart(fields);
+
+    await pressButton('Edit Brushed brass');
+    await fillField('Engraving', 'At rest');
+    await pressButton('Save changes');
+
+    await screen.findByRole('button', { name: 'Checkout' });
+    expect(fakeServer.cart.items).toMatchObject([{ ...fields, engravingText: 'At rest' }]);
+  });
+
+  test('points out spaces that may be unintended', async () => {
+    await openCart({ notices: [{ kind: 'trailing_space', line: 2 }] });
+
+    expect(screen.getByText(/Line 2 ends with a space/)).toBeVisible();
+  });
+
+  test('an item with a problem disables Checkout', async () => {
+    await openCart({ problem: 'product_unavailable' });
+
+    expect(screen.getByText('We no longer make this plaque.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Checkout' })).toBeDisabled();
+  });
+
+  test('has no Checkout while ordering is unavailable', async () => {
+    fakeServer.cart.orderingAvailable = false;
+
+    await openCart();
+
+    expect(screen.getByText(/Ordering is not open yet/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Checkout' })).toBeNull();
+  });
+});

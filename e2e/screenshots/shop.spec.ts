@@ -1,0 +1,106 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, test } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
+import { fillField, openApp, pressButton } from '../support/app';
+import { captureRequestStates, captureScreen, OUTPUT_DIRECTORY } from '../support/capture';
+import { apiOrigin } from '../support/environment';
+import { addPlaqueToCart, getPreview, selectOption } from '../support/shop';
+
+async function createOwner(memorialFields = {}) {
+  const session = await createVerifiedSession();
+  return { session, memorial: await createMemorial(session, memorialFields) };
+}
+
+function saveSideBySide(name, screenshots) {
+  const [left, right] = screenshots.map((screenshot) => PNG.sync.read(screenshot));
+  const image = new PNG({
+    width: left.width + right.width,
+    height: Math.max(left.height, right.height),
+  });
+  PNG.bitblt(left, image, 0, 0, left.width, left.height, 0, 0);
+  PNG.bitblt(right, image, 0, 0, right.width, right.height, left.width, 0);
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.png`), PNG.sync.write(image));
+}
+
+test('shop and product, signed out', async ({ page }) => {
+  await openApp(page, '/shop');
+  await expect(page.getByText('Forever loved').first()).toBeVisible();
+  await captureScreen(page, 'shop');
+  await captureRequestStates(page, 'shop', `${apiOrigin}/products`);
+
+  await openApp(page, '/products/porcelain-150x100');
+  await expect(getPreview(page)).toContainText('In loving');
+  await captureScreen(page, 'product-signed-out');
+});
+
+test('product for a memorial', async ({ page }) => {
+  const { session, memorial } = await createOwner({ visibility: 'private' });
+  await createMemorial(session, { fullName: 'Walter Harker' });
+  await openApp(page, `/memorials/${memorial.id}`, session);
+  await pressButton(page, 'Order plaque');
+  await expect(page.getByText('Forever loved').first()).toBeVisible();
+  await captureScreen(page, 'shop-for-memorial');
+
+  await page.getByRole('button', { name: /^Brushed brass/ }).click();
+  await fillField(page, 'Engraving', 'Edith Harker\n1931 – 2020\nForever loved');
+  await expect(getPreview(page)).toContainText('Forever loved');
+  await captureScreen(page, 'product');
+
+  await page.setViewportSize({ width: 320, height: 568 - 216 });
+  await page.getByRole('button', { name: 'Done' }).hover();
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'product-above-keyboard.png') });
+
+  await fillField(page, 'Engraving', 'Edith Harker\n🌹');
+  await expect(page.getByText(/“🌹” on line 2/)).toBeVisible();
+  await captureScreen(page, 'product-refused');
+
+  await page.getByText('Mounting').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'product-private');
+});
+
+test('cart', async ({ page }) => {
+  const { session, memorial } = await createOwner();
+  await openApp(page, '/', session);
+  await pressButton(page, 'Cart');
+  await expect(page.getByText('Your cart is empty')).toBeVisible();
+  await captureScreen(page, 'cart-empty');
+
+  await pressButton(page, 'See the plaques');
+  await addPlaqueToCart(page, { text: 'Edith Harker\n1931 – 2020\nForever loved ' });
+  await captureScreen(page, 'cart');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'shop-with-cart');
+
+  await requestApi('DELETE', `/memorials/${memorial.id}`, { session });
+  await openApp(page, '/cart');
+  await expect(page.getByText(/memorial was removed/)).toBeVisible();
+  await captureScreen(page, 'cart-problem');
+  await captureRequestStates(page, 'cart', `${apiOrigin}/cart`);
+});
+
+test.describe('preview beside proof', () => {
+  // At this size, the preview and the enlarged proof are equally wide.
+  test.use({ deviceScaleFactor: 2, viewport: { width: 392, height: 848 } });
+
+  for (const fontName of ['Roman', 'Classic', 'Script', 'Modern']) {
+    test(fontName, async ({ page }) => {
+      await openApp(page, '/products/brass-150x100', (await createOwner()).session);
+      await selectOption(page, fontName);
+      await fillField(page, 'Engraving', '    Zoë  O’Brien\n1931 – 2020 \nThe first, at rest');
+      await expect(getPreview(page)).toContainText('at rest');
+      const preview = await getPreview(page).screenshot();
+
+      await pressButton(page, 'Add to cart');
+      await pressButton(page, 'Enlarge the proof');
+      const proof = await page.getByRole('button', { name: 'Shrink the proof' }).screenshot();
+
+      saveSideBySide(`plaque-preview-and-proof-${fontName.toLowerCase()}`, [preview, proof]);
+    });
+  }
+});
