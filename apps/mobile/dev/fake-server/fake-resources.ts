@@ -1,13 +1,17 @@
 import { FakeAccounts } from './accounts';
 import { FakeCart } from './cart';
+import { FakeDeletion } from './deletion';
+import { FakeExports } from './exports';
 import { FakeFiles } from './files';
 import { FakeMedia } from './media';
 import { FakeMemorials } from './memorials';
 import { FakeOperator } from './operator';
-import { FakeStore } from './store';
 import { FakePlaques } from './plaques';
+import { FakeReminders } from './reminders';
 import { FakeSearch } from './search';
+import { FakeStore } from './store';
 import { FakeTimeline } from './timeline';
+import { FakeTransfers } from './transfers';
 
 /** The stored data, by capability. `FakeServer` serves the `handlers` of each field. */
 export class FakeResources {
@@ -21,4 +25,8 @@ export class FakeResources {
   readonly cart = new FakeCart(this.plaques, this.memorials);
   readonly media = new FakeMedia(this.memorials, this.files);
   readonly search = new FakeSearch(this.memorials);
+  readonly deletion = new FakeDeletion(this.accounts, this.memorials);
+  readonly exports = new FakeExports(this.files);
+  readonly reminders = new FakeReminders(this.memorials);
+  readonly transfers = new FakeTransfers(this.accounts, this.memorials);
 }

@@ -60,3 +60,7 @@ export function createId(): string {
 export function createTimestamp(): string {
   return new Date().toISOString();
 }
+
+export function addDays(timestamp: string, dayCount: number): string {
+  return new Date(Date.parse(timestamp) + dayCount * 24 * 60 * 60 * 1000).toISOString();
+}

@@ -1,19 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { callApi } from '../../infrastructure/api/client';
-import { updateCurrentUser } from '../../infrastructure/session/session-store';
+import { updateCurrentUser, type User } from '../../infrastructure/session/session-store';
+import { ListCard } from '../../shared/components/card';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { StackHeader } from '../../shared/components/headers';
+import { ListRow } from '../../shared/components/list-row';
 import { Screen } from '../../shared/components/screen';
 import { goBack } from '../../shared/navigation';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
 import { displayNameFieldProps, displayNameSchema } from './account-fields';
 import { AccountGate } from './account-gate';
+import { PendingEmailCard } from './pending-email-card';
 
 const schema = z.object({ displayName: displayNameSchema });
 
@@ -21,14 +25,13 @@ export default function ProfileScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Profile" />
-      <AccountGate allowsUnverified>
-        {(user) => <ProfileForm displayName={user.displayName} />}
-      </AccountGate>
+      <AccountGate allowsUnverified>{(user) => <ProfileForm user={user} />}</AccountGate>
     </Screen>
   );
 }
 
-function ProfileForm({ displayName }: { displayName: string }): ReactNode {
+function ProfileForm({ user }: { user: User }): ReactNode {
+  const { displayName, email, pendingEmail } = user;
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { displayName } });
   const submission = useSubmit(form, async (body) => {
     updateCurrentUser(await callApi((api) => api.PATCH('/me', { body })));
@@ -43,6 +46,20 @@ function ProfileForm({ displayName }: { displayName: string }): ReactNode {
         enterKeyHint="done"
         onSubmitEditing={submission.submit}
       />
+      <ListCard>
+        <ListRow
+          label="Change email"
+          detail={email}
+          icon="mail"
+          onPress={() => router.navigate('/account/email')}
+        />
+        <ListRow
+          label="Change password"
+          icon="lock"
+          onPress={() => router.navigate('/account/password')}
+        />
+      </ListCard>
+      {pendingEmail !== null && <PendingEmailCard pendingEmail={pendingEmail} />}
     </FormLayout>
   );
 }

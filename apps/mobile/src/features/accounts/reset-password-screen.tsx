@@ -5,12 +5,14 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { callApi } from '../../infrastructure/api/client';
+import { useCurrentUser } from '../../infrastructure/session/session-store';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
 import { showToast } from '../../shared/feedback/feedback';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
+import { goBack } from '../../shared/navigation';
 import { emailSchema } from '../../shared/validation';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
@@ -22,6 +24,7 @@ import {
   newPasswordSchema,
   nextFieldProps,
 } from './account-fields';
+import { offerAccountRestore } from './account-restore';
 import { useAuthNavigation } from './auth-navigation';
 import { ResendCodeButton } from './resend-code-button';
 
@@ -35,6 +38,7 @@ function requestResetCode(email: string): Promise<unknown> {
 export default function ResetPasswordScreen(): ReactNode {
   const params = useLocalSearchParams<{ email?: string }>();
   const { switchScreen } = useAuthNavigation();
+  const isSignedIn = useCurrentUser() !== null;
   const [recipient, setRecipient] = useState<string>();
   const form = useForm({
     resolver: zodResolver(requestSchema),
@@ -47,6 +51,7 @@ export default function ResetPasswordScreen(): ReactNode {
 
   function goToPreviousStep(): void {
     if (recipient) setRecipient(undefined);
+    else if (isSignedIn) goBack();
     else switchScreen('/sign-in', form.getValues());
   }
   useAndroidBack(true, goToPreviousStep);
@@ -84,9 +89,11 @@ function NewPasswordForm({ email }: { email: string }): ReactNode {
   });
   const submission = useSubmit(form, async (values) => {
     const body = { email, ...values };
-    await completeSignIn(
-      await callApi((api) => api.POST('/auth/password-reset/confirm', { body })),
-    );
+    const response = await callApi((api) =>
+      api.POST('/auth/password-reset/confirm', { body }),
+    ).catch((error: unknown) => offerAccountRestore(error, { email, password: values.password }));
+    if (response) await completeSignIn(response);
+    else goBack();
     showToast('Your password has been changed.');
   });
 

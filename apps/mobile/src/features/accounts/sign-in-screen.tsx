@@ -20,6 +20,7 @@ import {
   passwordFieldProps,
   passwordSchema,
 } from './account-fields';
+import { offerAccountRestore } from './account-restore';
 import { useAuthNavigation } from './auth-navigation';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
@@ -29,7 +30,10 @@ export default function SignInScreen(): ReactNode {
   const { switchScreen, completeSignIn } = useAuthNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email, password: '' } });
   const submission = useSubmit(form, async (body) => {
-    await completeSignIn(await callApi((api) => api.POST('/auth/login', { body })));
+    const response = await callApi((api) => api.POST('/auth/login', { body })).catch(
+      (error: unknown) => offerAccountRestore(error, body),
+    );
+    if (response) await completeSignIn(response);
   });
 
   return (

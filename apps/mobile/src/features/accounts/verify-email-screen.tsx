@@ -4,53 +4,65 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { callApi } from '../../infrastructure/api/client';
-import { updateCurrentUser, useCurrentUser } from '../../infrastructure/session/session-store';
+import { updateCurrentUser, type User } from '../../infrastructure/session/session-store';
 import { Button } from '../../shared/components/button';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
+import { showToast } from '../../shared/feedback/feedback';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
 import { goBack } from '../../shared/navigation';
-import { emailSchema } from '../../shared/validation';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
-import { codeFieldProps, codeSchema, emailFieldProps } from './account-fields';
-import { AccountRequiredState } from './account-gate';
+import { codeFieldProps, codeSchema } from './account-fields';
+import { AccountGate } from './account-gate';
 import { useAuthNavigation } from './auth-navigation';
+import { EmailChangeForm } from './email-change-form';
 import { ResendCodeButton } from './resend-code-button';
 
 const codeFormSchema = z.object({ code: codeSchema });
-const emailFormSchema = z.object({ email: emailSchema });
+
+function getCodeRecipient(user: User): string {
+  return user.pendingEmail ?? user.email;
+}
 
 export default function VerifyEmailScreen(): ReactNode {
-  const user = useCurrentUser();
   const [isCorrectingEmail, setIsCorrectingEmail] = useState(false);
   const showCodeForm = (): void => setIsCorrectingEmail(false);
   useAndroidBack(isCorrectingEmail, showCodeForm);
-  const email = user?.pendingEmail ?? user?.email;
 
   return (
     <Screen>
       <StackHeader onLeadingPress={isCorrectingEmail ? showCodeForm : goBack} />
-      {email === undefined && <AccountRequiredState />}
-      {email !== undefined &&
-        (isCorrectingEmail ? (
-          <EmailCorrectionForm email={email} onSaved={showCodeForm} />
-        ) : (
-          <CodeForm email={email} onCorrectEmail={() => setIsCorrectingEmail(true)} />
-        ))}
+      <AccountGate allowsUnverified>
+        {(user) =>
+          isCorrectingEmail ? (
+            <EmailChangeForm
+              user={user}
+              defaultEmail={getCodeRecipient(user)}
+              onCodeSent={showCodeForm}
+            >
+              <PageTitle overline="One more step" title="Correct your email" />
+            </EmailChangeForm>
+          ) : (
+            <CodeForm user={user} onCorrectEmail={() => setIsCorrectingEmail(true)} />
+          )
+        }
+      </AccountGate>
     </Screen>
   );
 }
 
-function CodeForm(props: { email: string; onCorrectEmail: () => void }): ReactNode {
+function CodeForm(props: { user: User; onCorrectEmail: () => void }): ReactNode {
   const { leaveAuthFlow } = useAuthNavigation();
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
   const submission = useSubmit(form, async (body) => {
     updateCurrentUser(await callApi((api) => api.POST('/auth/verify', { body })));
     playSuccessHaptic();
+    if (props.user.emailVerified && props.user.pendingEmail)
+      showToast('Your email address has been changed.');
     leaveAuthFlow();
   });
 
@@ -59,7 +71,7 @@ function CodeForm(props: { email: string; onCorrectEmail: () => void }): ReactNo
       <PageTitle
         overline="One more step"
         title="Check your email"
-        description={`We sent a code to ${props.email}. It lasts 15 minutes.`}
+        description={`We sent a code to ${getCodeRecipient(props.user)}. It lasts 15 minutes.`}
       />
       <FormTextField
         control={form.control}
@@ -69,34 +81,6 @@ function CodeForm(props: { email: string; onCorrectEmail: () => void }): ReactNo
       />
       <ResendCodeButton sendCode={() => callApi((api) => api.POST('/auth/resend-code'))} />
       <Button label="That’s not my address" variant="text" onPress={props.onCorrectEmail} />
-    </FormLayout>
-  );
-}
-
-function EmailCorrectionForm({
-  email,
-  onSaved,
-}: {
-  email: string;
-  onSaved: () => void;
-}): ReactNode {
-  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email } });
-  const submission = useSubmit(form, async (body) => {
-    updateCurrentUser(await callApi((api) => api.PATCH('/me', { body })));
-    onSaved();
-  });
-
-  return (
-    <FormLayout footer={<SubmitButton label="Send the code" submission={submission} />}>
-      <PageTitle overline="One more step" title="Correct your email" />
-      <FormTextField
-        control={form.control}
-        name="email"
-        {...emailFieldProps}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={submission.submit}
-      />
     </FormLayout>
   );
 }

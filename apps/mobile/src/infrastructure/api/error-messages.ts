@@ -39,6 +39,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
   email_not_verified: 'Please confirm your email address first.',
   email_taken: 'There is already an account with this email.',
+  account_closed: 'This account is closed. Sign in to restore it.',
   wrong_password: 'That isn’t your password.',
 
   // Memorials
@@ -99,6 +100,11 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   store_unavailable: 'We can’t reach the App Store just now. Please try again in a little while.',
 
   // Ownership, reminders and exports
+  recipient_not_member:
+    'That person is no longer part of this memorial. Please choose someone else.',
+  transfer_offer_not_found: 'This offer is no longer open.',
+  not_successor: 'You are no longer named as the successor of this memorial.',
+  reminder_day_unknown: 'The memorial doesn’t give the exact day, so we can’t remind you of it.',
 };
 
 export function describeErrorCode(code: ErrorCode, details: ErrorDetails = {}): string {

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PageTitle, StackHeader } from '../../shared/components/headers';
+import { Screen } from '../../shared/components/screen';
+import { AccountGate } from './account-gate';
+import { EmailChangeForm } from './email-change-form';
+
+export default function ChangeEmailScreen(): ReactNode {
+  return (
+    <Screen>
+      <StackHeader />
+      <AccountGate allowsUnverified>
+        {(user) => (
+          <EmailChangeForm user={user} onCodeSent={() => router.replace('/verify-email')}>
+            <PageTitle
+              overline="Your account"
+              title="Change your email"
+              description={`We’ll send a code to the new address. Until you enter it, you sign in with ${user.email}.`}
+            />
+          </EmailChangeForm>
+        )}
+      </AccountGate>
+    </Screen>
+  );
+}
