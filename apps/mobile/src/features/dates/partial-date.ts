@@ -42,3 +42,8 @@ export function formatPartialDate({ date, precision, approximate }: PartialDate)
       : FORMAT_BY_PRECISION[precision].format(new Date(`${date}T12:00:00Z`));
   return approximate ? `c. ${text}` : text;
 }
+
+/** Formats the YYYY-MM-DD `date` without its year. */
+export function formatDayAndMonth(date: string): string {
+  return createFormat({ day: 'numeric', month: 'long' }).format(new Date(`${date}T12:00:00Z`));
+}

@@ -21,6 +21,7 @@ import type { MemorialDetail } from '../memorials/memorial';
 import { buildMemorialLink } from '../memorials/memorial-link';
 import { MemorialQueryView } from '../memorials/memorial-query-view';
 import { runAction } from '../requests/run-action';
+import { PrintCardButton } from './print-card-button';
 import { QrCard } from './qr-card';
 
 export default function ShareScreen(): ReactNode {
@@ -109,6 +110,7 @@ function ShareContent({ memorial }: { memorial: MemorialDetail }): ReactNode {
             onPress={() => runAction(copyLink)}
           />
         </Card>
+        <PrintCardButton memorialId={memorial.id} />
       </ScreenScrollView>
       <ScreenFooter>
         <ButtonRow>

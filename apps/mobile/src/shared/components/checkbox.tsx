@@ -9,16 +9,17 @@ import { Touchable } from './touchable';
 
 interface CheckboxProps {
   label: string;
+  detail?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
+export function Checkbox({ label, detail, isChecked, onChange }: CheckboxProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
@@ -26,7 +27,14 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNo
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <Icon name="check" size={18} color="onPrimary" />}
       </View>
-      <Text style={styles.label}>{label}</Text>
+      <View style={styles.label}>
+        <Text>{label}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }

@@ -38,6 +38,7 @@ export const iconSymbols = {
   moveDown: ['arrow.down', 'arrow_downward'],
   moveUp: ['arrow.up', 'arrow_upward'],
   offline: ['wifi.slash', 'wifi_off'],
+  ownership: ['key', 'key'],
   pause: ['pause', 'pause'],
   people: ['person.2', 'group'],
   play: ['play', 'play_arrow'],

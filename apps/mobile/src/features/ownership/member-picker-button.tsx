@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { callApi } from '../../infrastructure/api/client';
+import { Button, type ButtonProps } from '../../shared/components/button';
+import type { ListRowProps } from '../../shared/components/list-row';
+import { confirmAction, showActionSheet } from '../../shared/feedback/feedback';
+import { runAction } from '../requests/run-action';
+import type { Member } from './ownership-queries';
+
+interface MemberPickerButtonProps extends Omit<ButtonProps, 'onPress'> {
+  memorialId: string;
+  sheetTitle: string;
+  onSelect: (member: Member) => Promise<void>;
+}
+
+/** Lets the owner select one of the people who have accepted an invite. */
+export function MemberPickerButton({
+  memorialId,
+  sheetTitle,
+  onSelect,
+  ...buttonProps
+}: MemberPickerButtonProps): ReactNode {
+  const [isSaving, setIsSaving] = useState(false);
+  const openInvites = (): void => router.navigate(`/memorials/${memorialId}/invites`);
+
+  async function selectMember(member: Member): Promise<void> {
+    setIsSaving(true);
+    await runAction(() => onSelect(member));
+    setIsSaving(false);
+  }
+
+  async function suggestInvite(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Invite them first',
+      message: 'You can choose anyone who has accepted an invite to this memorial. Nobody has yet.',
+      confirmLabel: 'Invite someone',
+      cancelLabel: 'Not now',
+    });
+    if (isConfirmed) openInvites();
+  }
+
+  async function showMembers(): Promise<void> {
+    const params = { path: { memorial_id: memorialId } };
+    const invites = await callApi((api) => api.GET('/memorials/{memorial_id}/invites', { params }));
+    const memberActions = invites.items.flatMap<ListRowProps>(
+      ({ status, userId: id, displayName, email }) => {
+        if (status !== 'accepted' || !id || !displayName) return [];
+        const onPress = (): Promise<void> => selectMember({ id, displayName });
+        return { label: displayName, detail: email, icon: 'account', onPress };
+      },
+    );
+    if (memberActions.length === 0) return suggestInvite();
+    showActionSheet({
+      title: sheetTitle,
+      actions: [
+        ...memberActions,
+        { label: 'Invite someone else', icon: 'add', onPress: openInvites },
+      ],
+    });
+  }
+
+  return <Button {...buttonProps} isLoading={isSaving} onPress={() => runAction(showMembers)} />;
+}
