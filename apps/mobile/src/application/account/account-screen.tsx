@@ -32,6 +32,11 @@ export default function AccountScreen(): ReactNode {
               icon="account"
               onPress={() => router.navigate('/account/profile')}
             />
+            <ListRow
+              label="Recently deleted"
+              icon="undo"
+              onPress={() => router.navigate('/account/recently-deleted')}
+            />
           </ListCard>
         )}
         <ListCard>
@@ -44,6 +49,12 @@ export default function AccountScreen(): ReactNode {
               icon="signOut"
               trailing={null}
               onPress={() => void runAction(confirmSignOut)}
+            />
+            <ListRow
+              label="Delete account"
+              icon="delete"
+              isDestructive
+              onPress={() => router.navigate('/account/delete')}
             />
           </ListCard>
         )}

@@ -6,6 +6,7 @@ import { VerificationNotice } from '../../features/accounts/verification-notice'
 import WelcomeScreen from '../../features/accounts/welcome-screen';
 import { CartButton } from '../../features/cart/cart-button';
 import { useMemorialList } from '../../features/memorials/memorial-queries';
+import { TransferNotices } from '../../features/ownership/transfer-notices';
 import { QueryView } from '../../features/requests/query-view';
 import { ListCard } from '../../shared/components/card';
 import { TabHeader } from '../../shared/components/headers';
@@ -52,6 +53,7 @@ export default function HomeScreen(): ReactNode {
         {() => (
           <ScreenScrollView refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
             <VerificationNotice />
+            <TransferNotices />
             <OwnedMemorials memorials={ownedMemorials} />
             {ownedMemorials.length < 2 && (
               <ListCard>

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../shared/components/notice';
+import { formatCount } from '../../shared/formatting/text';
+
+export function PlaqueWarning({ plaqueCount }: { plaqueCount: number }): ReactNode {
+  if (plaqueCount === 0) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon="qrCode"
+      message={`${formatCount(plaqueCount, 'ordered plaque')} will stop working. Any that aren’t being engraved yet are cancelled and refunded in full, and we’ll tell whoever bought them.`}
+    />
+  );
+}
