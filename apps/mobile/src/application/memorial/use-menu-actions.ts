@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 
 import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
 import { canEditMemorial, type MemorialDetail } from '../../features/memorials/memorial';
-import { selectIncomingTransfers, useTransfers } from '../../features/ownership/ownership-queries';
 import type { ListRowProps } from '../../shared/components/list-row';
 
 /** Returns the entries of a memorial's menu that apply to the current user. */
 export function useMenuActions(memorial: MemorialDetail): ListRowProps[] {
   const canEdit = canEditMemorial(memorial);
   const isOwner = memorial.role === 'owner';
-  const incomingTransfers = selectIncomingTransfers(useTransfers().data ?? [], memorial.id);
   const openScreen = (name: string): void => router.navigate(`/memorials/${memorial.id}/${name}`);
 
   const actions: (ListRowProps | false)[] = [
@@ -19,7 +17,7 @@ export function useMenuActions(memorial: MemorialDetail): ListRowProps[] {
       icon: 'bell',
       onPress: () => openWithVerifiedUser(`/memorials/${memorial.id}/reminders`),
     },
-    (isOwner || incomingTransfers.length > 0) && {
+    memorial.role !== null && {
       label: 'Who looks after it',
       icon: 'ownership',
       onPress: () => openScreen('ownership'),
