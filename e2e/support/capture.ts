@@ -45,3 +45,9 @@ export async function captureRequestStates(page: Page, name, url) {
   await captureScreen(page, `${name}-offline`);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 }
+
+/** Captures the screen once `text` is visible. */
+export async function captureScreenWithText(page: Page, name, text) {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}
