@@ -1,13 +1,16 @@
 import { FakeAccounts } from './accounts';
 import { FakeCart } from './cart';
+import { FakeComments } from './comments';
 import { FakeDeletion } from './deletion';
 import { FakeExports } from './exports';
 import { FakeFiles } from './files';
+import { FakeInvites } from './invites';
 import { FakeMedia } from './media';
 import { FakeMemorials } from './memorials';
 import { FakeOperator } from './operator';
 import { FakePlaques } from './plaques';
 import { FakeReminders } from './reminders';
+import { FakeReports } from './reports';
 import { FakeSearch } from './search';
 import { FakeStore } from './store';
 import { FakeTimeline } from './timeline';
@@ -24,6 +27,9 @@ export class FakeResources {
   readonly plaques = new FakePlaques();
   readonly cart = new FakeCart(this.plaques, this.memorials);
   readonly media = new FakeMedia(this.memorials, this.files);
+  readonly comments = new FakeComments(this.memorials);
+  readonly invites = new FakeInvites(this.accounts, this.memorials);
+  readonly reports = new FakeReports();
   readonly search = new FakeSearch(this.memorials);
   readonly deletion = new FakeDeletion(this.accounts, this.memorials);
   readonly exports = new FakeExports(this.files);

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { FakeServer } from './fake-server';
 import { seedArtworks } from './seed-artworks';
+import { seedCommentsAndInvites } from './seed-comments-and-invites';
 
 const SEED_MEDIA_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seed/media');
 
@@ -34,4 +35,5 @@ export function seedFakeServer(server: FakeServer): void {
     server.timeline.createEvent(id, { date: birthDate, title: 'Born by the harbour' });
     server.timeline.createEvent(id, { title: 'Married', description: 'It rained. Nobody minded.' });
   }
+  seedCommentsAndInvites(server, margaret);
 }

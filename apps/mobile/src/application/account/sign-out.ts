@@ -5,7 +5,8 @@ import { endSession } from '../../infrastructure/session/session-store';
 import { confirmAction } from '../../shared/feedback/feedback';
 import { hasUnsentUserData } from '../user-data';
 
-export async function confirmSignOut(): Promise<void> {
+/** Ends the session if the user confirms, and returns whether they did. */
+export async function confirmEndSession(): Promise<boolean> {
   const hasUnsentData = hasUnsentUserData();
   const isConfirmed = await confirmAction({
     title: 'Sign out?',
@@ -15,9 +16,13 @@ export async function confirmSignOut(): Promise<void> {
     confirmLabel: hasUnsentData ? 'Delete changes and sign out' : 'Sign out',
     isDestructive: hasUnsentData,
   });
-  if (!isConfirmed) return;
+  if (!isConfirmed) return false;
   // Signing out works offline too: the token is deleted here, and expires on the server.
   callApi((api) => api.POST('/auth/logout')).catch(() => undefined);
   await endSession();
-  router.navigate('/');
+  return true;
+}
+
+export async function confirmSignOut(): Promise<void> {
+  if (await confirmEndSession()) router.navigate('/');
 }

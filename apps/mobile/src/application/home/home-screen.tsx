@@ -5,6 +5,7 @@ import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
 import { VerificationNotice } from '../../features/accounts/verification-notice';
 import WelcomeScreen from '../../features/accounts/welcome-screen';
 import { CartButton } from '../../features/cart/cart-button';
+import { ReceivedInvites } from '../../features/invites/received-invites';
 import { useMemorialList } from '../../features/memorials/memorial-queries';
 import { TransferNotices } from '../../features/ownership/transfer-notices';
 import { QueryView } from '../../features/requests/query-view';
@@ -15,6 +16,7 @@ import { ListRow } from '../../shared/components/list-row';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
+import { InvitedMemorials } from './invited-memorials';
 import { OwnedMemorials } from './owned-memorials';
 import { useShowsWelcome } from './use-shows-welcome';
 
@@ -54,7 +56,9 @@ export default function HomeScreen(): ReactNode {
           <ScreenScrollView refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
             <VerificationNotice />
             <TransferNotices />
+            <ReceivedInvites />
             <OwnedMemorials memorials={ownedMemorials} />
+            <InvitedMemorials />
             {ownedMemorials.length < 2 && (
               <ListCard>
                 <ListRow

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
+import { PendingCountBadge } from '../../features/comments/pending-count';
 import { formatLifeYears, type MemorialListItem } from '../../features/memorials/memorial';
 import { MemorialPortrait } from '../../features/memorials/memorial-portrait';
 import { MemorialRow } from '../../features/memorials/memorial-row';
@@ -15,6 +16,7 @@ import { HeroCard } from '../../shared/components/hero-card';
 import { Sprig } from '../../shared/components/sprig';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
+import { formatCount } from '../../shared/formatting/text';
 
 export function OwnedMemorials({ memorials }: { memorials: MemorialListItem[] }): ReactNode {
   const [newestMemorial, ...otherMemorials] = memorials;
@@ -27,6 +29,7 @@ export function OwnedMemorials({ memorials }: { memorials: MemorialListItem[] })
           {otherMemorials.map((memorial) => (
             <MemorialRow key={memorial.id} memorial={memorial}>
               {memorial.visibility === 'private' && <Badge label="Private" icon="lock" />}
+              <PendingCountBadge count={memorial.pendingCommentCount} />
             </MemorialRow>
           ))}
         </ListCard>
@@ -75,10 +78,19 @@ function FeaturedMemorialCard({ memorial }: { memorial: MemorialListItem }): Rea
           </Text>
           <Text variant="caption" color="onHero" style={styles.status}>
             {memorial.visibility === 'public' ? 'Public' : 'Private'}
+            {memorial.photoCount > 0 && ` · ${formatCount(memorial.photoCount, 'photo')}`}
           </Text>
         </View>
       </Touchable>
-      <Button label="Open memorial" variant="hero" onPress={openMemorial} />
+      {memorial.pendingCommentCount ? (
+        <Button
+          label={`${formatCount(memorial.pendingCommentCount, 'tribute')} to review`}
+          variant="hero"
+          onPress={() => router.navigate(`/memorials/${memorial.id}/moderation`)}
+        />
+      ) : (
+        <Button label="Open memorial" variant="hero" onPress={openMemorial} />
+      )}
     </HeroCard>
   );
 }

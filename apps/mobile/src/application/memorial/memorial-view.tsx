@@ -1,5 +1,6 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 
+import { CommentsTab } from '../../features/comments/comments-tab';
 import type { MemorialDetail } from '../../features/memorials/memorial';
 import { isAccessRefusal } from '../../features/memorials/memorial-error-state';
 import { useMemorial } from '../../features/memorials/memorial-queries';
@@ -21,6 +22,7 @@ interface MemorialTab {
 const TABS: MemorialTab[] = [
   { key: 'story', label: 'Story' },
   { key: 'timeline', label: 'Timeline', Content: TimelineTab },
+  { key: 'comments', label: 'Tributes', Content: CommentsTab },
 ];
 
 export function MemorialView({ memorialId }: { memorialId: string }): ReactNode {

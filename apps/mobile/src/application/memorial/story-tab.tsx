@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { AverageRating } from '../../features/comments/rating';
 import type { MemorialDetail } from '../../features/memorials/memorial';
 import { MemorialHero } from '../../features/memorials/memorial-hero';
 import { refreshMemorial } from '../../features/memorials/memorial-queries';
@@ -47,7 +48,7 @@ export function StoryTab({ memorial, tabStrip }: StoryTabProps): ReactNode {
       >
         <View aria-hidden={isCompact}>
           <View onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}>
-            <MemorialHero memorial={memorial}>
+            <MemorialHero memorial={memorial} caption={<AverageRating memorial={memorial} />}>
               <HeroActions memorial={memorial} />
             </MemorialHero>
           </View>

@@ -28,11 +28,12 @@ export function HeroSurface({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** The header of the Memorial view. `children` go below the dates. */
+/** The header of the Memorial view. `caption` goes directly below the dates, then `children`. */
 export function MemorialHero({
   memorial,
+  caption,
   children,
-}: PropsWithChildren<{ memorial: MemorialSummary }>): ReactNode {
+}: PropsWithChildren<{ memorial: MemorialSummary; caption: ReactNode }>): ReactNode {
   const styles = useStyles();
   const isLongName = countCharacters(memorial.fullName) > MAX_DISPLAY_NAME_LENGTH;
   return (
@@ -48,6 +49,7 @@ export function MemorialHero({
         <Text variant="caption" color="onHero" isCentered>
           {formatLifeDates(memorial)}
         </Text>
+        {caption}
       </View>
       {children}
     </HeroSurface>

@@ -72,6 +72,17 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   storage_full: 'We can’t store new files at the moment. Please try again later.',
 
   // Comments, invites and reports
+  author_blocked: 'The family isn’t accepting tributes from this account.',
+  author_is_moderator: 'This person helps look after the memorial, so they can’t be blocked.',
+  comment_not_found: 'That tribute is no longer here.',
+  comment_taken_down: 'Rosemary took this tribute down after a report, so it can’t be changed.',
+  already_invited: 'You’ve already invited this address. You can resend it from the list.',
+  already_member: 'This person is already part of the memorial.',
+  invite_email_mismatch: ({ maskedEmail }) => `The invitation was sent to ${maskedEmail}.`,
+  invite_not_found: 'We couldn’t find this invitation',
+  invite_not_pending: 'This invitation has already been answered or revoked.',
+  invite_revoked: 'This invitation is no longer active',
+  owner_cannot_leave: 'This memorial is yours. Pass it on to someone before you leave.',
 
   // Plaques and cart
   engraving_too_long: ({ length, maxLength }) =>

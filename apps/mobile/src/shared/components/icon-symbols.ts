@@ -34,6 +34,7 @@ export const iconSymbols = {
   mail: ['envelope', 'mail'],
   microphone: ['mic', 'mic'],
   minus: ['minus', 'remove'],
+  moderation: ['checkmark.bubble', 'mark_chat_read'],
   more: ['ellipsis', 'more_horiz'],
   moveDown: ['arrow.down', 'arrow_downward'],
   moveUp: ['arrow.up', 'arrow_upward'],

@@ -1,0 +1,1 @@
+export { default } from '../../src/application/invite-link-screen';

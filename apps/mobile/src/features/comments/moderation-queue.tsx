@@ -1,0 +1,107 @@
+import { spacing } from '@rosemary/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../shared/components/button';
+import { ButtonRow } from '../../shared/components/button-row';
+import { MessageState } from '../../shared/components/message-state';
+import { Skeleton } from '../../shared/components/skeleton';
+import { Text } from '../../shared/components/text';
+import { goBack } from '../../shared/navigation';
+import type { MemorialDetail } from '../memorials/memorial';
+import { QueryView } from '../requests/query-view';
+import { approveComment, rejectComment } from './comment-actions';
+import { CommentList } from './comment-list';
+import { useCommentPages, type Comment, type QueueStatus } from './comment-queries';
+
+interface ModerationQueueProps {
+  memorial: MemorialDetail;
+  status: QueueStatus;
+}
+
+export function ModerationQueue({ memorial, status }: ModerationQueueProps): ReactNode {
+  const query = useCommentPages(memorial.id, status);
+  const header = (
+    <Text color="textSecondary" style={styles.header}>
+      {status === 'pending'
+        ? `Tributes to ${memorial.fullName} appear only after you approve them.`
+        : 'Visitors can’t see these. You can still change your mind.'}
+    </Text>
+  );
+  return (
+    <QueryView query={query} skeleton={<QueueSkeleton />}>
+      {(comments) =>
+        comments.length === 0 ? (
+          <EmptyQueue status={status} />
+        ) : (
+          <CommentList
+            memorial={memorial}
+            comments={comments}
+            pagesQuery={query}
+            header={header}
+            // The key stops a recycled card from inheriting a button's pending state.
+            renderButtons={(comment) => <DecisionButtons key={comment.id} comment={comment} />}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+export function QueueSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={44} marginTop={spacing.sm} />
+      <Skeleton height={210} />
+      <Skeleton height={210} />
+    </>
+  );
+}
+
+function EmptyQueue({ status }: { status: QueueStatus }): ReactNode {
+  if (status === 'rejected') {
+    return (
+      <MessageState
+        icon="hide"
+        title="Nothing rejected"
+        message="Tributes you reject or remove are kept here, in case you change your mind."
+      />
+    );
+  }
+  return (
+    <MessageState
+      title="No comments waiting"
+      message="New tributes will wait here for you to read."
+    >
+      <Button label="Done" variant="secondary" onPress={goBack} />
+    </MessageState>
+  );
+}
+
+function DecisionButtons({ comment }: { comment: Comment }): ReactNode {
+  const isPending = comment.status === 'pending';
+  return (
+    <ButtonRow>
+      {isPending && (
+        <Button
+          label="Reject"
+          accessibilityLabel={`Reject the tribute from ${comment.authorName}`}
+          icon="close"
+          variant="secondary"
+          onPress={() => rejectComment(comment)}
+        />
+      )}
+      <Button
+        label="Approve"
+        accessibilityLabel={`Approve the tribute from ${comment.authorName}`}
+        icon="check"
+        variant={isPending ? 'primary' : 'secondary'}
+        onPress={() => approveComment(comment)}
+      />
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.lg },
+});
