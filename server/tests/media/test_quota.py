@@ -134,3 +134,12 @@ async def test_usage_lists_only_owned_available_memorials(
 
     assert usage["memorial"]["id"] == str(public_memorial.id)
     assert usage["quota"]["photo"]["used"] == 2
+
+
+async def test_plan_limits_list_both_plans(client):
+    response = await client.get("/plan/limits")
+
+    assert response.json() == {
+        "free": {"photo": 30, "video": 3, "audio": 5},
+        "plus": {"photo": 500, "video": 50, "audio": 100},
+    }

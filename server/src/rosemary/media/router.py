@@ -9,14 +9,17 @@ from rosemary.core.context import AppContext, Context
 from rosemary.core.pagination import Page
 from rosemary.core.transactions import DatabaseSession
 from rosemary.media import editing, listing, rendition_routes, upload_routes
+from rosemary.media.limits import LIMITS_BY_KIND
 from rosemary.media.models import MediaStatus
 from rosemary.media.profile_photos import remove_profile_photo, set_profile_photo
 from rosemary.media.quota import list_memorial_usage, load_quota
 from rosemary.media.schemas import (
+    ItemLimits,
     MediaItemMove,
     MediaItemResponse,
     MediaItemUpdate,
     MemorialUsage,
+    PlanLimits,
     QuotaResponse,
 )
 from rosemary.memorials.access import Permission, lock_memorial, require_permission
@@ -71,6 +74,16 @@ async def get_quota(
     access = await require_permission(session, memorial_id, user.id, Permission.EDIT)
     quota = await load_quota(session, memorial_id, access.owner_id)
     return quota.build_response()
+
+
+@router.get("/plan/limits")
+async def get_plan_limits() -> PlanLimits:
+    """Return the number of items that one memorial may hold under each plan."""
+    entries = LIMITS_BY_KIND.items()
+    return PlanLimits(
+        free=ItemLimits(**{kind.value: limits.free_count for kind, limits in entries}),
+        plus=ItemLimits(**{kind.value: limits.plus_count for kind, limits in entries}),
+    )
 
 
 @router.get("/me/usage")

@@ -65,3 +65,14 @@ class QuotaResponse(ApiModel):
 class MemorialUsage(ApiModel):
     memorial: MemorialSummary
     quota: QuotaResponse
+
+
+class ItemLimits(ApiModel):
+    photo: int
+    video: int
+    audio: int
+
+
+class PlanLimits(ApiModel):
+    free: ItemLimits
+    plus: ItemLimits
