@@ -1,14 +1,24 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { firebaseFiles, hasFirebase } from './plugins/firebase-files';
+
 // Only the host is read, because a release always uses HTTPS.
 const appHost = new URL(process.env.APP_ORIGIN ?? 'https://rosemary.example').host;
 const appIdentifier = process.env.APP_IDENTIFIER ?? 'app.rosemary.memorials';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 
 const BRAND_COLOR = '#2A5246';
 const cameraPermission = 'Rosemary uses the camera to scan plaques and to take photos and videos.';
 const microphonePermission =
   'Rosemary uses the microphone to record audio and video for a memorial.';
 const photosPermission = 'Rosemary adds the photos and videos that you choose to a memorial.';
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+  './plugins/with-firebase-ios',
+];
 
 const config: ExpoConfig = {
   name: 'Rosemary',
@@ -21,11 +31,24 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appIdentifier,
+    buildNumber,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    googleServicesFile: hasFirebase ? firebaseFiles.ios : undefined,
     associatedDomains: [`applinks:${appHost}`],
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appIdentifier,
+    versionCode: Number(buildNumber),
+    googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
+    // The offline cache holds private memorials.
+    allowBackup: false,
+    // The project template and libraries declare these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -62,8 +85,9 @@ const config: ExpoConfig = {
         granularPermissions: [],
       },
     ],
+    ...(hasFirebase ? firebasePlugins : []),
   ],
-  extra: { appOrigin: `https://${appHost}` },
+  extra: { appOrigin: `https://${appHost}`, hasFirebase },
 };
 
 export default config;

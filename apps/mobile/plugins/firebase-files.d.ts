@@ -1,0 +1,2 @@
+export const firebaseFiles: { ios: string; android: string };
+export const hasFirebase: boolean;
