@@ -1,4 +1,4 @@
-/** Writes the files that the server and the app share. With `--check`, fails if one is stale. */
+/** Writes the generated files of the server and the app. With `--check`, fails if one is stale. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -12,6 +12,7 @@ import {
   runCommand,
   serverDirectory,
 } from './commands';
+import { buildLicenseCatalog } from './licenses';
 
 function emitFile(relativePath: string, content: string): void {
   const filePath = path.join(rootDirectory, relativePath);
@@ -27,6 +28,11 @@ async function generateFiles(): Promise<void> {
   emitFile(
     'server/src/rosemary/core/design_tokens.generated.json',
     `${JSON.stringify(tokens, null, 2)}\n`,
+  );
+
+  emitFile(
+    'apps/mobile/src/features/about/licenses.generated.json',
+    `${JSON.stringify(buildLicenseCatalog())}\n`,
   );
 
   const openapi = runCommand(findServerPython(), ['-m', 'dev.print_openapi'], {

@@ -15,6 +15,7 @@ import { FakeSearch } from './search';
 import { FakeStore } from './store';
 import { FakeTimeline } from './timeline';
 import { FakeTransfers } from './transfers';
+import { FakeUsage } from './usage';
 
 /** The stored data, by capability. `FakeServer` serves the `handlers` of each field. */
 export class FakeResources {
@@ -35,4 +36,5 @@ export class FakeResources {
   readonly exports = new FakeExports(this.files);
   readonly reminders = new FakeReminders(this.memorials);
   readonly transfers = new FakeTransfers(this.accounts, this.memorials);
+  readonly usage = new FakeUsage(this.memorials);
 }

@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 
 import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
+import { usePurchaseSync } from '../features/plan/purchases';
 import { startLiveUpdates } from '../infrastructure/live/live-updates';
 import { useActiveColorScheme, useColors } from '../shared/theme/theme';
 import { useSessionEffects } from './use-session-effects';
@@ -15,6 +16,7 @@ export function RootStack(): ReactNode {
   const { background } = useColors();
   const isDark = useActiveColorScheme() === 'dark';
   useProfileRefresh();
+  usePurchaseSync();
   useSessionEffects();
   useEffect(() => startLiveUpdates(), []);
   useEffect(() => void setBackgroundColorAsync(background), [background]);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SignInCard } from '../../features/accounts/sign-in-card';
 import { VerificationNotice } from '../../features/accounts/verification-notice';
+import { PlanRow } from '../../features/plan/plan-row';
 import { runAction } from '../../features/requests/run-action';
 import { useCurrentUser, type User } from '../../infrastructure/session/session-store';
 import { ListCard } from '../../shared/components/card';
@@ -32,6 +33,7 @@ export default function AccountScreen(): ReactNode {
               icon="account"
               onPress={() => router.navigate('/account/profile')}
             />
+            <PlanRow user={user} />
             <ListRow
               label="Recently deleted"
               icon="undo"
@@ -41,6 +43,7 @@ export default function AccountScreen(): ReactNode {
         )}
         <ListCard>
           <AppearanceRow />
+          <ListRow label="About and help" icon="info" onPress={() => router.navigate('/about')} />
         </ListCard>
         {user && (
           <ListCard>

@@ -11,6 +11,7 @@ import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
 import { emailSchema } from '../../shared/validation';
+import { SignUpTerms } from '../about/legal-links';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
 import {
@@ -66,6 +67,7 @@ export default function SignUpScreen(): ReactNode {
           {...newPasswordFieldProps}
           onSubmitEditing={submission.submit}
         />
+        <SignUpTerms />
         <Button
           label="I already have an account"
           variant="text"
