@@ -4,6 +4,7 @@ import type { Services } from '../../src/infrastructure/services';
 import { getApiOrigin } from '../ports';
 import { BrowserDatePicker } from './date-picker';
 import { browserFileSharing } from './file-sharing';
+import { openPaymentPopup } from './payment-page';
 import { browserPendingFiles } from './pending-files';
 import { browserQrCamera } from './qr-camera';
 
@@ -17,5 +18,6 @@ export function createBrowserServices(): Omit<Services, 'billing' | 'crashReport
     fileSharing: browserFileSharing,
     qrCamera: browserQrCamera,
     DatePicker: BrowserDatePicker,
+    openPaymentPage: openPaymentPopup,
   };
 }

@@ -1,4 +1,5 @@
 import { FakeAccounts } from './accounts';
+import { FakeAddresses } from './addresses';
 import { FakeCart } from './cart';
 import { FakeComments } from './comments';
 import { FakeDeletion } from './deletion';
@@ -8,6 +9,7 @@ import { FakeInvites } from './invites';
 import { FakeMedia } from './media';
 import { FakeMemorials } from './memorials';
 import { FakeOperator } from './operator';
+import { FakeOrders } from './orders';
 import { FakePlaques } from './plaques';
 import { FakeReminders } from './reminders';
 import { FakeReports } from './reports';
@@ -27,6 +29,8 @@ export class FakeResources {
   readonly timeline = new FakeTimeline(this.memorials);
   readonly plaques = new FakePlaques();
   readonly cart = new FakeCart(this.plaques, this.memorials);
+  readonly addresses = new FakeAddresses();
+  readonly orders = new FakeOrders(this.cart, this.addresses);
   readonly media = new FakeMedia(this.memorials, this.files);
   readonly comments = new FakeComments(this.memorials);
   readonly invites = new FakeInvites(this.accounts, this.memorials);

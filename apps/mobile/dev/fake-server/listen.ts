@@ -4,6 +4,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 
 import { FakeServer } from './fake-server';
+import { PAYMENT_PAGE_PATH } from './orders';
 import { seedFakeServer } from './seed';
 
 const server = new FakeServer();
@@ -29,6 +30,17 @@ app.post('/dev/switches', async (context) => {
   const form = await context.req.parseBody();
   switchNames.forEach((name) => (server.switches[name] = name in form));
   return context.redirect('/dev/switches');
+});
+
+app.get(PAYMENT_PAGE_PATH, (context) => {
+  const isApproved = context.req.query('approved') !== undefined;
+  server.orders.paymentResult = isApproved ? 'paid' : 'payment_failed';
+  return context.html(
+    `<!doctype html><title>Payment</title><meta name="viewport" content="width=device-width">
+    <form onchange="this.submit()" style="margin: 40px; font: 20px system-ui"><h1>Test payment</h1>
+    <p><label><input type="checkbox" name="approved" ${isApproved ? 'checked' : ''}> Approve the card</label>
+    <p>Close this page to finish.</form>`,
+  );
 });
 
 app.all('*', async (context) => {

@@ -25,7 +25,7 @@ export function seedFakeServer(server: FakeServer): void {
     photo: server.files.addImage(readSeedPhoto('portrait-2')),
     bio: 'A boatbuilder, a slow talker and a patient listener.',
   });
-  server.memorials.createMemorial({
+  const ada = server.memorials.createMemorial({
     ownerId: margaret.id,
     photo: server.files.addImage(readSeedPhoto('portrait-1')),
     bio: 'A teacher for forty years, a gardener for eighty.',
@@ -36,4 +36,8 @@ export function seedFakeServer(server: FakeServer): void {
     server.timeline.createEvent(id, { title: 'Married', description: 'It rained. Nobody minded.' });
   }
   seedCommentsAndInvites(server, margaret);
+  server.cart.createItem({ userId: margaret.id, memorialId: ada.id });
+  const address = server.addresses.createAddress({ userId: margaret.id });
+  const order = server.orders.createOrder(address.id);
+  server.orders.changeStatus(order, 'paid', 'in_production', 'shipped');
 }

@@ -40,6 +40,7 @@ export function createTestServices(server) {
       requestPermission: jest.fn(async () => GRANTED),
       View: (props) => <View testID="camera" {...props} />,
     },
+    openPaymentPage: jest.fn(async () => undefined),
     DatePicker: (props) => <View testID="date-picker" {...props} />,
   };
 }

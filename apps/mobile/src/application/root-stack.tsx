@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
 import { usePurchaseSync } from '../features/plan/purchases';
+import { useInterruptedPayment } from '../features/checkout/payment-page';
 import { startLiveUpdates } from '../infrastructure/live/live-updates';
 import { useActiveColorScheme, useColors } from '../shared/theme/theme';
 import { useSessionEffects } from './use-session-effects';
@@ -18,6 +19,7 @@ export function RootStack(): ReactNode {
   useProfileRefresh();
   usePurchaseSync();
   useSessionEffects();
+  useInterruptedPayment();
   useEffect(() => startLiveUpdates(), []);
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 

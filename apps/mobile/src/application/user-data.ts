@@ -1,11 +1,13 @@
 /** What one user keeps on the phone. */
 import { Image } from 'expo-image';
 
+import { usePaymentStore } from '../features/checkout/payment-page';
 import { useDraftStore } from '../features/editor/draft-store';
 import { queryClient } from '../infrastructure/api/query-client';
 import { getServices } from '../infrastructure/services';
 
 export async function restoreUserData(): Promise<void> {
+  await usePaymentStore.persist.rehydrate();
   await useDraftStore.persist.rehydrate();
 }
 
@@ -15,6 +17,7 @@ export function hasUnsentUserData(): boolean {
 
 export async function clearUserData(): Promise<void> {
   useDraftStore.setState({ drafts: {} });
+  usePaymentStore.setState({ unconfirmedOrderId: null });
   await Promise.all([
     queryClient.resetQueries(),
     getServices().pendingFiles.deleteAllFiles(),

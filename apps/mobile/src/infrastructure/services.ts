@@ -76,6 +76,8 @@ export interface Services {
   fileSharing: FileSharing;
   qrCamera: QrCamera;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Resolves when the page has closed or has redirected to `returnUrl`. */
+  openPaymentPage(url: string, returnUrl: string): Promise<unknown>;
 }
 
 let registeredServices: Services | undefined;

@@ -34,6 +34,12 @@ export default function AccountScreen(): ReactNode {
               onPress={() => router.navigate('/account/profile')}
             />
             <PlanRow user={user} />
+            <ListRow label="Orders" icon="shipping" onPress={() => router.navigate('/orders')} />
+            <ListRow
+              label="Addresses"
+              icon="address"
+              onPress={() => router.navigate('/addresses')}
+            />
             <ListRow
               label="Recently deleted"
               icon="undo"

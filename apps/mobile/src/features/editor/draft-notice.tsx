@@ -18,7 +18,7 @@ export function DraftNotice({ onDiscard }: { onDiscard: () => void }): ReactNode
     <Notice
       tone="primary"
       icon="edit"
-      message="We kept what you were writing. It isn’t saved to the memorial yet."
+      message="We kept what you were writing. It isn’t saved yet."
       action={{ label: 'Discard changes', onPress: () => void confirmDiscard() }}
     />
   );

@@ -101,6 +101,18 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   cart_item_not_found: 'This plaque is no longer in your cart.',
 
   // Addresses and orders
+  address_not_found: 'That address has been deleted.',
+  address_limit_reached: 'Your address list is full. Delete one to make room.',
+  shipping_unavailable: 'We can’t deliver to this country yet. Please choose another address.',
+  cart_empty: 'Your cart is empty.',
+  cart_changed: 'Your cart or its price has changed. Nothing was charged. Please check it again.',
+  engraving_not_confirmed:
+    'Please check the engraving and tick the box. It can’t be changed later.',
+  payment_status_unknown:
+    'We couldn’t get an answer about your payment. It is safe to retry: you won’t be charged twice.',
+  payments_unavailable: 'Ordering isn’t open yet. We’ll keep your cart as it is.',
+  order_not_found: 'We can’t find this order.',
+  order_not_cancellable: 'This order can no longer be cancelled.',
 
   // Plus and deletion
   purchase_invalid:

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
+import { openAuthSessionAsync } from 'expo-web-browser';
 
 import type { Services } from '../services';
 import { createDeviceBilling } from './billing';
@@ -28,5 +29,8 @@ export function createDeviceServices(): Services {
     fileSharing: deviceFileSharing,
     qrCamera: deviceQrCamera,
     DatePicker: DeviceDatePicker,
+    // Unless the session is ephemeral, iOS first asks for permission to "sign in".
+    openPaymentPage: (url, returnUrl) =>
+      openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true }),
   };
 }

@@ -1,0 +1,1 @@
+export { ignorePaymentReturnLink as redirectSystemPath } from '../src/features/checkout/payment-page';

@@ -1,0 +1,1 @@
+export { default } from '../../src/features/addresses/address-editor-screen';

@@ -1,0 +1,148 @@
+import { spacing } from '@rosemary/tokens';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { hasErrorCode } from '../../infrastructure/api/api-error';
+import { Button } from '../../shared/components/button';
+import { ListCard } from '../../shared/components/card';
+import { StackHeader } from '../../shared/components/headers';
+import { heroCorners } from '../../shared/components/hero-card';
+import { Icon } from '../../shared/components/icon';
+import { MessageState } from '../../shared/components/message-state';
+import { Notice } from '../../shared/components/notice';
+import { PullToRefresh } from '../../shared/components/pull-to-refresh';
+import { Screen, ScreenScrollView } from '../../shared/components/screen';
+import { Skeleton } from '../../shared/components/skeleton';
+import { Text } from '../../shared/components/text';
+import { confirmAction, showToast } from '../../shared/feedback/feedback';
+import { formatPrice } from '../../shared/formatting/prices';
+import { AccountGate } from '../accounts/account-gate';
+import { AddressText } from '../addresses/address-text';
+import { PriceSummary } from '../cart/price-summary';
+import { PlaqueSummary } from '../plaques/plaque-summary';
+import { QueryView } from '../requests/query-view';
+import { runAction } from '../requests/run-action';
+import { OrderHero } from './order-hero';
+import { cancelOrder, useOrder, type Order } from './order-queries';
+import { OrderTimeline } from './order-timeline';
+
+async function confirmCancellation(order: Order): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Cancel this order?',
+    message: `Nothing will be engraved, and we’ll refund the full ${formatPrice(order.totalCents, order.currency)} to your card. This can’t be undone.`,
+    confirmLabel: 'Cancel and refund',
+    cancelLabel: 'Keep the order',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await cancelOrder(order.id);
+  showToast('Your order is cancelled');
+}
+
+export default function OrderScreen(): ReactNode {
+  const query = useOrder(useLocalSearchParams<{ id: string }>().id);
+  const skeleton = (
+    <>
+      <Skeleton height={120} {...heroCorners} />
+      <Skeleton height={180} />
+      <Skeleton height={224} />
+    </>
+  );
+  return (
+    <Screen>
+      <StackHeader title={query.data ? `Order ${query.data.number}` : 'Order'} />
+      <AccountGate allowsUnverified>
+        {() =>
+          hasErrorCode(query.error, 'order_not_found', 'validation_failed') ? (
+            <MessageState
+              icon="shipping"
+              title="We can’t find this order"
+              message="It may have been placed with another account."
+            >
+              <Button label="See your orders" onPress={() => router.replace('/orders')} />
+            </MessageState>
+          ) : (
+            <QueryView query={query} skeleton={skeleton}>
+              {(order) => <OrderDetails order={order} onRefresh={query.refetch} />}
+            </QueryView>
+          )
+        }
+      </AccountGate>
+    </Screen>
+  );
+}
+
+function OrderDetails({
+  order,
+  onRefresh,
+}: {
+  order: Order;
+  onRefresh: () => Promise<unknown>;
+}): ReactNode {
+  return (
+    <ScreenScrollView refreshControl={<PullToRefresh onRefresh={onRefresh} />}>
+      <OrderHero order={order} />
+      <RefundNotice status={order.refundStatus} />
+      <OrderTimeline order={order} />
+      {order.items.map((item) => (
+        <PlaqueSummary key={item.id} item={item} />
+      ))}
+      <ListCard>
+        <View style={styles.row}>
+          <Icon name="shipping" color="textSecondary" />
+          <AddressText address={order.addressSnapshot} />
+        </View>
+        {order.cardLastDigits !== null && (
+          <View style={styles.row}>
+            <Icon name="card" color="textSecondary" />
+            <Text style={styles.card}>Card ending {order.cardLastDigits}</Text>
+          </View>
+        )}
+      </ListCard>
+      <PriceSummary amounts={order} currency={order.currency} />
+      {order.canCancel && (
+        <Button
+          label="Cancel order"
+          variant="danger"
+          onPress={() => runAction(() => confirmCancellation(order))}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
+
+function RefundNotice({ status }: { status: Order['refundStatus'] }): ReactNode {
+  switch (status) {
+    case 'pending':
+      return (
+        <Notice
+          icon="clock"
+          message="Your refund is on its way. It can take up to 10 working days to reach your card."
+        />
+      );
+    case 'succeeded':
+      return (
+        <Notice
+          tone="primary"
+          icon="check"
+          message="Refunded in full. Your bank can take up to 10 working days to show it."
+        />
+      );
+    case 'failed':
+      return (
+        <Notice
+          tone="danger"
+          icon="error"
+          message="Your refund didn’t go through. You are still owed the full amount, and we will send it again."
+        />
+      );
+    default:
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 14, flexDirection: 'row', gap: spacing.md },
+  card: { flex: 1 },
+});
