@@ -27,6 +27,12 @@ export async function captureScreen(page: Page, name) {
 
 /** Captures the loading, error and offline states of the screen whose request matches `url`. */
 export async function captureRequestStates(page: Page, name, url) {
+  // These states appear only without an offline copy.
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.startsWith('offline/')) localStorage.removeItem(key);
+    }
+  });
   await page.route(url, () => undefined);
   await page.reload();
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();

@@ -13,6 +13,8 @@ export function createBrowserServices(): Omit<Services, 'billing' | 'crashReport
     appOrigin: getApiOrigin(window.location.host),
     fetch: (request) => fetch(request),
     openWebSocket: (url) => new WebSocket(url),
+    // A browser revalidates every image, so it has no offline copy to delete.
+    deleteCachedImages: async () => undefined,
     secureStorage: AsyncStorage,
     pendingFiles: browserPendingFiles,
     fileSharing: browserFileSharing,

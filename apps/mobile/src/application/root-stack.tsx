@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
 import { usePurchaseSync } from '../features/plan/purchases';
 import { useInterruptedPayment } from '../features/checkout/payment-page';
+import { startCacheSync } from '../features/offline/cache-sync';
 import { startLiveUpdates } from '../infrastructure/live/live-updates';
 import { useActiveColorScheme, useColors } from '../shared/theme/theme';
 import { useSessionEffects } from './use-session-effects';
@@ -20,6 +21,7 @@ export function RootStack(): ReactNode {
   usePurchaseSync();
   useSessionEffects();
   useInterruptedPayment();
+  useEffect(() => startCacheSync(), []);
   useEffect(() => startLiveUpdates(), []);
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 

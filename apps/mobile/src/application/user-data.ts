@@ -3,12 +3,14 @@ import { Image } from 'expo-image';
 
 import { usePaymentStore } from '../features/checkout/payment-page';
 import { useDraftStore } from '../features/editor/draft-store';
+import { clearMemorialCache, restoreMemorialCache } from '../features/offline/memorial-cache';
 import { queryClient } from '../infrastructure/api/query-client';
 import { getServices } from '../infrastructure/services';
 
 export async function restoreUserData(): Promise<void> {
   await usePaymentStore.persist.rehydrate();
   await useDraftStore.persist.rehydrate();
+  await restoreMemorialCache();
 }
 
 export function hasUnsentUserData(): boolean {
@@ -19,6 +21,7 @@ export async function clearUserData(): Promise<void> {
   useDraftStore.setState({ drafts: {} });
   usePaymentStore.setState({ unconfirmedOrderId: null });
   await Promise.all([
+    clearMemorialCache(),
     queryClient.resetQueries(),
     getServices().pendingFiles.deleteAllFiles(),
     Image.clearMemoryCache(),

@@ -69,6 +69,7 @@ export interface Services {
   appOrigin: string;
   fetch(request: Request): Promise<Response>;
   openWebSocket(url: string): LiveSocket;
+  deleteCachedImages(urls: string[]): Promise<void>;
   billing: Billing;
   crashReporter: CrashReporter;
   secureStorage: SecureStorage;

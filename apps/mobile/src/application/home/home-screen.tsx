@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
@@ -7,8 +7,12 @@ import WelcomeScreen from '../../features/accounts/welcome-screen';
 import { CartButton } from '../../features/cart/cart-button';
 import { ReceivedInvites } from '../../features/invites/received-invites';
 import { useMemorialList } from '../../features/memorials/memorial-queries';
+import { useRecentMemorials } from '../../features/offline/memorial-cache';
+import { OfflineNotice } from '../../features/offline/offline-banner';
+import { useHealthCheck, useIsOffline } from '../../features/offline/use-is-offline';
 import { TransferNotices } from '../../features/ownership/transfer-notices';
 import { QueryView } from '../../features/requests/query-view';
+import { useCurrentUser } from '../../infrastructure/session/session-store';
 import { ListCard } from '../../shared/components/card';
 import { TabHeader } from '../../shared/components/headers';
 import { IconButton } from '../../shared/components/icon-button';
@@ -17,7 +21,9 @@ import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { InvitedMemorials } from './invited-memorials';
+import { ListPlaceholder } from './list-placeholder';
 import { OwnedMemorials } from './owned-memorials';
+import { RecentlyViewed } from './recently-viewed';
 import { useShowsWelcome } from './use-shows-welcome';
 
 function formatToday(): string {
@@ -29,10 +35,26 @@ function formatToday(): string {
 }
 
 export default function HomeScreen(): ReactNode {
-  const query = useMemorialList();
+  const isSignedIn = useCurrentUser() !== null;
+  const recentMemorials = useRecentMemorials();
+  const hasRecentMemorials = recentMemorials.length > 0;
+  const listQuery = useMemorialList();
+  const healthQuery = useHealthCheck(useIsFocused() && !isSignedIn && hasRecentMemorials);
+  const query = isSignedIn ? listQuery : healthQuery;
+  const isOffline = useIsOffline(query);
   if (useShowsWelcome()) return <WelcomeScreen />;
 
-  const ownedMemorials = query.data?.filter(({ role }) => role === 'owner') ?? [];
+  // The list of an expired session is still cached.
+  const memorials = isSignedIn ? listQuery.data : undefined;
+  const ownedMemorials = memorials?.filter(({ role }) => role === 'owner') ?? [];
+  const unlistedMemorials = recentMemorials.filter(
+    ({ id }) => !memorials?.some((item) => item.id === id),
+  );
+  const contentQuery = {
+    data: hasRecentMemorials || memorials,
+    error: query.error,
+    refetch: query.refetch,
+  };
   const skeleton = (
     <>
       <Skeleton height={234} />
@@ -51,14 +73,20 @@ export default function HomeScreen(): ReactNode {
         )}
         <CartButton />
       </TabHeader>
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={contentQuery} skeleton={skeleton}>
         {() => (
           <ScreenScrollView refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
+            {isOffline && <OfflineNotice />}
             <VerificationNotice />
             <TransferNotices />
             <ReceivedInvites />
-            <OwnedMemorials memorials={ownedMemorials} />
-            <InvitedMemorials />
+            {memorials ? (
+              <OwnedMemorials memorials={ownedMemorials} />
+            ) : (
+              <ListPlaceholder query={listQuery} />
+            )}
+            {memorials && <InvitedMemorials />}
+            <RecentlyViewed memorials={isOffline ? recentMemorials : unlistedMemorials} />
             {ownedMemorials.length < 2 && (
               <ListCard>
                 <ListRow

@@ -1,6 +1,8 @@
+import { useRecentMemorials } from '../../features/offline/memorial-cache';
 import { useCurrentUser } from '../../infrastructure/session/session-store';
 
-/** Welcome takes the place of Home while Home has nothing to list. */
+/** Welcome replaces Home while Home has nothing to list. */
 export function useShowsWelcome(): boolean {
-  return useCurrentUser() === null;
+  const hasRecentMemorials = useRecentMemorials().length > 0;
+  return useCurrentUser() === null && !hasRecentMemorials;
 }

@@ -5,6 +5,9 @@ import type { MemorialDetail } from '../../features/memorials/memorial';
 import { isAccessRefusal } from '../../features/memorials/memorial-error-state';
 import { useMemorial } from '../../features/memorials/memorial-queries';
 import { MemorialTopBar } from '../../features/memorials/memorial-top-bar';
+import { OfflineBanner } from '../../features/offline/offline-banner';
+import { useIsOffline } from '../../features/offline/use-is-offline';
+import { useRecordView } from '../../features/offline/use-record-view';
 import { TimelineTab } from '../../features/timeline/timeline-tab';
 import { Screen } from '../../shared/components/screen';
 import { TabStrip } from '../../shared/components/tab-strip';
@@ -26,13 +29,21 @@ const TABS: MemorialTab[] = [
 ];
 
 export function MemorialView({ memorialId }: { memorialId: string }): ReactNode {
-  const { data: memorial, error, refetch } = useMemorial(memorialId);
+  const query = useMemorial(memorialId);
+  const { data: memorial, error, refetch } = query;
+  const isOffline = useIsOffline(query);
+  useRecordView(memorial?.id);
   const [selectedKey, setSelectedKey] = useState('story');
   if (!memorial || isAccessRefusal(error)) {
     return <MemorialFallback error={error} onRetry={refetch} />;
   }
 
-  const tabStrip = <TabStrip tabs={TABS} selectedKey={selectedKey} onSelect={setSelectedKey} />;
+  const tabStrip = (
+    <>
+      <TabStrip tabs={TABS} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      {isOffline && <OfflineBanner />}
+    </>
+  );
   const Content = TABS.find(({ key }) => key === selectedKey)?.Content;
   return (
     <Screen hasDarkTop>

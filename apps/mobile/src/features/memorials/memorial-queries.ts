@@ -1,9 +1,15 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '../../infrastructure/api/client';
-import { queryClient } from '../../infrastructure/api/query-client';
+import { getRecoveryInterval, queryClient } from '../../infrastructure/api/query-client';
 import { useCurrentUser } from '../../infrastructure/session/session-store';
 import type { MemorialDetail, MemorialListItem } from './memorial';
+
+export const MEMORIAL_LIST_KEY = ['memorials'];
+
+export function getSlugKey(qrSlug: string): readonly unknown[] {
+  return ['slug', qrSlug];
+}
 
 export function getMemorialDetailKey(memorialId: string): readonly unknown[] {
   return ['memorial', memorialId, 'detail'];
@@ -18,13 +24,16 @@ export function useMemorial(memorialId: string): UseQueryResult<MemorialDetail> 
   return useQuery({
     queryKey: getMemorialDetailKey(memorialId),
     queryFn: () => fetchMemorial(memorialId),
+    // features/offline decides when a memorial is evicted.
+    gcTime: Infinity,
+    refetchInterval: getRecoveryInterval,
   });
 }
 
 /** Resolves a slug to a memorial id. The same request fills the cache of `useMemorial`. */
 export function createSlugQueryOptions(qrSlug: string): UseQueryOptions<string> {
   return {
-    queryKey: ['slug', qrSlug],
+    queryKey: getSlugKey(qrSlug),
     queryFn: async () => {
       const params = { path: { qr_slug: qrSlug } };
       const memorial = await callApi((api) => api.GET('/memorials/by-slug/{qr_slug}', { params }));
@@ -39,9 +48,10 @@ export function createSlugQueryOptions(qrSlug: string): UseQueryOptions<string> 
 /** The memorials that the user owns or was invited to. */
 export function useMemorialList(): UseQueryResult<MemorialListItem[]> {
   return useQuery({
-    queryKey: ['memorials'],
+    queryKey: MEMORIAL_LIST_KEY,
     queryFn: async () => (await callApi((api) => api.GET('/memorials'))).items,
     enabled: useCurrentUser() !== null,
+    refetchInterval: getRecoveryInterval,
   });
 }
 
@@ -49,6 +59,6 @@ export function useMemorialList(): UseQueryResult<MemorialListItem[]> {
 export async function refreshMemorial(memorialId: string): Promise<void> {
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: ['memorial', memorialId] }),
-    queryClient.invalidateQueries({ queryKey: ['memorials'] }),
+    queryClient.invalidateQueries({ queryKey: MEMORIAL_LIST_KEY }),
   ]);
 }

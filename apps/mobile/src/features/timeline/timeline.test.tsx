@@ -1,3 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/fake-server/handlers';

@@ -1,6 +1,8 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type QueryState } from '@tanstack/react-query';
 
 import { ApiError } from './api-error';
+
+const RECOVERY_INTERVAL_MS = 15_000;
 
 /**
  * A query key starts with the `resource` of the live event that invalidates it. Everything that
@@ -22,3 +24,9 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** A `refetchInterval` that retries while cached data is shown because the API is unreachable. */
+export function getRecoveryInterval({ state }: { state: QueryState }): number | false {
+  const isUnreachable = state.error instanceof ApiError && state.error.isRetryable;
+  return isUnreachable && state.data !== undefined && RECOVERY_INTERVAL_MS;
+}

@@ -7,6 +7,7 @@ import { createDeviceBilling } from './billing';
 import { createDeviceCrashReporter } from './crash-reporter';
 import { DeviceDatePicker } from './date-picker';
 import { deviceFileSharing } from './file-sharing';
+import { deleteCachedImages } from './image-cache';
 import { devicePendingFiles } from './pending-files';
 import { deviceQrCamera } from './qr-camera';
 
@@ -18,6 +19,7 @@ export function createDeviceServices(): Services {
     appOrigin: String(Constants.expoConfig?.extra?.appOrigin),
     fetch: (request) => fetch(request),
     openWebSocket: (url) => new WebSocket(url),
+    deleteCachedImages,
     billing: createDeviceBilling(),
     crashReporter: createDeviceCrashReporter(),
     secureStorage: {

@@ -82,6 +82,12 @@ export class LiveConnection {
 
   private scheduleReconnection(): void {
     this.close();
+    if (this.failureCount > 0) {
+      // These requests detect an unreachable API, and replace events where WebSockets are blocked.
+      for (const memorialId of this.request.memorialIds) {
+        invalidateMemorialUnless(memorialId, ({ error }) => error !== null);
+      }
+    }
     this.setTimer(() => this.openSocket(), getReconnectDelay(this.failureCount++));
   }
 
