@@ -1,0 +1,87 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  createMemorial,
+  createSeedSession,
+  createVerifiedSession,
+  findSeedMemorial,
+} from '../support/api';
+import { fillField, openApp, pressButton } from '../support/app';
+import { captureRequestStates, captureScreen } from '../support/capture';
+import { createComment } from '../support/comments-and-invites';
+import { apiOrigin } from '../support/environment';
+
+const LONG_NAME = 'María de los Ángeles Featherstonehaugh y Fernández Ruiz de la Torre Montenegro';
+
+test('published and pending comments', async ({ page }) => {
+  const session = await createSeedSession();
+  await openApp(page, `/memorials/${(await findSeedMemorial(session)).id}`, session);
+  await page.getByRole('tab', { name: 'Tributes' }).click();
+  await captureScreen(page, 'comments');
+
+  await pressButton(page, 'More');
+  await captureScreen(page, 'moderation-menu-entry');
+
+  await pressButton(page, 'Moderation');
+  await expect(page.getByText(/only after you approve/)).toBeVisible();
+  await captureScreen(page, 'moderation');
+  await captureRequestStates(page, 'moderation', `${apiOrigin}/memorials/*/moderation-queue*`);
+});
+
+test('composer and report', async ({ page }) => {
+  const [owner, visitor] = await Promise.all([
+    createVerifiedSession(),
+    createVerifiedSession('Iris'),
+  ]);
+  const memorial = await createMemorial(owner);
+  await openApp(page, `/memorials/${memorial.id}`, visitor);
+  await page.getByRole('tab', { name: 'Tributes' }).click();
+  await captureScreen(page, 'comments-empty');
+
+  await createComment(owner, memorial, 'She came to my first day at the library with a cake.', 5);
+  await pressButton(page, 'Leave a tribute');
+  await fillField(page, 'Your tribute', 'I still plant sweet peas the way she showed me.');
+  await page.getByRole('radio', { name: '4 out of 5' }).click();
+  await captureScreen(page, 'composer');
+
+  await pressButton(page, 'Send tribute');
+  await expect(page.getByRole('heading', { name: 'Awaiting approval' })).toBeVisible();
+  await captureScreen(page, 'composer-sent');
+
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'comments-own-pending');
+
+  await pressButton(page, 'Options for the tribute from Ruth Quill');
+  await pressButton(page, 'Report this tribute');
+  await page.getByRole('radio', { name: 'Shares private details' }).click();
+  await captureScreen(page, 'report');
+
+  await pressButton(page, 'Send report');
+  await expect(page.getByText('Thank you for telling us')).toBeVisible();
+  await captureScreen(page, 'report-sent');
+});
+
+test('blocking an author with a long name', async ({ page }) => {
+  const [owner, author] = await Promise.all([
+    createVerifiedSession(),
+    createVerifiedSession(LONG_NAME),
+  ]);
+  const memorial = await createMemorial(owner);
+  await createComment(author, memorial, 'Cheap flowers, delivered the same day.', 1);
+  await openApp(page, `/memorials/${memorial.id}/moderation`, owner);
+  await pressButton(page, `Options for the tribute from ${LONG_NAME}`);
+  await captureScreen(page, 'comment-menu');
+
+  await pressButton(page, `Block ${LONG_NAME}`);
+  await pressButton(page, 'Block');
+  await expect(page.getByText('No comments waiting')).toBeVisible();
+  await captureScreen(page, 'moderation-empty');
+
+  await page.getByRole('tab', { name: 'Rejected' }).click();
+  await expect(page.getByText(/Cheap flowers/)).toBeVisible();
+  await captureScreen(page, 'moderation-rejected');
+
+  await page.getByRole('tab', { name: 'Blocked' }).click();
+  await expect(page.getByText('Unblock')).toBeVisible();
+  await captureScreen(page, 'moderation-blocked');
+});

@@ -1,0 +1,79 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  createEmailAddress,
+  createMemorial,
+  createVerifiedSession,
+  requestApi,
+} from '../support/api';
+import { openApp, pressButton } from '../support/app';
+import { captureRequestStates, captureScreen } from '../support/capture';
+import { acceptInvite, createInvite } from '../support/comments-and-invites';
+import { apiOrigin } from '../support/environment';
+
+let owner;
+let recipient;
+let memorial;
+
+test.beforeEach(async () => {
+  [owner, recipient] = await Promise.all([createVerifiedSession(), createVerifiedSession('Noor')]);
+  memorial = await createMemorial(owner, { visibility: 'private' });
+});
+
+test('sent invites', async ({ page }) => {
+  await openApp(page, `/memorials/${memorial.id}/invites`, owner);
+  await expect(page.getByText(/^Nobody yet/)).toBeVisible();
+  await captureScreen(page, 'invites-empty');
+  await captureRequestStates(page, 'invites', `${apiOrigin}/memorials/*/invites`);
+
+  const revokedInvite = await createInvite(owner, memorial, 'tom.harker@example.com');
+  await requestApi('DELETE', `/invites/${revokedInvite.id}`, { session: owner });
+  await createInvite(owner, memorial, 'beatrice.featherstonehaugh@example.com');
+  await acceptInvite(
+    recipient,
+    await createInvite(owner, memorial, recipient.user.email, 'editor'),
+  );
+  await page.reload();
+  await expect(page.getByText('Accepted')).toBeVisible();
+  await captureScreen(page, 'invites');
+
+  await page.getByRole('button', { name: /^beatrice/ }).click();
+  await captureScreen(page, 'invite-menu');
+
+  await pressButton(page, 'Cancel');
+  await page.getByText('No longer active').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'invites-list');
+
+  await page.getByRole('button', { name: /^Noor/ }).click();
+  await pressButton(page, 'Revoke');
+  await captureScreen(page, 'invite-revoke');
+});
+
+test('received invites', async ({ page }) => {
+  const otherMemorial = await createMemorial(owner, { fullName: 'Tobias Quill' });
+  await acceptInvite(
+    recipient,
+    await createInvite(owner, otherMemorial, recipient.user.email, 'editor'),
+  );
+  await createInvite(owner, memorial, recipient.user.email);
+  await openApp(page, '/', recipient);
+  await expect(page.getByText(/has invited you/)).toBeVisible();
+  await captureScreen(page, 'home-invites');
+});
+
+test('invite link', async ({ page }) => {
+  const invite = await createInvite(owner, memorial, createEmailAddress());
+  await openApp(page, `/i/${invite.token}`);
+  await expect(page.getByText('You’re invited to a memorial')).toBeVisible();
+  await captureScreen(page, 'invite-link-signed-out');
+
+  await openApp(page, `/i/${invite.token}`, recipient);
+  await expect(page.getByText('Switch account')).toBeVisible();
+  await captureScreen(page, 'invite-link-other-address');
+
+  await requestApi('DELETE', `/invites/${invite.id}`, { session: owner });
+  await page.reload();
+  await expect(page.getByText('This invitation is no longer active')).toBeVisible();
+  await captureScreen(page, 'invite-link-revoked');
+  await captureRequestStates(page, 'invite-link', `${apiOrigin}/invites/accept`);
+});
