@@ -5,6 +5,7 @@ import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
 import { VerificationNotice } from '../../features/accounts/verification-notice';
 import WelcomeScreen from '../../features/accounts/welcome-screen';
 import { CartButton } from '../../features/cart/cart-button';
+import { refreshReceivedInvites } from '../../features/invites/invite-queries';
 import { ReceivedInvites } from '../../features/invites/received-invites';
 import { useMemorialList } from '../../features/memorials/memorial-queries';
 import { useRecentMemorials } from '../../features/offline/memorial-cache';
@@ -55,6 +56,8 @@ export default function HomeScreen(): ReactNode {
     error: query.error,
     refetch: query.refetch,
   };
+  const refreshContent = (): Promise<unknown> =>
+    Promise.all([query.refetch(), refreshReceivedInvites()]);
   const skeleton = (
     <>
       <Skeleton height={234} />
@@ -75,17 +78,19 @@ export default function HomeScreen(): ReactNode {
       </TabHeader>
       <QueryView query={contentQuery} skeleton={skeleton}>
         {() => (
-          <ScreenScrollView refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
+          <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refreshContent} />}>
             {isOffline && <OfflineNotice />}
             <VerificationNotice />
             <TransferNotices />
             <ReceivedInvites />
+            {/* The first-memorial card is tall enough to hide a list below it. */}
+            {memorials && ownedMemorials.length === 0 && <InvitedMemorials />}
             {memorials ? (
               <OwnedMemorials memorials={ownedMemorials} />
             ) : (
               <ListPlaceholder query={listQuery} />
             )}
-            {memorials && <InvitedMemorials />}
+            {ownedMemorials.length > 0 && <InvitedMemorials />}
             <RecentlyViewed memorials={isOffline ? recentMemorials : unlistedMemorials} />
             {ownedMemorials.length < 2 && (
               <ListCard>

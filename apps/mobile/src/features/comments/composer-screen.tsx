@@ -101,6 +101,7 @@ function Composer({ memorialId }: { memorialId: string }): ReactNode {
             hint={describePublication(memorial, user)}
             characterLimit={MAX_COMMENT_LENGTH}
             multiline
+            scrollEnabled={false}
             style={styles.text}
           />
           <Controller
@@ -130,5 +131,5 @@ function Confirmation({ isPending }: { isPending: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { ...textStyles.reading, height: 220 },
+  text: { ...textStyles.reading, minHeight: 200 },
 });

@@ -69,10 +69,7 @@ function EmptyQueue({ status }: { status: QueueStatus }): ReactNode {
     );
   }
   return (
-    <MessageState
-      title="No comments waiting"
-      message="New tributes will wait here for you to read."
-    >
+    <MessageState title="No comments waiting" message="New tributes will wait for you here.">
       <Button label="Done" variant="secondary" onPress={goBack} />
     </MessageState>
   );

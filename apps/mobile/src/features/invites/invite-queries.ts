@@ -26,3 +26,7 @@ export function useReceivedInvites(): ReceivedInvite[] {
   });
   return enabled && data ? data.items : [];
 }
+
+export function refreshReceivedInvites(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['invites'] });
+}

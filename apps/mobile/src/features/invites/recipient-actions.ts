@@ -7,7 +7,7 @@ import { confirmAction, showToast } from '../../shared/feedback/feedback';
 import type { MemorialDetail } from '../memorials/memorial';
 import { refreshMemorial } from '../memorials/memorial-queries';
 import { runAction } from '../requests/run-action';
-import type { ReceivedInvite } from './invite-queries';
+import { refreshReceivedInvites, type ReceivedInvite } from './invite-queries';
 
 /** Accepts the invite of `token` and returns its memorial's id. A repeat changes nothing. */
 export async function acceptInvite(token: string): Promise<string> {
@@ -16,7 +16,7 @@ export async function acceptInvite(token: string): Promise<string> {
     // A reset also discards a cached `memorial_private` refusal.
     queryClient.resetQueries({ queryKey: ['memorial', memorialId] }),
     queryClient.invalidateQueries({ queryKey: ['memorials'] }),
-    queryClient.invalidateQueries({ queryKey: ['invites'] }),
+    refreshReceivedInvites(),
   ]);
   return memorialId;
 }
@@ -32,7 +32,7 @@ export async function confirmDeclineInvite({ token, inviterName }: ReceivedInvit
   if (!isConfirmed) return;
   await runAction(async () => {
     await callApi((api) => api.POST('/invites/decline', { body: { token } }));
-    await queryClient.invalidateQueries({ queryKey: ['invites'] });
+    await refreshReceivedInvites();
   });
 }
 

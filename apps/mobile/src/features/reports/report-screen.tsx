@@ -15,6 +15,7 @@ import { Screen } from '../../shared/components/screen';
 import { goBack } from '../../shared/navigation';
 import { createTextSchema } from '../../shared/validation';
 import { AccountGate } from '../accounts/account-gate';
+import { DraftNotice } from '../editor/draft-notice';
 import { useDraftForm } from '../editor/use-draft-form';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
@@ -63,7 +64,7 @@ export default function ReportScreen(): ReactNode {
 
 function ReportForm({ target }: { target: ReportTarget }): ReactNode {
   const [isSent, setIsSent] = useState(false);
-  const { form, discardDraft } = useDraftForm(
+  const { form, isRestored, discardDraft } = useDraftForm(
     `${target.id}/report/${target.commentId ?? 'memorial'}`,
     EMPTY_VALUES,
     zodResolver(schema),
@@ -93,6 +94,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
         title={target.commentId ? 'Report a tribute' : 'Report a memorial'}
         description="Nobody is told who made the report."
       />
+      {isRestored && <DraftNotice onDiscard={discardDraft} />}
       <ChoiceField
         control={form.control}
         name="reason"
