@@ -50,20 +50,24 @@ function useChanges<Selection>(
 }
 
 /** A draft is shared between products, so a choice that `product` lacks gets its default. */
-export function useDesign({ draftKey, product, memorials, savedValues }: DesignSource): Design {
-  const values = useChanges(draftKey, (changes) => {
-    const { memorialId, font, artworkId } = { ...savedValues, ...changes };
-    return { memorialId, font, artworkId };
-  });
+function resolveOptions({ product, memorials }: DesignSource, values: DesignValues): PlaqueOptions {
   const { fonts, artworks } = product;
   const memorial = memorials.find(({ id }) => id === values.memorialId) ?? memorials[0];
   const artwork = artworks.find(({ id }) => id === values.artworkId) ?? artworks[0];
-  const options = {
+  return {
     productId: product.id,
     memorialId: memorial?.id,
     font: fonts.find((font) => font === values.font) ?? fonts[0] ?? 'roman',
     artworkId: artwork && values.artworkId !== null ? artwork.id : null,
   };
+}
+
+export function useDesign(source: DesignSource): Design {
+  const { draftKey, product, memorials, savedValues } = source;
+  const options = useChanges(draftKey, (changes) =>
+    resolveOptions(source, { ...savedValues, ...changes }),
+  );
+  const memorial = memorials.find(({ id }) => id === options.memorialId);
   const defaultText = savedValues?.engravingText ?? formatDefaultText(memorial);
   return { draftKey, product, memorial, options, defaultText };
 }
