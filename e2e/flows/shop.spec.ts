@@ -28,7 +28,8 @@ test('the code in the preview opens the memorial', async ({ page }) => {
   const { memorial } = await openAsOwner(page, '/products/slate-150x100');
   await expect(getPreview(page)).toContainText(memorial.fullName);
 
-  const link = decodeQrImage(await getPreview(page).screenshot());
+  // The last path is the code, and on slate it includes the quiet zone.
+  const link = decodeQrImage(await getPreview(page).locator('path').last().screenshot());
 
   expect(link).toBe(`${apiOrigin}/m/${memorial.qrSlug}`);
 });

@@ -59,8 +59,12 @@ export function CartItemCard({ item }: { item: CartItem }): ReactNode {
     runAction(() => (problem ? removeWithConfirmation(item) : removeWithUndo(item))),
   );
   return (
-    <PlaqueSummary item={item}>
-      {problem && <Notice tone="danger" icon="error" message={MESSAGE_BY_PROBLEM[problem]} />}
+    <PlaqueSummary
+      item={item}
+      warning={
+        problem && <Notice tone="danger" icon="error" message={MESSAGE_BY_PROBLEM[problem]} />
+      }
+    >
       <View style={styles.controls}>
         {!problem && (
           <QuantityStepper

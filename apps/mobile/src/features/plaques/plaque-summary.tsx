@@ -15,11 +15,14 @@ const THUMBNAIL_WIDTH = 108;
 
 interface PlaqueSummaryProps {
   item: Schemas['CartItemResponse'] | Schemas['OrderItemResponse'];
+  /** Shown above the engraving text. */
+  warning?: ReactNode;
 }
 
 /** The card of a cart item or an order item. `children` follow its engraving text. */
 export function PlaqueSummary({
   item,
+  warning,
   children,
 }: PropsWithChildren<PlaqueSummaryProps>): ReactNode {
   const styles = useStyles();
@@ -60,6 +63,7 @@ export function PlaqueSummary({
           )}
         </View>
       </View>
+      {warning}
       <EngravingText text={item.engravingText} />
       {isCartItem && <WhitespaceNotice notices={item.notices} />}
       {children}

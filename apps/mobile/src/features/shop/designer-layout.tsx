@@ -17,6 +17,7 @@ import { ScreenFooter } from '../../shared/components/screen';
 import { Text } from '../../shared/components/text';
 import { createStyleHook } from '../../shared/theme/theme';
 
+const MIN_PREVIEW_HEIGHT = 142;
 const PREVIEW_TO_WINDOW_HEIGHT_RATIO = 0.25;
 // Below this height, the header and footer would leave no room for a legible preview.
 const MIN_FULL_LAYOUT_HEIGHT = 420;
@@ -39,7 +40,8 @@ interface DesignerLayoutProps {
 export function DesignerLayout(props: PropsWithChildren<DesignerLayoutProps>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const previewHeight = useWindowDimensions().height * PREVIEW_TO_WINDOW_HEIGHT_RATIO;
+  const windowHeight = useWindowDimensions().height;
+  const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, windowHeight * PREVIEW_TO_WINDOW_HEIGHT_RATIO);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isCompact, setIsCompact] = useState(false);

@@ -18,6 +18,8 @@ import { formatProductPrice, formatProductSize, type Product } from './product';
 import { useProducts } from './shop-queries';
 
 const MIN_CARD_WIDTH = 130;
+// A narrower plaque is drawn smaller in proportion.
+const FULL_PICTURE_WIDTH_MM = 140;
 const SKELETON_CARD_COUNT = 4;
 
 /** Returns the width of one of two columns, or the full width when large text needs it. */
@@ -79,6 +81,7 @@ function ProductCard({ product, memorialId, width }: ProductCardProps): ReactNod
   const styles = useStyles();
   const size = formatProductSize(product);
   const price = formatProductPrice(product);
+  const scale = Math.min(1, product.widthMm / FULL_PICTURE_WIDTH_MM);
   const params = memorialId ? { memorialId } : {};
   return (
     <Touchable
@@ -87,7 +90,9 @@ function ProductCard({ product, memorialId, width }: ProductCardProps): ReactNod
       style={[styles.card, { width }]}
     >
       <View aria-hidden style={styles.picture}>
-        <PlaquePreview layout={product.sampleLayout} label={product.name} />
+        <View style={{ width: `${scale * 100}%` }}>
+          <PlaquePreview layout={product.sampleLayout} label={product.name} />
+        </View>
       </View>
       <View style={styles.details}>
         <Text variant="heading">{product.name}</Text>
@@ -113,7 +118,9 @@ const useStyles = createStyleHook((colors) => ({
   },
   picture: {
     paddingHorizontal: 14,
-    paddingVertical: spacing.xxl,
+    aspectRatio: 1.1,
+    alignItems: 'center',
+    justifyContent: 'center',
     backgroundColor: colors.surfaceMuted,
   },
   details: { flexGrow: 1, padding: 14, gap: 2 },
