@@ -5,17 +5,17 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from sqlalchemy.ext.asyncio import create_async_engine
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from rosemary.core.body_limit import BodyLimitErrorMiddleware
 from rosemary.core.celery_app import create_celery
 from rosemary.core.context import open_context
-from rosemary.core.database import build_asyncpg_url
 from rosemary.core.discovery import import_feature_modules
+from rosemary.core.engine import create_database_engine
 from rosemary.core.error_handlers import register_error_handlers
 from rosemary.core.errors import ErrorResponse
+from rosemary.core.request_log import RequestLogMiddleware
 from rosemary.core.services import Services
 from rosemary.core.settings import Settings
 
@@ -26,12 +26,7 @@ MAX_BODY_BYTES = 1024 * 1024
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        engine = create_async_engine(
-            build_asyncpg_url(settings.database_url.get_secret_value()),
-            pool_size=settings.database_pool_size,
-            max_overflow=0,
-            hide_parameters=True,
-        )
+        engine = create_database_engine(settings, is_pooled=True)
         with create_celery(settings) as celery:
             async with open_context(settings, services, engine, celery) as context:
                 app.state.context = context
@@ -50,6 +45,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     import_feature_modules("models")
     import_feature_modules("tasks")

@@ -5,9 +5,12 @@ from unittest.mock import AsyncMock
 
 import pytest
 from pydantic import BaseModel
+from sqlalchemy import update
 
 from rosemary.core.database import get_current_time
+from rosemary.core.job_runner import claim_job
 from rosemary.core.jobs import JobDefinition, enqueue_job, job_definitions
+from rosemary.core.models import Job
 from rosemary.core.tasks import redispatch_due_jobs
 from rosemary.core.transactions import open_transaction
 
@@ -18,9 +21,7 @@ class EmptyPayload(BaseModel):
 
 @pytest.fixture
 def definition(monkeypatch):
-    definition = JobDefinition(
-        "test_job", EmptyPayload, AsyncMock(), max_attempts=2, failure_handler=AsyncMock()
-    )
+    definition = JobDefinition("test_job", EmptyPayload, AsyncMock(), max_attempts=2)
     monkeypatch.setitem(job_definitions, definition.name, definition)
     return definition
 
@@ -57,9 +58,7 @@ async def test_scheduled_job_does_not_run_early(context, definition, run_due_job
     assert definition.handler.await_count == 0
 
 
-async def test_failure_handler_runs_after_max_attempts(
-    context, definition, run_due_jobs, time_machine
-):
+async def test_job_ends_after_max_attempts(context, definition, run_due_jobs, time_machine):
     definition.handler.side_effect = RuntimeError
     await commit_job(context, definition)
 
@@ -67,7 +66,17 @@ async def test_failure_handler_runs_after_max_attempts(
         await run_due_jobs()
         time_machine.move_to(get_current_time() + timedelta(hours=1))
 
-    assert (definition.handler.await_count, definition.failure_handler.await_count) == (2, 1)
+    assert definition.handler.await_count == 2
+
+
+async def test_job_that_keeps_killing_its_worker_backs_off(context, definition, execute_statement):
+    await commit_job(context, definition)
+    result = await execute_statement(update(Job).values(attempt_count=50).returning(Job.id))
+    earliest_retry_time = get_current_time() + definition.max_retry_delay
+
+    job = await claim_job(context, result.scalar_one())
+
+    assert job.run_at >= earliest_retry_time
 
 
 async def test_job_is_queued_again_after_broker_loses_it(context, definition):

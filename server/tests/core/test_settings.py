@@ -3,7 +3,7 @@ import secrets
 import pytest
 from pydantic import ValidationError
 
-from dev.settings import DevSettings
+from dev.settings import SERVER_DIRECTORY, DevSettings
 from rosemary.core.settings import ProductionSettings
 
 VALID_VALUES = dict(
@@ -20,3 +20,16 @@ def test_production_requires_https_origin():
 def test_production_refuses_placeholder_secret(secret_key):
     with pytest.raises(ValidationError, match="SECRET_KEY is a placeholder"):
         ProductionSettings(**VALID_VALUES | {"secret_key": secret_key})
+
+
+@pytest.mark.parametrize("name", ["database_url", "redis_url"])
+def test_malformed_server_url_is_refused(name):
+    with pytest.raises(ValidationError, match=name):
+        ProductionSettings(**VALID_VALUES | {name: "localhost"})
+
+
+def test_deployment_manual_lists_every_setting():
+    manual = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text()
+
+    variables = [name.upper() for name in ProductionSettings.model_fields]
+    assert [variable for variable in variables if f"`{variable}`" not in manual] == []

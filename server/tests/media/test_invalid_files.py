@@ -12,7 +12,10 @@ NOISE_INPUT = "-f lavfi -i anoisesrc=duration=4"
 
 @pytest.fixture
 def get_failure_code(client, owner, public_memorial, upload_file, run_due_jobs):
-    """Return a function that gives the error code of `content`, from the API or the worker."""
+    """Return a function that gives the error code of `content`, from the API or the worker.
+
+    It deletes a failed item, as the app's user would.
+    """
 
     async def get_failure_code(content):
         body = (await upload_file(public_memorial, content, name="photo.jpg")).json()
@@ -20,6 +23,8 @@ def get_failure_code(client, owner, public_memorial, upload_file, run_due_jobs):
             return body["code"]
         await run_due_jobs()
         response = await client.get(f"/media/{body['id']}", headers=owner.headers)
+        await client.delete(f"/media/{body['id']}", headers=owner.headers)
+        await run_due_jobs()
         return response.json()["failureCode"]
 
     return get_failure_code

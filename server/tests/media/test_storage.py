@@ -3,13 +3,14 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
+import pyvips
 from sqlalchemy import update
 
 from rosemary.core.database import get_current_time
 from rosemary.core.models import Job
 from rosemary.core.storage import enqueue_file_deletion, get_staging_root, store_files
-from rosemary.media import processing, uploads
-from rosemary.media.tasks import RENDER_PHOTO_JOB, delete_abandoned_uploads
+from rosemary.media import images, processing, uploads
+from rosemary.media.tasks import delete_abandoned_uploads
 from tests.media.samples import PHOTO
 
 
@@ -110,13 +111,24 @@ async def test_processing_is_retried_after_a_full_disk(
     assert (await client.get(f"/media/{item['id']}")).json()["status"] == "ready"
 
 
-async def test_item_fails_when_its_attempts_are_exhausted(
+async def test_item_becomes_ready_after_any_number_of_failed_attempts(
     client, owner, public_memorial, upload_file, run_due_jobs, execute_statement
 ):
     item = (await upload_file(public_memorial, PHOTO)).json()
-    await execute_statement(update(Job).values(attempt_count=RENDER_PHOTO_JOB.max_attempts))
+    await execute_statement(update(Job).values(attempt_count=10_000))
 
     await run_due_jobs()
 
     response = await client.get(f"/media/{item['id']}", headers=owner.headers)
-    assert response.json()["failureCode"] == "media_processing_failed"
+    assert response.json()["status"] == "ready"
+
+
+async def test_original_is_kept_when_the_decoder_fails(
+    process_file, list_stored_files, monkeypatch
+):
+    monkeypatch.setattr(images, "decode_large_image", Mock(side_effect=pyvips.Error("no memory")))
+
+    item = await process_file(PHOTO)
+
+    assert item["status"] == "failed"
+    assert [path.read_bytes() for path in list_stored_files()] == [PHOTO]

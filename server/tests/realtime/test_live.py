@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-import subprocess
 import time
 from contextlib import AsyncExitStack, suppress
 from unittest.mock import ANY
@@ -15,32 +14,19 @@ from pydantic import SecretStr
 from sqlalchemy import delete, update
 from websockets.asyncio.client import connect
 
-from dev.processes import find_free_port, start_api
+from dev.processes import start_api
 from rosemary.core.database import get_current_time
 from rosemary.core.events import build_memorial_topic, build_user_topic
 from rosemary.memorials.models import Memorial, MemorialMember
 from rosemary.realtime.protocol import MAX_MEMORIAL_COUNT, MAX_MESSAGE_BYTES
+from tests.servers import RedisServer
 
 TIMEOUT_SECONDS = 30
 SUBSCRIBED_EVENT = {"resource": "subscribed", "contentVersions": ANY}
 CART_EVENT = {"resource": "cart"}
 
 
-class RedisServer:
-    def __init__(self, data_directory):
-        self.port = find_free_port()
-        self.data_directory = data_directory
-        self.url = f"redis://127.0.0.1:{self.port}"
-        self.client = redis.Redis.from_url(self.url)
-
-    def start_process(self):
-        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
-        self.process = subprocess.Popen(command, cwd=self.data_directory, stdout=subprocess.DEVNULL)
-
-    def kill_process(self):
-        self.process.kill()
-        self.process.wait()
-
+class EventRedisServer(RedisServer):
     def count_subscribers(self):
         return len(self.client.client_list("pubsub"))
 
@@ -56,7 +42,7 @@ class RedisServer:
 
 @pytest.fixture(scope="module")
 def redis_server(tmp_path_factory):
-    server = RedisServer(tmp_path_factory.mktemp("redis"))
+    server = EventRedisServer(tmp_path_factory.mktemp("redis"))
     server.start_process()
     yield server
     server.kill_process()

@@ -202,6 +202,7 @@ ROUTES = {
     "GET /.well-known/assetlinks.json": Route(ANYONE),
     "GET /openapi.json": Route(ANYONE),
     "GET /health": Route(ANYONE),
+    "GET /ready": Route(ANYONE),
     # Back office
     "GET /staff/login": Route(ANYONE),
     "POST /staff/login": Route(ANYONE, form=CSRF | {"email": "{markup}"}, admitted_status=401),

@@ -6,12 +6,10 @@ from typing import TypeVar
 from uuid import UUID
 
 from celery import Celery
-from sqlalchemy import NullPool
-from sqlalchemy.ext.asyncio import create_async_engine
 
 from rosemary.core.context import REDIS_TIMEOUT_SECONDS, AppContext, open_context
-from rosemary.core.database import build_asyncpg_url
 from rosemary.core.discovery import import_feature_modules
+from rosemary.core.engine import create_database_engine
 from rosemary.core.job_runner import RUN_JOB_TASK_NAME, run_job
 from rosemary.core.jobs import JobQueue, periodic_jobs
 from rosemary.core.services import Services
@@ -53,8 +51,7 @@ def run_async_task(
 
     async def run_in_context() -> ResultT:
         # Each call has its own event loop, and a connection pool cannot cross event loops.
-        database_url = build_asyncpg_url(settings.database_url.get_secret_value())
-        engine = create_async_engine(database_url, poolclass=NullPool, hide_parameters=True)
+        engine = create_database_engine(settings, is_pooled=False)
         client = celery or create_celery(settings)
         async with open_context(settings, services, engine, client) as context:
             return await task(context)

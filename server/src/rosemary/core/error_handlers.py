@@ -1,9 +1,16 @@
 """Converts every exception to the API's error format."""
 
-from fastapi import FastAPI, Request, Response
-from fastapi.exceptions import RequestValidationError
-from starlette.exceptions import HTTPException
+import logging
 
+from fastapi import FastAPI, Request, Response, WebSocket, status
+from fastapi.exceptions import RequestValidationError
+from fastapi.requests import HTTPConnection
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+from structlog.contextvars import get_contextvars
+
+from rosemary.core.engine import DatabaseConnectionError, is_database_outage
 from rosemary.core.errors import (
     FIELD_ERROR_CODES,
     ApiError,
@@ -12,8 +19,13 @@ from rosemary.core.errors import (
     NotFoundError,
     PageError,
     PayloadTooLargeError,
+    ServiceUnavailableError,
     ValidationFailedError,
 )
+from rosemary.core.pages import render_message_page
+from rosemary.core.request_log import REQUEST_ID_HEADER
+
+logger = logging.getLogger(__name__)
 
 FIELD_ERROR_CODE_BY_PYDANTIC_TYPE = {
     "missing": "required",
@@ -36,7 +48,28 @@ def convert_validation_error(error: RequestValidationError) -> ValidationFailedE
     return ValidationFailedError("; ".join(messages), field_errors)
 
 
+async def handle_database_error(connection: HTTPConnection, error: Exception) -> Response | None:
+    """Answer an outage or an exhausted pool with 503. Any other `error` is a defect."""
+    if isinstance(error, DBAPIError) and not is_database_outage(error):
+        raise error
+    logger.error("The database is unavailable", exc_info=error)
+    if isinstance(connection, WebSocket):
+        await connection.close(status.WS_1013_TRY_AGAIN_LATER)
+        return None
+    if "text/html" in connection.headers.get("accept", ""):
+        return render_message_page(
+            connection.app.state.context.settings,
+            "We can’t show this just now",
+            "Nothing has been lost. Please try again in a few minutes.",
+            status_code=ServiceUnavailableError.status_code,
+        )
+    return ServiceUnavailableError("The database is unavailable.").build_response()
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    for error_class in (DatabaseConnectionError, DBAPIError, PoolTimeoutError):
+        app.exception_handler(error_class)(handle_database_error)
+
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
         return error.build_response()
@@ -59,4 +92,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
-        return InternalError("The request failed with an unexpected error.").build_response()
+        error = InternalError("The request failed with an unexpected error.")
+        # This handler runs outside the middleware that adds the header to other responses.
+        error.headers[REQUEST_ID_HEADER] = get_contextvars()["request_id"]
+        return error.build_response()

@@ -111,3 +111,8 @@ class RateLimitedError(ApiError):
 class InternalError(ApiError):
     status_code = 500
     code = "internal_error"
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503
+    code = "service_unavailable"

@@ -30,7 +30,7 @@ class JobDefinition(Generic[PayloadT]):
 
     `handler` must be idempotent and must not block the event loop. With `is_short`, the first
     attempt runs in the enqueuing process instead of on `queue`. After `max_attempts` failures
-    (None retries forever) `failure_handler` runs and the job is deleted.
+    (None retries forever) the job is deleted.
     """
 
     name: str
@@ -40,7 +40,7 @@ class JobDefinition(Generic[PayloadT]):
     is_short: bool = False
     timeout: timedelta = timedelta(minutes=5)
     max_attempts: int | None = None
-    failure_handler: JobHandler[PayloadT] | None = None
+    max_retry_delay: timedelta = timedelta(minutes=20)
 
 
 job_definitions: dict[str, JobDefinition[Any]] = {}

@@ -4,6 +4,9 @@ from pathlib import Path
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from redis import ConnectionPool
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_DISTINCT_CHARACTERS = 12
 PLACEHOLDER_SECRET_WORDS = ("change", "example", "placeholder", "secret", "insecure")
@@ -45,6 +48,21 @@ class Settings(BaseSettings):
     app_store_private_key_path: Path | None = None
 
     payments_implementation: str | None = None
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: SecretStr) -> SecretStr:
+        try:
+            make_url(database_url.get_secret_value())
+        except ArgumentError as error:
+            raise ValueError("DATABASE_URL must be postgresql://USER:PASSWORD@HOST/NAME") from error
+        return database_url
+
+    @field_validator("redis_url")
+    @classmethod
+    def validate_redis_url(cls, redis_url: SecretStr) -> SecretStr:
+        ConnectionPool.from_url(redis_url.get_secret_value())
+        return redis_url
 
 
 class ProductionSettings(Settings):

@@ -10,7 +10,7 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import delete
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.context import AppContext
@@ -18,9 +18,13 @@ from rosemary.core.database import get_current_time
 from rosemary.core.jobs import JobDefinition, enqueue_job, register_job
 from rosemary.core.models import Job
 from rosemary.core.settings import Settings
+from rosemary.core.transactions import open_autocommit_session
 
 # Longer than any job's timeout and the idle timeout of an upload.
 ABANDONED_FILE_AGE = timedelta(hours=3)
+# Each deletion holds this advisory lock in shared mode, and a backup holds it exclusively.
+DELETION_LOCK_KEY = func.hashtextextended("file_deletion", 0)
+SUSPENDED_DELETION_DELAY = timedelta(minutes=10)
 
 
 class FileDeletion(BaseModel):
@@ -95,13 +99,30 @@ async def delete_stored_files(context: AppContext, deletion: FileDeletion) -> No
         directory = get_memorial_directory(settings, memorial_id)
     else:
         directory = get_storage_directory(settings, memorial_id, deletion.storage_id)
-    if await asyncio.to_thread(directory.exists):
-        await asyncio.to_thread(shutil.rmtree, directory)
+    async with context.session_factory.begin() as session:
+        lock_query = select(func.pg_try_advisory_xact_lock_shared(DELETION_LOCK_KEY))
+        if not await session.scalar(lock_query):
+            run_at = get_current_time() + SUSPENDED_DELETION_DELAY
+            enqueue_job(session, DELETE_STORED_FILES_JOB, deletion, run_at)
+        elif await asyncio.to_thread(directory.exists):
+            await asyncio.to_thread(shutil.rmtree, directory)
 
 
-DELETE_STORED_FILES_JOB = register_job(
+DELETE_STORED_FILES_JOB: JobDefinition[FileDeletion] = register_job(
     JobDefinition("delete_stored_files", FileDeletion, delete_stored_files)
 )
+
+
+@contextlib.asynccontextmanager
+async def suspend_file_deletion(context: AppContext) -> AsyncIterator[None]:
+    """Postpone all deletions of stored files until exit, or until this process dies."""
+    async with open_autocommit_session(context) as session:
+        await session.execute(select(func.pg_advisory_lock(DELETION_LOCK_KEY)))
+        try:
+            yield
+        finally:
+            # This raises if the connection, and with it the lock, was lost in the meantime.
+            await session.execute(select(func.pg_advisory_unlock(DELETION_LOCK_KEY)))
 
 
 def enqueue_file_deletion(

@@ -49,13 +49,6 @@ class MediaTooManyPixelsError(ApiError):
     code = "media_too_many_pixels"
 
 
-class MediaProcessingFailedError(ApiError):
-    """The cause of an item whose job exhausted its attempts. No route raises it."""
-
-    status_code = 500
-    code = "media_processing_failed"
-
-
 class StorageFullError(ApiError):
     status_code = 507
     code = "storage_full"

@@ -14,7 +14,6 @@ logger = logging.getLogger(__name__)
 # Playlist and concat demuxers are absent: they would open other files or URLs.
 ALLOWED_DEMUXERS = "mov,matroska,mp3,wav,amr,ogg,flac,aac"
 MAX_OUTPUT_BYTES = 256 * 1024
-LOGGED_CHARACTER_COUNT = 1000
 # ffmpeg handles SIGTERM and SIGINT and then exits with this status.
 INTERRUPTED_EXIT_STATUS = 255
 HOST_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT, errno.ENOENT, errno.EACCES, errno.EROFS)
@@ -66,7 +65,8 @@ async def run_program(program: str, *arguments: str | Path) -> ProcessOutput:
     if exit_status < 0 or exit_status == INTERRUPTED_EXIT_STATUS:
         raise ChildProcessError(f"{program} was terminated with status {exit_status}")
     if exit_status != 0:
-        logger.info("%s rejected its input: %s", program, stderr[-LOGGED_CHARACTER_COUNT:])
+        # stderr is not logged, because it can quote the file's metadata.
+        logger.info("%s rejected its input with status %d", program, exit_status)
         raise MediaDamagedError("The video or audio is truncated or corrupt.")
     return ProcessOutput(stdout, stderr)
 

@@ -11,14 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.core.context import AppContext
 from rosemary.core.errors import ApiError
 from rosemary.core.settings import Settings
-from rosemary.core.storage import (
-    enqueue_file_deletion,
-    flush_to_disk,
-    open_staging_directory,
-    store_files,
-)
+from rosemary.core.storage import flush_to_disk, open_staging_directory, store_files
 from rosemary.core.transactions import open_transaction
-from rosemary.media.errors import MediaProcessingFailedError
 from rosemary.media.images import RenderedImage, render_image
 from rosemary.media.models import MediaItem, MediaKind, MediaStatus
 from rosemary.media.paths import Rendition, get_item_directory, get_original_path
@@ -33,19 +27,20 @@ class ProcessingPayload(BaseModel):
     storage_id: UUID
 
 
-async def find_pending_item(session: AsyncSession, payload: ProcessingPayload) -> MediaItem | None:
-    """Lock the memorial and return the item, unless it was deleted or already processed."""
+async def lock_stored_item(
+    session: AsyncSession, memorial_id: UUID, storage_id: UUID, status: MediaStatus
+) -> MediaItem | None:
+    """Lock the memorial and return the item, unless it was deleted or has left `status`."""
     await session.execute(
-        select(Memorial.id)
-        .where(Memorial.id == payload.memorial_id)
-        .with_for_update(key_share=True)
+        select(Memorial.id).where(Memorial.id == memorial_id).with_for_update(key_share=True)
     )
-    result = await session.scalars(
-        select(MediaItem).where(
-            MediaItem.storage_id == payload.storage_id, MediaItem.status == MediaStatus.UPLOADING
-        )
+    return await session.scalar(select(MediaItem).filter_by(storage_id=storage_id, status=status))
+
+
+async def find_pending_item(session: AsyncSession, payload: ProcessingPayload) -> MediaItem | None:
+    return await lock_stored_item(
+        session, payload.memorial_id, payload.storage_id, MediaStatus.UPLOADING
     )
-    return result.one_or_none()
 
 
 async def write_renditions(
@@ -67,7 +62,7 @@ async def write_renditions(
 
 
 async def mark_ready(session: AsyncSession, item: MediaItem, image: RenderedImage | None) -> None:
-    item.status = MediaStatus.READY
+    item.status, item.failure_code, item.failure_details = MediaStatus.READY, None, None
     if image is not None:
         item.width, item.height = image.size
         item.placeholder = image.placeholder
@@ -79,34 +74,37 @@ async def mark_ready(session: AsyncSession, item: MediaItem, image: RenderedImag
 
 
 async def record_failure(context: AppContext, payload: ProcessingPayload, error: ApiError) -> None:
+    """Keep the original: a decoder also reports its own faults, such as low memory, as damage."""
     async with open_transaction(context) as session:
         if item := await find_pending_item(session, payload):
             item.status = MediaStatus.FAILED
             item.failure_code, item.failure_details = error.code, error.details
-            enqueue_file_deletion(session, item.memorial_id, item.storage_id)
             notify_memorial_viewers(session, item.memorial_id)
 
 
-async def record_exhausted_attempts(context: AppContext, payload: ProcessingPayload) -> None:
-    await record_failure(context, payload, MediaProcessingFailedError("Every attempt failed."))
-
-
-async def process_item(context: AppContext, payload: ProcessingPayload) -> None:
+async def render_item(context: AppContext, item: MediaItem) -> None:
+    """Store the renditions of `item` and mark it ready. Raise `ApiError` if it is undecodable."""
     settings = context.settings
-    async with context.session_factory.begin() as session:
-        item = await find_pending_item(session, payload)
-    if item is None:
-        return
     async with open_staging_directory(settings, f"renditions-{uuid4()}") as directory:
-        try:
-            image = await write_renditions(settings, item, directory)
-        except ApiError as error:
-            await record_failure(context, payload, error)
-            return
+        image = await write_renditions(settings, item, directory)
         paths = await asyncio.to_thread(lambda: list(directory.iterdir()))
         await asyncio.to_thread(flush_to_disk, paths)
         # Under the lock, so that no file is stored for an item that was deleted meanwhile.
         async with open_transaction(context) as session:
-            if item := await find_pending_item(session, payload):
+            locked_item = await lock_stored_item(
+                session, item.memorial_id, item.storage_id, item.status
+            )
+            if locked_item:
                 await asyncio.to_thread(store_files, paths, get_item_directory(settings, item))
-                await mark_ready(session, item, image)
+                await mark_ready(session, locked_item, image)
+
+
+async def process_item(context: AppContext, payload: ProcessingPayload) -> None:
+    async with context.session_factory.begin() as session:
+        item = await find_pending_item(session, payload)
+    if item is None:
+        return
+    try:
+        await render_item(context, item)
+    except ApiError as error:
+        await record_failure(context, payload, error)

@@ -14,16 +14,12 @@ from rosemary.core.jobs import (
 )
 from rosemary.core.storage import delete_stale_staging_directories
 from rosemary.media.models import MediaItem, MediaKind
-from rosemary.media.processing import ProcessingPayload, process_item, record_exhausted_attempts
+from rosemary.media.processing import ProcessingPayload, process_item
 
-# With the runner's backoff, 12 attempts cover two hours.
+# A fault of the server never fails an item: the job is retried until the fault is repaired.
 RENDER_PHOTO_JOB = register_job(
     JobDefinition(
-        "render_photo",
-        ProcessingPayload,
-        process_item,
-        max_attempts=12,
-        failure_handler=record_exhausted_attempts,
+        "render_photo", ProcessingPayload, process_item, max_retry_delay=timedelta(hours=3)
     )
 )
 TRANSCODE_MEDIA_JOB = register_job(

@@ -19,6 +19,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   // General
   network_error: 'This needs a connection, and we can’t reach Rosemary. Please try again.',
   internal_error: 'Something went wrong on our side. Please try again.',
+  service_unavailable: 'Rosemary can’t answer just now. Please try again in a few minutes.',
   bad_request: UNEXPECTED_ERROR_MESSAGE,
   forbidden: 'Only the people who look after this memorial can do that.',
   not_found: 'We couldn’t find that. It may have been removed.',
