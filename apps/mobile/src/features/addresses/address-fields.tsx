@@ -18,12 +18,15 @@ function listVisibleFields(country: Country | undefined): FieldDefinition[] {
     {
       name: 'line1',
       rule: { label: 'Street address', isRequired: true },
-      autoComplete: 'address-line1',
+      // On Android, React Native maps `address-line1` and `address-line2` to region and town.
+      autoComplete: 'street-address',
+      textContentType: 'streetAddressLine1',
     },
     {
       name: 'line2',
       rule: { label: 'Flat, unit or building', isRequired: false },
-      autoComplete: 'address-line2',
+      autoComplete: 'postal-address-extended',
+      textContentType: 'streetAddressLine2',
     },
     {
       name: 'city',

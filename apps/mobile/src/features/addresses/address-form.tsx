@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -49,6 +50,7 @@ export function AddressForm({
     return countries.find(({ code }) => code === countryCode);
   }
 
+  const navigation = useNavigation();
   const getIdempotencyHeaders = useIdempotencyKey();
   const { form, isRestored, discardDraft, markSaved } = useDraftForm<AddressValues>(
     getAddressDraftKey(address),
@@ -74,7 +76,7 @@ export function AddressForm({
       return;
     }
     markSaved(values);
-    goBack();
+    if (navigation.isFocused()) goBack();
   });
 
   function selectCountry(code: string): void {

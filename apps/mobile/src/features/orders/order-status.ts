@@ -50,7 +50,7 @@ export function describePaymentFailure(order: Order): string {
 export function describeOrderStatus(order: Order): string | undefined {
   switch (order.status) {
     case 'pending_payment':
-      return 'We haven’t heard the result yet. There is no need to pay again: we’ll email you when it goes through.';
+      return 'We haven’t heard the result yet. If you paid, there is no need to pay again: we’ll email you when it goes through.';
     case 'paid':
       return 'Thank you. We’ll email you when it ships. You can cancel until engraving begins.';
     case 'in_production':
