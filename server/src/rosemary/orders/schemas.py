@@ -5,6 +5,7 @@ from pydantic import Field, computed_field
 
 from rosemary.addresses.countries import get_country_name
 from rosemary.addresses.schemas import PostalAddress
+from rosemary.cart.service import MAX_LINE_COUNT
 from rosemary.core.schemas import ApiModel, VerbatimText
 from rosemary.orders.models import CancellationReason, OrderStatus, PaymentFailureReason
 from rosemary.payments.interface import RefundStatus
@@ -32,7 +33,9 @@ class OrderCreate(ApiModel):
     address_id: UUID
     engraving_confirmed: bool
     expected_items: list[CheckoutItem] | None = Field(
-        default=None, description="The cart items that the buyer confirmed, in cart order."
+        default=None,
+        max_length=MAX_LINE_COUNT,
+        description="The cart items that the buyer confirmed, in cart order.",
     )
     expected_total_cents: int | None = None
 
