@@ -12,8 +12,7 @@ test('acceptance 8: search lists the public memorial and not its private namesak
     birthDate: '1911-01-01',
     visibility: 'private',
   });
-  await openApp(page, '/', session);
-  await pressButton(page, 'Search');
+  await openApp(page, '/search', session);
 
   await page.getByRole('searchbox').fill('Ada');
 

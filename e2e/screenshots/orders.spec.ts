@@ -75,7 +75,7 @@ test('checkout', async ({ page }) => {
   await captureScreen(page, 'order-cancel-dialog');
 
   await pressButton(page, 'Cancel and refund');
-  await page.getByText('This order is cancelled').scrollIntoViewIfNeeded();
+  await expect(page.getByText('This order is cancelled')).toBeInViewport();
   await captureScreen(page, 'order-cancelled');
 
   await openApp(page, '/orders');

@@ -92,9 +92,6 @@ export function CheckoutForm({
         {cart.items.map((item) => (
           <PlaqueSummary key={item.id} item={item} />
         ))}
-        {[...memorialById].map(
-          ([id, memorial]) => memorial && <PrivateMemorialNotice key={id} memorial={memorial} />,
-        )}
         <Card
           onLayout={(event) => (confirmationOffset.current = event.nativeEvent.layout.y)}
           style={styles.confirmation}
@@ -108,6 +105,9 @@ export function CheckoutForm({
             <FieldError message={describeErrorCode('engraving_not_confirmed')} />
           )}
         </Card>
+        {[...memorialById].map(
+          ([id, memorial]) => memorial && <PrivateMemorialNotice key={id} memorial={memorial} />,
+        )}
         <Notice
           tone="neutral"
           message="A cemetery may require permission before a plaque is fixed. It is worth asking them first."

@@ -15,7 +15,7 @@ import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
-import { confirmAction, showToast } from '../../shared/feedback/feedback';
+import { confirmAction } from '../../shared/feedback/feedback';
 import { formatPrice } from '../../shared/formatting/prices';
 import { AccountGate } from '../accounts/account-gate';
 import { AddressText } from '../addresses/address-text';
@@ -35,9 +35,7 @@ async function confirmCancellation(order: Order): Promise<void> {
     cancelLabel: 'Keep the order',
     isDestructive: true,
   });
-  if (!isConfirmed) return;
-  await cancelOrder(order.id);
-  showToast('Your order is cancelled');
+  if (isConfirmed) await cancelOrder(order.id);
 }
 
 export default function OrderScreen(): ReactNode {
@@ -81,7 +79,8 @@ function OrderDetails({
   onRefresh: () => Promise<unknown>;
 }): ReactNode {
   return (
-    <ScreenScrollView refreshControl={<PullToRefresh onRefresh={onRefresh} />}>
+    // The key scrolls back to the hero when the status changes.
+    <ScreenScrollView key={order.status} refreshControl={<PullToRefresh onRefresh={onRefresh} />}>
       <OrderHero order={order} />
       <RefundNotice status={order.refundStatus} />
       <OrderTimeline order={order} />

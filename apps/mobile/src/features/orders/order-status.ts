@@ -67,5 +67,7 @@ export function describeOrderStatus(order: Order): string | undefined {
 export function formatStatusDay(timestamp: string, month: 'short' | 'long'): string {
   const date = new Date(timestamp);
   const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(undefined, { day: 'numeric', month, year });
+  return date
+    .toLocaleDateString(undefined, { day: 'numeric', month, year })
+    .replace(/ /g, '\u00a0');
 }

@@ -1,15 +1,16 @@
-import { spacing } from '@rosemary/tokens';
+import { radii, spacing } from '@rosemary/tokens';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../shared/components/button';
+import { Card, ListCard } from '../../shared/components/card';
 import { ListCardSegment } from '../../shared/components/list-card-segment';
-import { MessageState } from '../../shared/components/message-state';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
-import { useContentPadding } from '../../shared/components/screen';
+import { ScreenScrollView, useContentPadding } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
+import { SprigDivider } from '../../shared/components/sprig';
 import { Text } from '../../shared/components/text';
 import { formatCount } from '../../shared/formatting/text';
 import { useAnnouncement } from '../../shared/hooks/use-announcement';
@@ -37,22 +38,27 @@ export function SearchResults({ criteria, onClearYears }: SearchResultsProps): R
   const skeleton = (
     <>
       <Skeleton height={20} width={120} />
-      <Skeleton height={270} />
+      <ListCard>
+        {[170, 130, 150].map((width) => (
+          <View key={width} style={styles.skeletonRow}>
+            <Skeleton
+              width={52}
+              height={65}
+              borderRadius={radii.small}
+              borderTopLeftRadius={26}
+              borderTopRightRadius={26}
+            />
+            <Skeleton width={width} height={20} />
+          </View>
+        ))}
+      </ListCard>
     </>
   );
   return (
     <QueryView query={query} skeleton={skeleton}>
       {(memorials) =>
         memorials.length === 0 ? (
-          <MessageState
-            icon="search"
-            title="No memorials match"
-            message="Try part of the name, or another name they were known by. Private memorials aren’t listed."
-          >
-            {(birthYear ?? deathYear) !== undefined && (
-              <Button label="Search all years" variant="secondary" onPress={onClearYears} />
-            )}
-          </MessageState>
+          <NoResults onClearYears={(birthYear ?? deathYear) ? onClearYears : undefined} />
         ) : (
           <FlashList
             ref={list}
@@ -84,6 +90,28 @@ export function SearchResults({ criteria, onClearYears }: SearchResultsProps): R
   );
 }
 
+/** Starts at the top, unlike `MessageState`, so that it is readable above the keyboard. */
+function NoResults({ onClearYears }: { onClearYears: (() => void) | undefined }): ReactNode {
+  const title = 'No memorials match';
+  useAnnouncement(title);
+  return (
+    <ScreenScrollView keyboardDismissMode="on-drag">
+      <Card style={styles.noResults}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <SprigDivider />
+        <Text color="textSecondary" isCentered>
+          Try part of the name, or another name they were known by. Private memorials aren’t listed.
+        </Text>
+        {onClearYears && (
+          <Button label="Search all years" variant="secondary" onPress={onClearYears} />
+        )}
+      </Card>
+    </ScreenScrollView>
+  );
+}
+
 interface ResultCountProps {
   count: number;
   hasMore: boolean;
@@ -107,4 +135,11 @@ function ResultCount({ count, hasMore, isOutdated }: ResultCountProps): ReactNod
 const styles = StyleSheet.create({
   count: { minHeight: 20, marginBottom: spacing.md, flexDirection: 'row', alignItems: 'center' },
   countLabel: { flex: 1 },
+  noResults: { padding: spacing.xl, gap: spacing.md },
+  skeletonRow: {
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
 });
