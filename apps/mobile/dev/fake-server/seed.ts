@@ -36,6 +36,9 @@ export function seedFakeServer(server: FakeServer): void {
     server.timeline.createEvent(id, { title: 'Married', description: 'It rained. Nobody minded.' });
   }
   seedCommentsAndInvites(server, margaret);
+  // A member to whom Margaret can offer a memorial, or whom she can name as successor.
+  const daniel = server.accounts.createUser({ email: 'daniel@example.com', displayName: 'Daniel' });
+  for (const memorial of server.memorials.items) server.invites.addMember(memorial, daniel);
   server.cart.createItem({ userId: margaret.id, memorialId: ada.id });
   const address = server.addresses.createAddress({ userId: margaret.id });
   const order = server.orders.createOrder(address.id);

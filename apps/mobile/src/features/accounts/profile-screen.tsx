@@ -37,8 +37,9 @@ function ProfileForm({ user }: { user: User }): ReactNode {
     updateCurrentUser(await callApi((api) => api.PATCH('/me', { body })));
     goBack();
   });
+  const variant = form.formState.isDirty ? 'primary' : 'secondary';
   return (
-    <FormLayout footer={<SubmitButton label="Save" submission={submission} />}>
+    <FormLayout footer={<SubmitButton label="Save" variant={variant} submission={submission} />}>
       <FormTextField
         control={form.control}
         name="displayName"

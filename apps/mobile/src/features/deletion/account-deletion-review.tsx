@@ -34,7 +34,7 @@ export function AccountDeletionReview({
           <InfoRow
             icon="undo"
             label="Sign in within 30 days to restore it"
-            detail="After that, your memorials, photos, tributes and addresses are erased for good."
+            detail="After that, your memorials, photos and tributes are erased for good."
           />
         </ListCard>
         {memorials.length > 0 && (

@@ -78,7 +78,7 @@ function ConfirmationForm({ memorials, plusStatus }: AccountDeletionPreview): Re
       <PageTitle
         overline="Step 2 of 2"
         title="Confirm it’s you"
-        description={`${consequence} Anything unsaved on this phone is removed too.`}
+        description={`${consequence} Unsent drafts and uploads on this phone are removed too.`}
       />
       {pendingOffers.map(({ memorial, recipient }) => (
         <Notice

@@ -61,7 +61,7 @@ function MemorialDeletionReview({ memorialId }: { memorialId: string }): ReactNo
               <InfoRow
                 icon="hide"
                 label="It goes offline at once"
-                detail="Nobody can open it, not even with its QR code."
+                detail="Its link and QR code stop working."
               />
               <InfoRow
                 icon="undo"

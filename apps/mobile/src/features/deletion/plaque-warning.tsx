@@ -9,7 +9,7 @@ export function PlaqueWarning({ plaqueCount }: { plaqueCount: number }): ReactNo
     <Notice
       tone="danger"
       icon="qrCode"
-      message={`${formatCount(plaqueCount, 'ordered plaque')} will stop working. Any that aren’t being engraved yet are cancelled and refunded in full, and we’ll tell whoever bought them.`}
+      message={`${formatCount(plaqueCount, 'ordered plaque')} will stop working. If engraving hasn’t begun on an order, it is cancelled for good and refunded in full.`}
     />
   );
 }

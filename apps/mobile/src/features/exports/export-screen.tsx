@@ -61,8 +61,7 @@ function ExportContent({
             <MemorialBanner memorial={memorial} />
             <SectionTitle title="Yours to keep" />
             <Text color="textSecondary">
-              The whole memorial in one file. It opens on any computer, without Rosemary or the
-              internet.
+              The whole memorial, to open on any computer without Rosemary.
             </Text>
             {bytes >= LARGE_ARCHIVE_BYTES && (
               <Notice message="This is a large file. Use Wi-Fi, or email yourself the link and open it on a computer." />
@@ -72,7 +71,7 @@ function ExportContent({
           <ScreenFooter>
             <ButtonRow>
               <Button
-                label="Email me a link"
+                label="Email a link"
                 variant="secondary"
                 onPress={() => runAction(sendLink)}
               />
@@ -125,7 +124,7 @@ function ArchiveSummary({
       <InfoRow
         icon="download"
         label={`One ZIP file of ${formatFileSize(bytes)}`}
-        detail="Unpack it, then open index.html."
+        detail="Unpack it, then open index.html. It needs no internet connection."
       />
     </ListCard>
   );

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { callApi } from '../../infrastructure/api/client';
 import { Button, type ButtonProps } from '../../shared/components/button';
 import type { ListRowProps } from '../../shared/components/list-row';
 import { confirmAction, showActionSheet } from '../../shared/feedback/feedback';
+import { useSentInvites } from '../invites/invite-queries';
 import { runAction } from '../requests/run-action';
 import type { Member } from './ownership-queries';
 
@@ -21,6 +21,7 @@ export function MemberPickerButton({
   onSelect,
   ...buttonProps
 }: MemberPickerButtonProps): ReactNode {
+  const invitesQuery = useSentInvites(memorialId);
   const [isSaving, setIsSaving] = useState(false);
   const openInvites = (): void => router.navigate(`/memorials/${memorialId}/invites`);
 
@@ -41,9 +42,8 @@ export function MemberPickerButton({
   }
 
   async function showMembers(): Promise<void> {
-    const params = { path: { memorial_id: memorialId } };
-    const invites = await callApi((api) => api.GET('/memorials/{memorial_id}/invites', { params }));
-    const memberActions = invites.items.flatMap<ListRowProps>(
+    const { data: invites = [] } = await invitesQuery.refetch({ throwOnError: true });
+    const memberActions = invites.flatMap<ListRowProps>(
       ({ status, userId: id, displayName, email }) => {
         if (status !== 'accepted' || !id || !displayName) return [];
         const onPress = (): Promise<void> => selectMember({ id, displayName });

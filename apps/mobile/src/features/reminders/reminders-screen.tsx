@@ -115,7 +115,7 @@ function RemindersForm({ memorial, reminders, email }: RemindersFormProps): Reac
           )}
         </ListCard>
         <Text variant="caption" color="textSecondary">
-          {`Reminders go only to you, at ${email}. You can stop them at any time.`}
+          {`They go only to ${email}, and you can stop them at any time.`}
         </Text>
       </ScreenScrollView>
       {options.some(({ isAvailable }) => isAvailable) && (

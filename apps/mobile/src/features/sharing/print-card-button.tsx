@@ -10,7 +10,7 @@ export function PrintCardButton({ memorialId }: { memorialId: string }): ReactNo
     const paperSize = await showDialog({
       title: 'Print a card',
       message:
-        'One page with their photo, name, dates and QR code, for the funeral or until a plaque arrives. Which paper will you use?',
+        'One page with their photo, name, dates and QR code, for the funeral or until a plaque arrives. Choose your paper.',
       choices: [
         { label: 'A4', value: 'a4', variant: 'secondary' },
         { label: 'US Letter', value: 'letter', variant: 'secondary' },
