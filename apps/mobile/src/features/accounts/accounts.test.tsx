@@ -122,3 +122,112 @@ test('signing out leads to Welcome', async () => {
 
   expect(await screen.findByText('Keep theirs close.')).toBeVisible();
 });
+
+describe('changing the email address', () => {
+  async function submitEmailChange(email, password = TEST_PASSWORD) {
+    const user = fakeServer.accounts.createUser({ email: 'old@example.com' });
+    await renderApp({ initialUrl: '/account/profile', user });
+    await pressButton(/^Change email/);
+    await fillField('New email', email);
+    await fillField('Password', password);
+    await pressButton('Send the code');
+  }
+
+  test('Profile shows the new address after its code is entered', async () => {
+    await submitEmailChange('new@example.com');
+
+    await fillField('6-digit code', TEST_CODE);
+    await pressButton('Confirm');
+
+    expect(await screen.findByLabelText('Change email, new@example.com')).toBeVisible();
+  });
+
+  test('shows a wrong password on its field', async () => {
+    await submitEmailChange('new@example.com', 'wrong password');
+
+    expect(await screen.findByHintText(/isn’t your password/)).toHaveDisplayValue('wrong password');
+  });
+
+  test('refuses the current address', async () => {
+    await submitEmailChange(' Old@Example.com');
+
+    expect(await screen.findByText('This is already your email address.')).toBeVisible();
+  });
+
+  test('a mistyped new address can be corrected', async () => {
+    await submitEmailChange('nwe@example.com');
+
+    await pressButton('That’s not my address');
+    await fillField('New email', 'new@example.com');
+    await fillField('Password', TEST_PASSWORD);
+    await pressButton('Send the code');
+
+    expect(await screen.findByText(/We sent a code to new@example.com/)).toBeVisible();
+  });
+
+  test('a pending change can be cancelled', async () => {
+    const user = fakeServer.accounts.createUser({ pendingEmail: 'new@example.com' });
+    await renderApp({ initialUrl: '/account/profile', user });
+
+    await pressButton('Cancel the change');
+
+    await screen.findByText('Your email address stays the same.');
+    expect(screen.queryByText('Confirm your new address')).toBeNull();
+  });
+});
+
+test('changes the password', async () => {
+  const user = fakeServer.accounts.createUser();
+  await renderApp({ initialUrl: '/account/password', user });
+
+  await fillField('Current password', TEST_PASSWORD);
+  await fillField('New password', 'a new password');
+  await pressButton('Change password');
+
+  await screen.findByText('Your password has been changed.');
+  expect(fakeServer.accounts.passwordByUserId.get(user.id)).toBe('a new password');
+});
+
+describe('a closed account', () => {
+  function createClosedUser() {
+    const user = fakeServer.accounts.createUser();
+    fakeServer.accounts.purgeAtByUserId.set(user.id, '2031-02-08T12:00:00+00:00');
+    return user;
+  }
+
+  test('sign-in shows the purge date', async () => {
+    await submitSignIn(createClosedUser().email, TEST_PASSWORD);
+
+    expect(await screen.findByText(/will be erased on .*February.* 2031/)).toBeVisible();
+  });
+
+  test('sign-in restores it after a confirmation', async () => {
+    await submitSignIn(createClosedUser().email, TEST_PASSWORD);
+
+    await pressButton('Restore my account');
+
+    expect(await screen.findByText('My memorials')).toBeVisible();
+  });
+
+  test('stays closed when the user declines', async () => {
+    const user = createClosedUser();
+    await submitSignIn(user.email, TEST_PASSWORD);
+
+    await pressButton('Leave it closed');
+
+    await screen.findByRole('button', { name: 'Sign in', busy: false });
+    expect(fakeServer.accounts.purgeAtByUserId.has(user.id)).toBe(true);
+  });
+
+  test('a password reset restores it with the new password', async () => {
+    await renderApp({ initialUrl: `/reset-password?email=${createClosedUser().email}` });
+
+    await pressButton('Send the code');
+    await fillField('6-digit code', TEST_CODE);
+    await fillField('New password', 'a new password');
+    await pressButton('Save and sign in');
+    await pressButton('Restore my account');
+
+    expect(await screen.findByText('My memorials')).toBeVisible();
+  });
+});

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { fakeServer, pressButton, renderApp, services } from '../../../dev/testing/render-app';
 
@@ -44,4 +44,18 @@ test('says that the code of a private memorial grants no access', async () => {
   await openShareScreen({ visibility: 'private' });
 
   expect(await screen.findByText(/Sharing this code gives no access/)).toBeVisible();
+});
+
+test('opens the printable card in the selected paper size', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await openShareScreen();
+
+  await pressButton('Print a card');
+  await pressButton('US Letter');
+
+  await waitFor(() => expect(openUrl).toHaveBeenCalled());
+  expect(fakeServer.requestLog).toContainEqual({
+    operationId: 'create_card_link',
+    body: { paperSize: 'letter' },
+  });
 });

@@ -1,0 +1,29 @@
+import { expect, type Page } from '@playwright/test';
+
+import { createMemorial, createVerifiedSession, PASSWORD, requestApi } from './api';
+import { fillField, openApp, pressButton } from './app';
+
+/** Returns a public memorial, its route, and the sessions of its owner and of one invited member. */
+export async function createMemorialWithMember(fields = {}) {
+  const [owner, member] = await Promise.all([
+    createVerifiedSession('Ruth Harker'),
+    createVerifiedSession('Daniel Harker'),
+  ]);
+  const memorial = await createMemorial(owner, fields);
+  const route = `/memorials/${memorial.id}`;
+  const { token } = await requestApi('POST', `${route}/invites`, {
+    session: owner,
+    body: { email: member.user.email },
+  });
+  await requestApi('POST', '/invites/accept', { session: member, body: { token } });
+  return { owner, member, memorial, route };
+}
+
+export async function deleteAccountInApp(page: Page, session) {
+  await openApp(page, '/account', session);
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Continue');
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Delete my account');
+  await expect(page.getByRole('dialog', { name: 'Your account is closed' })).toBeVisible();
+}
