@@ -1,5 +1,4 @@
 import { colors, type ColorScheme, type Colors } from '@rosemary/tokens';
-import { useSyncExternalStore } from 'react';
 import {
   Appearance,
   StyleSheet,
@@ -7,26 +6,20 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { create } from 'zustand';
 
 import { useAppearanceStore } from './appearance-store';
 
-function getActiveColorScheme(): ColorScheme {
-  const { preference } = useAppearanceStore.getState();
-  if (preference !== 'system') return preference;
-  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
-}
-
-function subscribeToColorScheme(onChange: () => void): () => void {
-  const systemListener = Appearance.addChangeListener(onChange);
-  const stopPreferenceListener = useAppearanceStore.subscribe(onChange);
-  return () => {
-    systemListener.remove();
-    stopPreferenceListener();
-  };
-}
+// Reading `Appearance` in each render could give the components of one screen different schemes.
+const useSystemAppearance = create(() => ({ isDark: Appearance.getColorScheme() === 'dark' }));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemAppearance.setState({ isDark: colorScheme === 'dark' }),
+);
 
 export function useActiveColorScheme(): ColorScheme {
-  return useSyncExternalStore(subscribeToColorScheme, getActiveColorScheme);
+  const preference = useAppearanceStore((state) => state.preference);
+  const systemScheme = useSystemAppearance(({ isDark }) => (isDark ? 'dark' : 'light'));
+  return preference === 'system' ? systemScheme : preference;
 }
 
 export function useColors(): Colors {
