@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
+import { SignInCard } from '../../features/accounts/sign-in-card';
 import { VerificationNotice } from '../../features/accounts/verification-notice';
 import WelcomeScreen from '../../features/accounts/welcome-screen';
 import { CartButton } from '../../features/cart/cart-button';
@@ -85,13 +86,11 @@ export default function HomeScreen(): ReactNode {
             <ReceivedInvites />
             {/* The first-memorial card is tall enough to hide a list below it. */}
             {memorials && ownedMemorials.length === 0 && <InvitedMemorials />}
-            {memorials ? (
-              <OwnedMemorials memorials={ownedMemorials} />
-            ) : (
-              <ListPlaceholder query={listQuery} />
-            )}
+            {isSignedIn && !memorials && <ListPlaceholder query={listQuery} />}
+            {memorials && <OwnedMemorials memorials={ownedMemorials} />}
             {ownedMemorials.length > 0 && <InvitedMemorials />}
             <RecentlyViewed memorials={isOffline ? recentMemorials : unlistedMemorials} />
+            {!isSignedIn && <SignInCard />}
             {ownedMemorials.length < 2 && (
               <ListCard>
                 <ListRow

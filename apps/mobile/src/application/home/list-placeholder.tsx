@@ -2,17 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SignInCard } from '../../features/accounts/sign-in-card';
 import { describeError } from '../../infrastructure/api/error-messages';
-import { useCurrentUser } from '../../infrastructure/session/session-store';
 import { Button } from '../../shared/components/button';
 import { HeroCard } from '../../shared/components/hero-card';
 import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 
-/** Takes the position of the user's own memorials while only Recently viewed can be listed. */
+/** The loading or error state of the user's own memorials, above Recently viewed. */
 export function ListPlaceholder({ query }: { query: UseQueryResult }): ReactNode {
-  if (useCurrentUser() === null) return <SignInCard />;
   if (!query.error) {
     return (
       <View accessible role="progressbar" aria-label="Loading">

@@ -49,8 +49,8 @@ export function TimelineStep({
         ListHeaderComponent={
           <View style={styles.header}>
             {heading}
-            {events.length === 0 && <PromptCard />}
             <AddEventButton memorialId={memorial.id} />
+            {events.length === 0 && <PromptCard />}
           </View>
         }
         // Anchoring would scroll the list along with a moved event.
