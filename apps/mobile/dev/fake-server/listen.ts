@@ -1,18 +1,27 @@
 /** Serves the seeded in-memory server over HTTP, with its switches at /dev/switches. */
+import type { Server } from 'node:http';
+
 import { serve, type HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 
 import { FakeServer } from './fake-server';
+import { LiveSockets } from './live-sockets';
 import { PAYMENT_PAGE_PATH } from './orders';
 import { seedFakeServer } from './seed';
 
 const server = new FakeServer();
 seedFakeServer(server);
+const liveSockets = new LiveSockets();
 const switchNames = Object.keys(server.switches) as (keyof FakeServer['switches'])[];
 
 const app = new Hono<{ Bindings: HttpBindings }>();
 app.use(cors({ origin: '*' }));
+
+app.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', async (context, next) => {
+  await next();
+  if (context.res.ok) liveSockets.publishChange();
+});
 
 app.get('/dev/switches', (context) => {
   const rows = switchNames.map(
@@ -52,4 +61,9 @@ app.all('*', async (context) => {
   return blob ? new Response(blob) : server.fetch(context.req.raw);
 });
 
-serve({ fetch: app.fetch, port: Number(process.argv[2]), hostname: process.argv[3] });
+const httpServer = serve({
+  fetch: app.fetch,
+  port: Number(process.argv[2]),
+  hostname: process.argv[3],
+});
+liveSockets.acceptConnections(httpServer as Server);
