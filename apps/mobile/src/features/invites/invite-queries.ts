@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '../../infrastructure/api/client';
+import { queryClient } from '../../infrastructure/api/query-client';
 import type { Schemas } from '../../infrastructure/api/types';
 import { useCurrentUser } from '../../infrastructure/session/session-store';
 
