@@ -56,6 +56,7 @@ export const fixedColors = {
   heroOverlay: 'rgba(253, 251, 246, 0.14)',
   heroBorder: 'rgba(253, 251, 246, 0.45)',
   scrim: 'rgba(12, 17, 14, 0.62)',
+  dangerScrim: 'rgba(104, 36, 31, 0.76)',
   mediaBackground: '#0C110E',
   qrModule: '#1F2622',
   qrBackground: '#FDFBF6',

@@ -6,6 +6,14 @@ import { seedArtworks } from './seed-artworks';
 import { seedCommentsAndInvites } from './seed-comments-and-invites';
 
 const SEED_MEDIA_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seed/media');
+const CAPTION_BY_PHOTO_NAME = {
+  'cottage-garden': 'The garden on Harbour Row',
+  'harbour-evening': 'The harbour from the kitchen window',
+  'spring-blossom': '',
+  lighthouse: 'The Sunday walk, in all weathers',
+  'autumn-orchard': '',
+  'mountain-lake': '',
+};
 
 export function readSeedPhoto(name: string): Blob {
   const content = readFileSync(path.join(SEED_MEDIA_DIRECTORY, `${name}.jpg`));
@@ -34,6 +42,9 @@ export function seedFakeServer(server: FakeServer): void {
   for (const { id, birthDate } of server.memorials.items) {
     server.timeline.createEvent(id, { date: birthDate, title: 'Born by the harbour' });
     server.timeline.createEvent(id, { title: 'Married', description: 'It rained. Nobody minded.' });
+    for (const [name, caption] of Object.entries(CAPTION_BY_PHOTO_NAME)) {
+      server.media.createItem(id, { caption }, readSeedPhoto(name));
+    }
   }
   seedCommentsAndInvites(server, margaret);
   // A member to whom Margaret can offer a memorial, or whom she can name as successor.

@@ -7,7 +7,7 @@ import { useColors } from '../../shared/theme/theme';
 import { MEDIA_KINDS, type MediaKind, type Quota } from './media-item';
 import { ProgressBar } from './progress-bar';
 
-const TITLE_BY_KIND: Record<MediaKind, string> = {
+const COLUMN_TITLES: Record<MediaKind, string> = {
   photo: 'Photos',
   video: 'Videos',
   audio: 'Audio',
@@ -28,11 +28,11 @@ export function QuotaMeter({ quota }: { quota: Quota }): ReactNode {
           <View
             key={kind}
             accessible
-            aria-label={`${TITLE_BY_KIND[kind]}, ${usage}`}
+            aria-label={`${COLUMN_TITLES[kind]}, ${usage}`}
             style={[styles.column, { minWidth }]}
           >
             <Text variant="caption" color="textSecondary">
-              {TITLE_BY_KIND[kind]}
+              {COLUMN_TITLES[kind]}
             </Text>
             <Text variant="numeric" color={isFull ? 'accentText' : 'text'} style={styles.usage}>
               {usage}
