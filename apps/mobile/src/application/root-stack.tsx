@@ -7,12 +7,13 @@ import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
 import { usePurchaseSync } from '../features/plan/purchases';
 import { useInterruptedPayment } from '../features/checkout/payment-page';
 import { startCacheSync } from '../features/offline/cache-sync';
+import { useUploadQueue } from '../features/uploads/use-upload-queue';
 import { startLiveUpdates } from '../infrastructure/live/live-updates';
 import { useActiveColorScheme, useColors } from '../shared/theme/theme';
 import { useSessionEffects } from './use-session-effects';
 
 /** Routes with a Close button. They are not native modals, which would cover `FeedbackHost`. */
-const MODAL_ROUTE = /(^|\/)(new|edit|share|scan|enter-code)$/;
+const MODAL_ROUTE = /(^|\/)(new|edit|share|player|scan|enter-code)$/;
 
 export function RootStack(): ReactNode {
   const { background } = useColors();
@@ -22,6 +23,7 @@ export function RootStack(): ReactNode {
   useSessionEffects();
   useInterruptedPayment();
   useEffect(() => startCacheSync(), []);
+  useUploadQueue();
   useEffect(() => startLiveUpdates(), []);
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 

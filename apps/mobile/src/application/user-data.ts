@@ -4,22 +4,25 @@ import { Image } from 'expo-image';
 import { usePaymentStore } from '../features/checkout/payment-page';
 import { useDraftStore } from '../features/editor/draft-store';
 import { clearMemorialCache, restoreMemorialCache } from '../features/offline/memorial-cache';
+import { clearUploads, hasUnsentUploads, useUploadStore } from '../features/uploads/upload-store';
 import { queryClient } from '../infrastructure/api/query-client';
 import { getServices } from '../infrastructure/services';
 
 export async function restoreUserData(): Promise<void> {
   await usePaymentStore.persist.rehydrate();
+  await useUploadStore.persist.rehydrate();
   await useDraftStore.persist.rehydrate();
   await restoreMemorialCache();
 }
 
 export function hasUnsentUserData(): boolean {
-  return Object.keys(useDraftStore.getState().drafts).length > 0;
+  return Object.keys(useDraftStore.getState().drafts).length > 0 || hasUnsentUploads();
 }
 
 export async function clearUserData(): Promise<void> {
   useDraftStore.setState({ drafts: {} });
   usePaymentStore.setState({ unconfirmedOrderId: null });
+  clearUploads();
   await Promise.all([
     clearMemorialCache(),
     queryClient.resetQueries(),

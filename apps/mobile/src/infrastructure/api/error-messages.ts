@@ -69,7 +69,6 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
     `This ${getMediaNoun(kind)} is ${formatDuration(Number(durationSec))} long. The limit is ${formatCount(Number(limitSec) / 60, 'minute')}.`,
   media_too_many_pixels: ({ megapixels, limitMegapixels }) =>
     `This picture has ${megapixels} megapixels. The limit is ${limitMegapixels}.`,
-  media_processing_failed: 'We couldn’t prepare this file. Please try again.',
   storage_full: 'We can’t store new files at the moment. Please try again later.',
 
   // Comments, invites and reports

@@ -11,9 +11,13 @@ function getDirectory(): Directory {
 export const devicePendingFiles: PendingFiles = {
   async addFile(uri) {
     const source = new File(uri);
-    const fileKey = randomUUID() + source.extension;
+    // The key is sent in a header, so it must be ASCII.
+    const fileKey = randomUUID() + (/^\.\w{1,5}$/.test(source.extension) ? source.extension : '');
     getDirectory().create({ idempotent: true });
-    await source.copy(new File(getDirectory(), fileKey));
+    const destination = new File(getDirectory(), fileKey);
+    // Pickers and the recorder write to the cache. Moving that file needs no further disk space.
+    if (source.uri.startsWith(Paths.cache.uri)) await source.move(destination);
+    else await source.copy(destination);
     return fileKey;
   },
 

@@ -1,0 +1,81 @@
+/** Checks files against the memorial's limits before anything is sent. */
+import { describeErrorCode } from '../../infrastructure/api/error-messages';
+import type { MediaKind, Quota } from '../media/media-item';
+import { getCachedQuota } from '../media/media-queries';
+import {
+  addUpload,
+  getMemorialUploads,
+  updateUpload,
+  type SourceFile,
+  type Upload,
+} from './upload-store';
+
+export const FILE_ERROR_MESSAGE = 'This file couldn’t be kept. The phone may be out of space.';
+
+export interface EnqueueResult {
+  queuedFiles: SourceFile[];
+  blockedFiles: SourceFile[];
+  rejections: { file: SourceFile; message: string }[];
+}
+
+/** Returns how many more files of each kind fit after the queued ones among `uploads`. */
+export function calculateCapacity(
+  quota: Quota | undefined,
+  uploads: Upload[],
+): Record<MediaKind, number> {
+  function calculateForKind(kind: MediaKind): number {
+    const queued = uploads.filter((upload) => upload.kind === kind && upload.status === 'queued');
+    return (quota?.[kind].remaining ?? Infinity) - queued.length;
+  }
+  return {
+    photo: calculateForKind('photo'),
+    video: calculateForKind('video'),
+    audio: calculateForKind('audio'),
+  };
+}
+
+function findLimitViolation(file: SourceFile, quota: Quota): string | undefined {
+  const { maxBytes, maxDurationSec: limitSec } = quota[file.kind];
+  const durationSec = Math.round(file.durationSec ?? 0);
+  if (limitSec !== null && durationSec > limitSec) {
+    return describeErrorCode('media_too_long', { kind: file.kind, durationSec, limitSec });
+  }
+  if ((file.byteCount ?? 0) > maxBytes) {
+    return describeErrorCode('media_too_large', { limitBytes: maxBytes });
+  }
+  return undefined;
+}
+
+/**
+ * Queues `files` in order, and blocks those over the quota. It reads only the cached quota, so a
+ * weak signal never delays persisting a file. Without one, the server does the checks.
+ */
+export async function enqueueFiles(
+  memorialId: string,
+  files: SourceFile[],
+): Promise<EnqueueResult> {
+  const quota = getCachedQuota(memorialId);
+  const capacity = calculateCapacity(quota, getMemorialUploads(memorialId));
+  const result: EnqueueResult = { queuedFiles: [], blockedFiles: [], rejections: [] };
+  for (const file of files) {
+    const violation = quota && findLimitViolation(file, quota);
+    if (violation) {
+      result.rejections.push({ file, message: violation });
+      continue;
+    }
+    const hasCapacity = capacity[file.kind] > 0;
+    try {
+      await addUpload(memorialId, file, hasCapacity ? 'queued' : 'blocked');
+      capacity[file.kind]--;
+      (hasCapacity ? result.queuedFiles : result.blockedFiles).push(file);
+    } catch {
+      result.rejections.push({ file, message: FILE_ERROR_MESSAGE });
+    }
+  }
+  return result;
+}
+
+export function enqueueDraft({ fileKey, memorialId, kind }: Upload, caption: string): void {
+  const capacity = calculateCapacity(getCachedQuota(memorialId), getMemorialUploads(memorialId));
+  updateUpload(fileKey, { caption, status: capacity[kind] > 0 ? 'queued' : 'blocked' });
+}

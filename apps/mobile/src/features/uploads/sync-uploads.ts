@@ -1,0 +1,63 @@
+/** Updates the `blocked` and `processing` uploads of a memorial from the server's state. */
+import { hasErrorCode } from '../../infrastructure/api/api-error';
+import { cacheMediaItem, fetchMediaItem, fetchQuota } from '../media/media-queries';
+import { refreshMemorial } from '../memorials/memorial-queries';
+import { calculateCapacity } from './enqueue-files';
+import {
+  getItemFailure,
+  getMemorialUploads,
+  getUploads,
+  isUploadActive,
+  removeUpload,
+  requeueUpload,
+  updateUpload,
+  type Upload,
+} from './upload-store';
+
+export function getUploadSyncKey(memorialId: string): readonly unknown[] {
+  return ['memorial', memorialId, 'uploadSync'];
+}
+
+/** A response is stale for an entry that changed during the request. */
+function isUnchanged(upload: Upload): boolean {
+  return getUploads().includes(upload);
+}
+
+async function resumeBlockedUploads(memorialId: string, uploads: Upload[]): Promise<void> {
+  const blockedUploads = uploads.filter(({ status }) => status === 'blocked');
+  if (blockedUploads.length === 0) return;
+  const capacity = calculateCapacity(await fetchQuota(memorialId), uploads);
+  for (const upload of blockedUploads) {
+    if (capacity[upload.kind] > 0 && isUnchanged(upload)) requeueUpload(upload);
+    capacity[upload.kind]--;
+  }
+}
+
+async function completeUpload(upload: Upload): Promise<void> {
+  await removeUpload(upload);
+  // Covers a missed live event, with one refetch for a whole batch.
+  if (!getMemorialUploads(upload.memorialId).some(isUploadActive)) {
+    void refreshMemorial(upload.memorialId);
+  }
+}
+
+async function checkProcessing(upload: Upload): Promise<void> {
+  if (upload.status !== 'processing' || !upload.mediaId) return;
+  try {
+    const item = await fetchMediaItem(upload.mediaId);
+    if (item.status === 'uploading' || !isUnchanged(upload)) return;
+    cacheMediaItem(item);
+    if (item.status === 'ready') await completeUpload(upload);
+    else updateUpload(upload.fileKey, { status: 'failed', failure: getItemFailure(item) });
+  } catch (error) {
+    // `not_found` means that an editor deleted the item.
+    if (!hasErrorCode(error, 'not_found')) throw error;
+    await removeUpload(upload);
+  }
+}
+
+export async function syncUploads(memorialId: string): Promise<null> {
+  const uploads = getMemorialUploads(memorialId);
+  await Promise.all([resumeBlockedUploads(memorialId, uploads), ...uploads.map(checkProcessing)]);
+  return null;
+}
