@@ -7,6 +7,7 @@ import { BasicsStep } from '../../features/editor/basics-step';
 import type { EditorStepProps, StepDestination } from '../../features/editor/editor-step';
 import { StepIndicator } from '../../features/editor/step-indicator';
 import { StoryStep } from '../../features/editor/story-step';
+import { MediaStep } from '../../features/media-editor/media-step';
 import { canEditMemorial } from '../../features/memorials/memorial';
 import { useMemorial } from '../../features/memorials/memorial-queries';
 import { MemorialQueryView } from '../../features/memorials/memorial-query-view';
@@ -32,6 +33,7 @@ const STEPS: EditorStep[] = [
   BASICS_STEP,
   { key: 'story', title: 'Their story', entryLabel: 'Next: their story', Content: StoryStep },
   { key: 'timeline', title: 'Their timeline', entryLabel: 'Next: timeline', Content: TimelineStep },
+  { key: 'media', title: 'Photos and voices', entryLabel: 'Next: photos', Content: MediaStep },
 ];
 const STEP_TITLES = STEPS.map(({ title }) => title);
 

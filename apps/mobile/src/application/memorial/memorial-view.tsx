@@ -1,6 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { CommentsTab } from '../../features/comments/comments-tab';
+import { GalleryTab } from '../../features/gallery/gallery-tab';
 import type { MemorialDetail } from '../../features/memorials/memorial';
 import { isAccessRefusal } from '../../features/memorials/memorial-error-state';
 import { useMemorial } from '../../features/memorials/memorial-queries';
@@ -25,6 +26,7 @@ interface MemorialTab {
 const TABS: MemorialTab[] = [
   { key: 'story', label: 'Story' },
   { key: 'timeline', label: 'Timeline', Content: TimelineTab },
+  { key: 'gallery', label: 'Gallery', Content: GalleryTab },
   { key: 'comments', label: 'Tributes', Content: CommentsTab },
 ];
 

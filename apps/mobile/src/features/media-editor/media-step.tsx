@@ -1,0 +1,155 @@
+import { spacing } from '@rosemary/tokens';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeError } from '../../infrastructure/api/error-messages';
+import { Card } from '../../shared/components/card';
+import { MessageState } from '../../shared/components/message-state';
+import { Notice } from '../../shared/components/notice';
+import { PullToRefresh } from '../../shared/components/pull-to-refresh';
+import { ScreenFooter } from '../../shared/components/screen';
+import { Skeleton } from '../../shared/components/skeleton';
+import { Text } from '../../shared/components/text';
+import { showToast } from '../../shared/feedback/feedback';
+import { StepButtons, type EditorStepProps, type StepDestination } from '../editor/editor-step';
+import { filterSection, type MediaItem } from '../media/media-item';
+import { useEditableItems, useQuota } from '../media/media-queries';
+import { TILE_GAP, TILE_RADIUS } from '../media/media-thumbnail';
+import { QuotaMeter } from '../media/quota-meter';
+import { refreshMemorial } from '../memorials/memorial-queries';
+import { isUploadActive, useMemorialUploads, type Upload } from '../uploads/upload-store';
+import { ItemTile } from './item-tile';
+import { formatFileCount } from './quota-messages';
+import { SourceButtons } from './source-buttons';
+import { COLUMN_COUNT, DragPreview, useTileDrag } from './tile-drag';
+import { UploadNotices } from './upload-notices';
+import { UploadTile } from './upload-tile';
+
+type Tile = { upload: Upload } | { item: MediaItem; index: number };
+
+/** Uploads, then recordings, then photos and videos. A file is its upload until it is ready. */
+function buildTiles(uploads: Upload[], items: MediaItem[]): Tile[] {
+  const readyIds = new Set(items.filter(({ status }) => status === 'ready').map(({ id }) => id));
+  const visibleUploads = uploads.filter(
+    ({ status, mediaId = '' }) => status !== 'processing' || !readyIds.has(mediaId),
+  );
+  const hiddenIds = new Set(visibleUploads.map(({ mediaId }) => mediaId));
+  const itemTiles = [filterSection(items, 'audio'), filterSection(items, 'photo')]
+    .flatMap((section) => section.map((item, index) => ({ item, index })))
+    .filter(({ item }) => !hiddenIds.has(item.id));
+  return [...visibleUploads.map((upload) => ({ upload })), ...itemTiles];
+}
+
+function GridSkeleton(): ReactNode {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeletonGrid}>
+      {Array.from({ length: 2 * COLUMN_COUNT }, (_, index) => (
+        <View key={index} style={[styles.cell, styles.skeletonCell]}>
+          <Skeleton flex={1} borderRadius={TILE_RADIUS} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorStepProps): ReactNode {
+  const { data: quota, isPending: isQuotaPending } = useQuota(memorial.id);
+  const { data: items, error } = useEditableItems(memorial.id);
+  const uploads = useMemorialUploads(memorial.id);
+  const tiles = useMemo(() => buildTiles(uploads, items ?? []), [uploads, items]);
+  const drag = useTileDrag(memorial.id, items ?? []);
+  const refreshStep = (): Promise<void> => refreshMemorial(memorial.id);
+
+  function finishStep(destination: StepDestination): void {
+    const activeUploads = uploads.filter(isUploadActive);
+    if (activeUploads.length > 0)
+      showToast(`We’ll carry on adding ${formatFileCount(activeUploads)}.`);
+    leaveStep(destination, memorial.id);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.heading}>{heading}</View>
+      {isQuotaPending && <Skeleton height={86} />}
+      {quota && (
+        <Card>
+          <QuotaMeter quota={quota} />
+        </Card>
+      )}
+      <SourceButtons memorial={memorial} />
+      <UploadNotices memorial={memorial} />
+      {!items && error && (
+        <Notice
+          tone="neutral"
+          icon="error"
+          message={`The gallery didn’t load. ${describeError(error)}`}
+          action={{ label: 'Retry', onPress: refreshStep }}
+        />
+      )}
+    </View>
+  );
+  const emptyState = items ? (
+    <MessageState
+      title="Begin with a favourite photo"
+      message="Old prints are welcome too. Photograph them with the camera."
+    />
+  ) : (
+    <GridSkeleton />
+  );
+  const hint = (
+    <Text variant="caption" color="textSecondary" isCentered style={styles.hint}>
+      Tap one to caption, move or delete it. You can also hold and drag it.
+    </Text>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={tiles}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={(tile) => ('upload' in tile ? tile.upload.fileKey : tile.item.id)}
+        getItemType={(tile) => ('upload' in tile ? 'upload' : 'item')}
+        renderItem={({ item: tile }) => (
+          <View style={styles.cell}>
+            {'upload' in tile ? (
+              <UploadTile memorial={memorial} {...tile} />
+            ) : (
+              <ItemTile drag={drag} {...tile} />
+            )}
+          </View>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={items || !error ? emptyState : null}
+        ListFooterComponent={tiles.some((tile) => 'item' in tile) ? hint : null}
+        refreshControl={<PullToRefresh onRefresh={refreshStep} />}
+        contentContainerStyle={styles.content}
+      />
+      <ScreenFooter>
+        <StepButtons nextLabel={nextLabel} onPress={finishStep} />
+      </ScreenFooter>
+      <DragPreview drag={drag} />
+    </>
+  );
+}
+
+const CELL_PADDING = TILE_GAP / 2;
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.screen - CELL_PADDING,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  header: {
+    paddingHorizontal: CELL_PADDING,
+    paddingBottom: spacing.lg - CELL_PADDING,
+    gap: spacing.md,
+  },
+  heading: { marginBottom: spacing.xs },
+  cell: { aspectRatio: 1, padding: CELL_PADDING },
+  skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonCell: { width: '33.3%' },
+  hint: { paddingTop: spacing.md, paddingHorizontal: spacing.xl },
+});

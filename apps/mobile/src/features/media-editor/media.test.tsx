@@ -1,0 +1,358 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import { AppState } from 'react-native';
+
+import { Refusal } from '../../../dev/fake-server/handlers';
+import { audioMock, resetAudioMock } from '../../../dev/testing/expo-audio-mock';
+import {
+  fakeServer,
+  fillField,
+  pressButton,
+  renderApp,
+  restartApp,
+  services,
+} from '../../../dev/testing/render-app';
+import { queryClient } from '../../infrastructure/api/query-client';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+
+const PHOTO_ASSET = { uri: 'file:///photo.jpg', type: 'image' };
+
+let user, memorial, stepUrl;
+
+beforeEach(() => {
+  resetAudioMock();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  user = fakeServer.accounts.createUser();
+  memorial = fakeServer.memorials.createMemorial({ ownerId: user.id });
+  stepUrl = `/memorials/${memorial.id}/edit?step=media`;
+});
+
+function createItems(count, fields = {}) {
+  return Array.from({ length: count }, () => fakeServer.media.createItem(memorial.id, fields));
+}
+
+function openMediaStep() {
+  return renderApp({ initialUrl: stepUrl, user });
+}
+
+async function pickPhotos(count) {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: Array(count).fill(PHOTO_ASSET) });
+  await openMediaStep();
+  await screen.findByLabelText(/^Photos, \d+ of/);
+  await pressButton('Library');
+}
+
+async function findDialog(title) {
+  return within(await screen.findByLabelText(title));
+}
+
+describe('media step', () => {
+  test('a picked photo joins the grid and the quota meter', async () => {
+    await pickPhotos(1);
+
+    expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeVisible();
+    expect(await screen.findByLabelText('Photos, 1 of 30')).toBeVisible();
+  });
+
+  test('shows the progress of a transfer', async () => {
+    services.pendingFiles.uploadFile.mockImplementation(
+      (_fileKey, { onProgress }) => new Promise(() => onProgress(0.625)),
+    );
+
+    await pickPhotos(1);
+
+    expect(await screen.findByRole('button', { name: 'Photo upload, 62%' })).toBeVisible();
+  });
+
+  test('40 photos with capacity for 30 uploads 30 and says so', async () => {
+    await pickPhotos(40);
+
+    const dialog = await findDialog('Adding 30 of 40 photos');
+    expect(dialog.getByRole('button', { name: 'Upgrade' })).toBeVisible();
+    await waitFor(() => expect(fakeServer.media.items).toHaveLength(30), { timeout: 20_000 });
+  });
+
+  test('offers no upgrade to an editor', async () => {
+    Object.assign(memorial, { ownerId: 'another-user', roleByUserId: { [user.id]: 'editor' } });
+    memorial.mediaCounts.photo = 30;
+
+    await pickPhotos(1);
+
+    expect(await screen.findByText(/Its owner can add room with Plus/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Upgrade' })).toBeNull();
+  });
+
+  test('offers no upgrade at the Plus limit', async () => {
+    user.plusStatus = 'active';
+    memorial.mediaCounts.photo = 500;
+
+    await pickPhotos(1);
+
+    expect(await screen.findByText(/allowance of 500 photos/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Upgrade' })).toBeNull();
+  });
+
+  test('a blocked photo is sent after a purchase, from any screen', async () => {
+    createItems(30);
+    await pickPhotos(1);
+    await pressButton('Not now');
+    await restartApp('/account');
+    await screen.findByRole('button', { name: 'Sign out' });
+
+    user.plusStatus = 'active';
+    await act(() => queryClient.invalidateQueries({ queryKey: ['memorial'] }));
+
+    await waitFor(() => expect(fakeServer.media.items).toHaveLength(31));
+  });
+
+  test('a transfer that a restart interrupted is sent again', async () => {
+    services.pendingFiles.uploadFile.mockReturnValueOnce(new Promise(() => undefined));
+    await pickPhotos(1);
+    await screen.findByRole('button', { name: 'Photo upload, 0%' });
+
+    await restartApp('/');
+
+    await waitFor(() => expect(fakeServer.media.items).toHaveLength(1));
+  });
+
+  test('Retry sends a failed upload again', async () => {
+    fakeServer.nextRefusals.set('upload_media_item', new Refusal(403, 'forbidden'));
+    await pickPhotos(1);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeVisible();
+  });
+
+  test('signing out warns about an unsent upload', async () => {
+    memorial.mediaCounts.photo = 30;
+    await pickPhotos(1);
+    await pressButton('Not now');
+    await restartApp('/account');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/Signing out deletes them/)).toBeVisible();
+  });
+
+  test('an item that failed on the server shows its cause', async () => {
+    createItems(1, { status: 'failed', failureCode: 'media_damaged', image: null });
+    await openMediaStep();
+
+    await pressButton('Photo 1, Not added');
+
+    expect(await screen.findByText(/damaged or incomplete/)).toBeVisible();
+  });
+
+  test('a denied camera points to the library', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await openMediaStep();
+
+    await pressButton('Camera');
+    await pressButton('Film a video');
+
+    expect(await screen.findByText(/from your library instead/)).toBeVisible();
+  });
+
+  test('uploads a capture that finished after the process was killed', async () => {
+    ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
+    ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [PHOTO_ASSET] });
+    await openMediaStep();
+    await pressButton('Camera');
+    await pressButton('Take a photo');
+
+    await restartApp('/');
+
+    await waitFor(() => expect(fakeServer.media.items).toHaveLength(1));
+  });
+
+  test('refuses an audio file over 15 minutes before sending', async () => {
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///a.mp3', name: 'Eulogy.mp3' }] });
+    audioMock.durationSec = 1000;
+    await openMediaStep();
+    await screen.findByLabelText('Audio, 0 of 5');
+
+    await pressButton('Files');
+
+    expect(await screen.findByText(/is 16:40 long. The limit is 15 minutes/)).toBeVisible();
+  });
+
+  test('saves a caption', async () => {
+    createItems(1);
+    await openMediaStep();
+    await pressButton('Photo 1');
+
+    await fillField('Caption', 'In the garden');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Photo 1, In the garden' })).toBeVisible();
+  });
+
+  test('moves a photo without dragging', async () => {
+    const [first, second, third] = createItems(3);
+    await openMediaStep();
+    await pressButton('Photo 1');
+
+    await pressButton('Move later');
+
+    await waitFor(() => expect(fakeServer.media.items).toEqual([second, first, third]));
+  });
+
+  test('deletes a photo after confirmation', async () => {
+    createItems(1);
+    await openMediaStep();
+    await pressButton('Photo 1');
+
+    await pressButton('Delete this photo');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Begin with a favourite photo')).toBeVisible();
+  });
+});
+
+describe('recorder', () => {
+  async function startRecording() {
+    await openMediaStep();
+    await pressButton('Record');
+    await pressButton('Start recording');
+  }
+
+  test('uploads a recording with its caption', async () => {
+    await startRecording();
+    await pressButton('Finish');
+
+    await fillField('Caption', 'Her favourite poem');
+    await pressButton('Add to the memorial');
+
+    await waitFor(() =>
+      expect(fakeServer.media.items).toMatchObject([
+        { kind: 'audio', caption: 'Her favourite poem' },
+      ]),
+    );
+  });
+
+  test('stops within the 15-minute limit', async () => {
+    await startRecording();
+
+    expect(audioMock.recorders[0].record).toHaveBeenCalledWith({ forDuration: 899 });
+  });
+
+  test('closing the screen keeps the recording, also across a restart', async () => {
+    await startRecording();
+    await screen.findByText('0:42');
+
+    await pressButton('Close');
+    await screen.findByText('Listen back');
+    await restartApp(stepUrl);
+
+    expect(await screen.findByRole('button', { name: 'Recording upload, Review' })).toBeVisible();
+  });
+
+  test('moving to the background keeps the recording', async () => {
+    await startRecording();
+    await screen.findByText('0:42');
+
+    await act(() => AppState.addEventListener.mock.lastCall[1]('background'));
+
+    expect(await screen.findByRole('button', { name: 'Play Your recording' })).toBeVisible();
+  });
+
+  test('a denied microphone points to Files', async () => {
+    audioMock.isMicrophoneGranted = false;
+
+    await startRecording();
+
+    expect(await screen.findByText(/from Files instead/)).toBeVisible();
+  });
+});
+
+describe('gallery', () => {
+  async function selectTab(name) {
+    await fireEvent.press(await screen.findByRole('tab', { name }));
+  }
+
+  async function openGallery() {
+    await renderApp({ initialUrl: `/memorials/${memorial.id}` });
+    await selectTab('Gallery');
+  }
+
+  async function playFirstRecording() {
+    createItems(2, { kind: 'audio' });
+    await openGallery();
+    await pressButton('Play Recording 1');
+    await waitFor(() => expect(audioMock.players[0].play).toHaveBeenCalled());
+  }
+
+  test('shows a visitor the empty state without an action', async () => {
+    await openGallery();
+
+    expect(await screen.findByText('No photos or recordings yet')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Add photos and voices' })).toBeNull();
+  });
+
+  test('creates no audio player before Play', async () => {
+    createItems(1, { kind: 'audio' });
+
+    await openGallery();
+
+    await screen.findByRole('button', { name: 'Play Recording 1' });
+    expect(audioMock.players).toEqual([]);
+  });
+
+  test('plays in silent mode', async () => {
+    await playFirstRecording();
+
+    expect(setAudioModeAsync.mock.lastCall).toMatchObject([{ playsInSilentMode: true }]);
+  });
+
+  test.each([
+    ['another recording plays', () => pressButton('Play Recording 2')],
+    ['the tab changes', () => selectTab('Story')],
+    ['the app leaves the foreground', () => act(() => focusManager.setFocused(false))],
+  ])('releases the audio player when %s', async (_event, triggerEvent) => {
+    await playFirstRecording();
+
+    await triggerEvent();
+
+    expect(audioMock.players[0].release).toHaveBeenCalled();
+  });
+
+  test('explains a playback error', async () => {
+    await playFirstRecording();
+
+    await act(() => audioMock.players[0].emitStatus({ error: 'Source error' }));
+
+    expect(await screen.findByText(/This recording couldn’t be played/)).toBeVisible();
+  });
+
+  test('Next shows the following item, and a video waits for Play', async () => {
+    createItems(1);
+    createItems(1, { kind: 'video', caption: 'The regatta' });
+    await openGallery();
+    await pressButton('Photo 1');
+
+    await pressButton('Next');
+
+    expect(await screen.findByText('The regatta')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Play video' })).toBeVisible();
+  });
+
+  test('the player loads pages until it reaches its item', async () => {
+    createItems(130);
+
+    await renderApp({ initialUrl: `/memorials/${memorial.id}/player?index=125` });
+
+    expect(await screen.findByText('126 of 130')).toBeVisible();
+  });
+});

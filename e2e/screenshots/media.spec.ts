@@ -1,0 +1,82 @@
+import { expect, test } from '@playwright/test';
+
+import { createSeedSession, findSeedMemorial, getSeedPhotoPath } from '../support/api';
+import { openApp, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture';
+import { chooseFiles, mockMicrophone, openGallery, openMediaStep } from '../support/media';
+
+test('gallery and player', async ({ page }) => {
+  await openGallery(page, (await findSeedMemorial(await createSeedSession())).id);
+  await page.getByRole('button', { name: /^Play / }).click();
+  await captureScreen(page, 'gallery');
+
+  await page.getByRole('button', { name: /^Photo 1,/ }).click();
+  await captureScreen(page, 'player-photo');
+
+  await pressButton(page, 'Close');
+  await page.getByRole('button', { name: /^Video \d/ }).click();
+  await captureScreen(page, 'player-video');
+});
+
+test('media step and item', async ({ page }) => {
+  const session = await createSeedSession();
+  const memorial = await findSeedMemorial(session);
+  await openApp(page, `/memorials/${memorial.id}/edit?step=media`, session);
+  const firstPhoto = page.getByRole('button', { name: /^Photo 1,/ });
+  await expect(firstPhoto).toBeVisible();
+  await captureScreen(page, 'editor-media');
+
+  await firstPhoto.click();
+  await captureScreen(page, 'media-item');
+
+  await pressButton(page, 'Close');
+  await page.route(/\/(media\/all|quota)$/, () => undefined);
+  await page.evaluate(() => localStorage.clear());
+  await openApp(page, `/memorials/${memorial.id}/edit?step=media`, session);
+  await expect(page.getByRole('button', { name: 'Library' })).toBeVisible();
+  await captureScreen(page, 'editor-media-loading');
+
+  await page.route(/\/(media\/all|quota)$/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(/The gallery didn’t load/)).toBeVisible();
+  await captureScreen(page, 'editor-media-error');
+});
+
+test('upload states', async ({ page }) => {
+  await openMediaStep(page, ['cottage-garden', 'harbour-evening', 'poppy-field']);
+  const textFile = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Plain text') };
+  await chooseFiles(page, 'Library', textFile);
+  await pressButton(page, 'Photo upload, Not added');
+  await captureScreen(page, 'upload-failure');
+
+  await pressButton(page, 'Close');
+  await page.route(/\/media\?kind=/, () => undefined);
+  await chooseFiles(page, 'Library', ['spring-blossom', 'winter-night'].map(getSeedPhotoPath));
+  await expect(page.getByText('Waiting')).toBeVisible();
+  await captureScreen(page, 'editor-media-uploading');
+
+  await chooseFiles(page, 'Library', Array(28).fill(getSeedPhotoPath('portrait-1')));
+  await expect(page.getByText('Adding 25 of 28 photos')).toBeVisible();
+  await captureScreen(page, 'editor-media-over-quota');
+});
+
+test('empty states and recorder', async ({ page }) => {
+  await mockMicrophone(page);
+  const { session, memorial } = await openMediaStep(page);
+  await captureScreen(page, 'editor-media-empty');
+
+  await openGallery(page, memorial.id, session);
+  await captureScreen(page, 'gallery-empty');
+
+  await pressButton(page, 'Add photos and voices');
+  await pressButton(page, 'Record');
+  await captureScreen(page, 'recorder');
+
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer')).toHaveText(/0:0[2-9]/);
+  await captureScreen(page, 'recorder-recording');
+
+  await pressButton(page, 'Finish');
+  await expect(page.getByText('Listen back')).toBeVisible();
+  await captureScreen(page, 'recorder-review');
+});
