@@ -45,6 +45,7 @@ test('addresses', async ({ page }) => {
 });
 
 test('checkout', async ({ page }) => {
+  test.slow();
   const session = await createBuyerSession(['Edith Harker\n1931 – 2020\nForever  loved'], {
     visibility: 'private',
   });

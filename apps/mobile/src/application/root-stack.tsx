@@ -4,9 +4,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 
 import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
-import { usePurchaseSync } from '../features/plan/purchases';
 import { useInterruptedPayment } from '../features/checkout/payment-page';
 import { startCacheSync } from '../features/offline/cache-sync';
+import { usePurchaseSync } from '../features/plan/purchases';
 import { useUploadQueue } from '../features/uploads/use-upload-queue';
 import { startLiveUpdates } from '../infrastructure/live/live-updates';
 import { useActiveColorScheme, useColors } from '../shared/theme/theme';
