@@ -2,12 +2,19 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { doubleTextSize } from './large-text';
+
 export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const PHONES = [
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   { width: 390, height: 844, insets: { top: 47, bottom: 24 } },
 ];
 const SETTLE_DELAY_MS = 300;
+
+async function saveScreenshot(page: Page, name) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+}
 
 /** Saves the current screen as `<name>-<width>-<scheme>.png`, in both sizes and colour schemes. */
 export async function captureScreen(page: Page, name) {
@@ -17,11 +24,13 @@ export async function captureScreen(page: Page, name) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${name}-${width}-${colorScheme}.png`),
-      });
+      await saveScreenshot(page, `${name}-${width}-${colorScheme}`);
     }
+  }
+  if (process.env.LARGE_TEXT) {
+    const restoreTextSize = await doubleTextSize(page);
+    await saveScreenshot(page, `${name}-large-text`);
+    await restoreTextSize();
   }
 }
 

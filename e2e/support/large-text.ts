@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+/**
+ * Doubles the text size as a phone's accessibility setting does, which a browser lacks, and returns
+ * a function that restores it.
+ */
+export async function doubleTextSize(page: Page) {
+  const animations = await page.evaluateHandle(() => {
+    // react-native-web drops the props that limit scaling, so they are read from React's tree.
+    function getScale(element) {
+      const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+      for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        if (allowFontScaling === false) return 1;
+        if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+      }
+      return 2;
+    }
+
+    const hasText = (element) =>
+      element.matches('input, textarea') ||
+      [...element.childNodes].some((node) => node instanceof Text && node.data.trim());
+    const keyframeByElement = [...document.body.querySelectorAll('*:not(svg *)')]
+      .filter(
+        (element) => hasText(element) && !/Symbols/.test(getComputedStyle(element).fontFamily),
+      )
+      .map((element) => {
+        const scaleLength = (length) =>
+          length.replace(/[\d.]+/, (pixels) => pixels * getScale(element));
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return [element, { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) }];
+      });
+    // An animation overrides the styles without changing what React rendered.
+    return keyframeByElement.map(([element, keyframe]) =>
+      element.animate(keyframe, { fill: 'forwards' }),
+    );
+  });
+  return () => animations.evaluate((items) => items.forEach((animation) => animation.cancel()));
+}
