@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from rosemary.core.events import build_user_topic
+from rosemary.invites import sending
 from rosemary.invites.mail import MAILS_PER_OWNER_AND_RECIPIENT
 from rosemary.memorials.models import MemberRole
 
@@ -137,3 +138,14 @@ async def test_revoked_invite_cannot_be_resent(client, private_memorial, owner, 
     response = await client.post(f"/invites/{invite['id']}/resend", headers=owner.headers)
 
     assert response.json()["code"] == "invite_not_pending"
+
+
+async def test_invite_beyond_the_limit_is_refused(
+    client, owner, private_memorial, invites_url, send_invite, monkeypatch
+):
+    monkeypatch.setattr(sending, "MAX_INVITE_COUNT", 1)
+    await send_invite(private_memorial, "tom@example.com")
+
+    response = await client.post(invites_url, json={"email": EMAIL}, headers=owner.headers)
+
+    assert (response.status_code, response.json()["code"]) == (409, "invite_limit_reached")

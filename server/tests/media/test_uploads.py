@@ -7,8 +7,10 @@ import pytest
 from sqlalchemy import select
 from starlette.requests import ClientDisconnect
 
+from rosemary.core.rate_limits import count_attempt
 from rosemary.media.limits import MEGABYTE
 from rosemary.media.models import MediaItem
+from rosemary.media.uploads import UPLOADED_MEGABYTES_PER_USER
 from rosemary.memorials.models import MemberRole
 from tests.media.samples import PHOTO
 
@@ -183,3 +185,16 @@ async def test_retry_replaces_a_failed_item(process_file):
 
     assert (failed_item["status"], item["status"]) == ("failed", "ready")
     assert item["id"] == failed_item["id"]
+
+
+async def test_upload_beyond_the_daily_volume_is_refused(
+    context, owner, public_memorial, upload_file, list_stored_files
+):
+    limit = UPLOADED_MEGABYTES_PER_USER
+    async with context.session_factory.begin() as session:
+        await count_attempt(session, limit, owner.id, limit.max_count - 1)
+
+    response = await upload_file(public_memorial, PHOTO.ljust(2 * MEGABYTE))
+
+    assert response.status_code == 429
+    assert list_stored_files() == []

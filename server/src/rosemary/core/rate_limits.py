@@ -33,17 +33,23 @@ class RateLimit:
         return hashlib.sha256(f"{self.name}:{subject}".encode()).hexdigest()
 
 
-async def count_attempt(session: AsyncSession, limit: RateLimit, subject: object) -> None:
-    """Count an attempt by `subject` in the current transaction; raise above `limit`."""
+async def count_attempt(
+    session: AsyncSession, limit: RateLimit, subject: object, weight: int = 1
+) -> None:
+    """Add `weight` to the counter of `subject` in the current transaction; raise above `limit`."""
     now = get_current_time()
     is_expired = AttemptCounter.expires_at <= now
     result = await session.execute(
         insert(AttemptCounter)
-        .values(key_hash=limit.hash_key(subject), attempt_count=1, expires_at=now + limit.window)
+        .values(
+            key_hash=limit.hash_key(subject), attempt_count=weight, expires_at=now + limit.window
+        )
         .on_conflict_do_update(
             index_elements=[AttemptCounter.key_hash],
             set_={
-                "attempt_count": case((is_expired, 1), else_=AttemptCounter.attempt_count + 1),
+                "attempt_count": case(
+                    (is_expired, weight), else_=AttemptCounter.attempt_count + weight
+                ),
                 "expires_at": case(
                     (is_expired, now + limit.window), else_=AttemptCounter.expires_at
                 ),

@@ -30,7 +30,7 @@ router = APIRouter()
 
 LINK_LIFETIME = timedelta(minutes=15)
 SIGNATURE_PURPOSE = "card_viewer"
-CARDS_PER_IP = RateLimit("cards", 120, timedelta(minutes=10))
+CARDS_PER_IP = RateLimit("cards", 600, timedelta(minutes=10))
 
 
 class CardQuery(ApiModel):

@@ -34,3 +34,8 @@ class InviteNotPendingError(ApiError):
 class OwnerCannotLeaveError(ApiError):
     status_code = 409
     code = "owner_cannot_leave"
+
+
+class InviteLimitReachedError(ApiError):
+    status_code = 409
+    code = "invite_limit_reached"

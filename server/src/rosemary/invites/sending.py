@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.models import User
@@ -10,6 +10,7 @@ from rosemary.core.settings import Settings
 from rosemary.invites.errors import (
     AlreadyInvitedError,
     AlreadyMemberError,
+    InviteLimitReachedError,
     InviteNotPendingError,
     InviteRevokedError,
 )
@@ -21,6 +22,17 @@ from rosemary.invites.queries import lock_invite
 from rosemary.invites.schemas import InviteCreate
 from rosemary.memorials.access import Permission, lock_memorial, require_permission
 from rosemary.memorials.models import MemberRole, MemorialMember
+
+# The owner's list of invites is one page.
+MAX_INVITE_COUNT = 1000
+
+
+async def require_invite_capacity(session: AsyncSession, memorial_id: UUID) -> None:
+    query = select(func.count()).where(
+        Invite.memorial_id == memorial_id, Invite.status != InviteStatus.REVOKED
+    )
+    if (await session.execute(query)).scalar_one() >= MAX_INVITE_COUNT:
+        raise InviteLimitReachedError(f"Memorial {memorial_id} has {MAX_INVITE_COUNT} invites.")
 
 
 async def reject_duplicate_invite(session: AsyncSession, memorial_id: UUID, email: str) -> None:
@@ -51,6 +63,7 @@ async def create_invite(
     if invite := await session.get(Invite, invite_id):
         return invite
     await reject_duplicate_invite(session, memorial_id, request.email)
+    await require_invite_capacity(session, memorial_id)
     await session.execute(
         delete(Invite).filter_by(
             memorial_id=memorial_id, email=request.email, status=InviteStatus.REVOKED

@@ -3,8 +3,9 @@
 import asyncio
 import errno
 import logging
+import math
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from fastapi import BackgroundTasks, Request
@@ -13,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.context import AppContext
 from rosemary.core.database import get_current_time
+from rosemary.core.rate_limits import RateLimit, count_attempt
 from rosemary.core.storage import (
     confirm_storage_id,
     flush_to_disk,
@@ -24,7 +26,7 @@ from rosemary.core.transactions import open_transaction
 from rosemary.media.classification import classify_file
 from rosemary.media.editing import delete_item
 from rosemary.media.errors import MediaUnsupportedError, StorageFullError
-from rosemary.media.limits import check_byte_count
+from rosemary.media.limits import MEGABYTE, check_byte_count
 from rosemary.media.models import MediaItem, MediaKind, MediaStatus
 from rosemary.media.multipart import ReceivedFile, receive_file
 from rosemary.media.paths import get_original_path
@@ -34,6 +36,9 @@ from rosemary.memorials.access import Permission, lock_memorial
 from rosemary.memorials.versions import notify_memorial_viewers
 
 logger = logging.getLogger(__name__)
+
+# Bounds the files that use no quota: failed items, and profile photos that await processing.
+UPLOADED_MEGABYTES_PER_USER = RateLimit("uploaded_megabytes", 100 * 1024, timedelta(days=1))
 
 
 @dataclass(frozen=True)
@@ -112,6 +117,8 @@ async def store_upload(
     async with open_transaction(context, background_tasks) as session:
         if accepted_item := await authorize_upload(session, upload, item.kind):
             return accepted_item
+        megabyte_count = math.ceil(item.byte_count / MEGABYTE)
+        await count_attempt(session, UPLOADED_MEGABYTES_PER_USER, upload.user_id, megabyte_count)
         await append_item(session, item)
         await confirm_storage_id(session, item.storage_id)
         await asyncio.to_thread(store_files, [staged_path], original_path.parent)

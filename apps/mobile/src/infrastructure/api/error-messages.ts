@@ -74,6 +74,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   // Comments, invites and reports
   author_blocked: 'The family isn’t accepting tributes from this account.',
   author_is_moderator: 'This person helps look after the memorial, so they can’t be blocked.',
+  invite_limit_reached: 'This memorial has as many invitations as it can hold. Remove one first.',
   comment_not_found: 'That tribute is no longer here.',
   comment_taken_down: 'Rosemary took this tribute down after a report, so it can’t be changed.',
   already_invited: 'You’ve already invited this address. You can resend it from the list.',
