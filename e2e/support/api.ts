@@ -32,15 +32,20 @@ export async function requestApi(method, route, { session = undefined, body = un
   return text ? JSON.parse(text) : undefined;
 }
 
-/** Waits for a mail to `email` whose text matches `pattern`, and returns the matched text. */
-export async function findInMail(email, pattern) {
-  let match;
+/** Waits for a mail to `email` whose text matches `pattern`. */
+export async function findMail(email, pattern) {
+  let mail;
   await expect(async () => {
     const mails = await requestApi('GET', `/dev/mail?to=${encodeURIComponent(email)}`);
-    match = mails.map(({ text }) => pattern.exec(text)).find(Boolean);
-    expect(match).toBeTruthy();
+    mail = mails.find(({ text }) => pattern.test(text));
+    expect(mail).toBeTruthy();
   }).toPass({ timeout: 30_000 });
-  return match[0];
+  return mail;
+}
+
+/** Returns the text that matches `pattern` in a mail to `email`. */
+export async function findInMail(email, pattern) {
+  return pattern.exec((await findMail(email, pattern)).text)[0];
 }
 
 /** Returns `{token, user}` of a new verified account. */

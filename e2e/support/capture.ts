@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { findMail } from './api';
 import { doubleTextSize } from './large-text';
 
 export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -64,5 +65,12 @@ export async function captureRequestStates(page: Page, name, url) {
 /** Captures the screen once `text` is visible. */
 export async function captureScreenWithText(page: Page, name, text) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}
+
+/** Captures the HTML part of the mail to `email` whose text matches `pattern`. */
+export async function captureMail(page: Page, name, email, pattern) {
+  await page.goto('about:blank');
+  await page.setContent((await findMail(email, pattern)).html);
   await captureScreen(page, name);
 }
