@@ -5,6 +5,7 @@ import { fillField, pressButton } from '../support/app';
 import { apiOrigin } from '../support/environment';
 import { chooseFiles, mockMicrophone, openGallery, openMediaStep } from '../support/media';
 
+const DRAG_STEP_COUNT = 20;
 const UPLOAD_URL = /\/media\?kind=/;
 
 function getButton(page, name) {
@@ -23,7 +24,21 @@ async function dragPointer(page, [startX, startY], [endX, endY], holdDurationMs 
   await page.mouse.move(startX, startY);
   await page.mouse.down();
   await page.waitForTimeout(holdDurationMs);
-  await page.mouse.move(endX, endY, { steps: 8 });
+  // Explicit timestamps give the gesture the same velocity however slow the machine is.
+  const devTools = await page.context().newCDPSession(page);
+  const startTimeSec = Date.now() / 1000;
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const fraction = (step / DRAG_STEP_COUNT) ** 2;
+    await devTools.send('Input.dispatchMouseEvent', {
+      type: 'mouseMoved',
+      button: 'left',
+      buttons: 1,
+      x: startX + (endX - startX) * fraction,
+      y: startY + (endY - startY) * fraction,
+      timestamp: startTimeSec + step / 100,
+    });
+  }
+  await page.mouse.move(endX, endY);
   await page.mouse.up();
 }
 
@@ -35,7 +50,7 @@ test('acceptance 3: a free memorial with 30 photos refuses another and offers Up
   await chooseFiles(page, 'Library', getSeedPhotoPath('lighthouse'));
 
   const dialog = page.getByRole('dialog');
-  await expect(dialog).toContainText('This memorial has reached its allowance of 30 photos.');
+  await expect(dialog).toContainText('This memorial has an allowance of 30 photos.');
   await dialog.getByRole('button', { name: 'Upgrade' }).click();
   await expect(page).toHaveURL(/\/plan$/);
   expect(await listItems(owner)).toHaveLength(30);

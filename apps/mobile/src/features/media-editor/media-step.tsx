@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '../../infrastructure/api/error-messages';
+import { useIsOnline } from '../../infrastructure/connectivity';
 import { Card } from '../../shared/components/card';
 import { MessageState } from '../../shared/components/message-state';
 import { Notice } from '../../shared/components/notice';
@@ -12,6 +13,7 @@ import { ScreenFooter } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
+import { useWakeLock } from '../../shared/hooks/use-wake-lock';
 import { StepButtons, type EditorStepProps, type StepDestination } from '../editor/editor-step';
 import { filterSection, type MediaItem } from '../media/media-item';
 import { useEditableItems, useQuota } from '../media/media-queries';
@@ -60,6 +62,8 @@ export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorSte
   const tiles = useMemo(() => buildTiles(uploads, items ?? []), [uploads, items]);
   const drag = useTileDrag(memorial.id, items ?? []);
   const refreshStep = (): Promise<void> => refreshMemorial(memorial.id);
+  // A locked screen would suspend the queue while the user waits for it.
+  useWakeLock(useIsOnline() && uploads.some(({ status }) => status === 'queued'));
 
   function finishStep(destination: StepDestination): void {
     const activeUploads = uploads.filter(isUploadActive);

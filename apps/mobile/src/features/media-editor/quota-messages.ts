@@ -15,7 +15,7 @@ export function explainQuotaBlock(
   quota: Quota | undefined,
   blockedFiles: { kind: MediaKind }[],
 ): { message: string; canUpgrade: boolean } {
-  const outcome = `${formatFileCount(blockedFiles)} will wait on this phone until there is room.`;
+  const outcome = `We’ll keep ${formatFileCount(blockedFiles)} on this phone until there is room.`;
   if (!quota) return { message: outcome, canUpgrade: false };
 
   const exceededKind = MEDIA_KINDS.find((kind) => quota[kind].used > quota[kind].limit);

@@ -1,6 +1,6 @@
 import { radii, spacing } from '@rosemary/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../shared/components/icon';
 import type { IconName } from '../../shared/components/icon-symbols';
@@ -8,6 +8,8 @@ import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { usePendingAction } from '../../shared/hooks/use-pending-action';
 import { createStyleHook, useColors } from '../../shared/theme/theme';
+
+const MIN_BUTTON_WIDTH = 64;
 
 export function ToolRow({ children }: PropsWithChildren): ReactNode {
   return <View style={useStyles().row}>{children}</View>;
@@ -31,6 +33,7 @@ export function ToolButton({
 }: ToolButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const minWidth = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const [handlePress, isPending] = usePendingAction(onPress);
   return (
     <Touchable
@@ -38,7 +41,7 @@ export function ToolButton({
       disabled={isDisabled}
       aria-busy={isPending}
       onPress={handlePress}
-      style={styles.button}
+      style={[styles.button, { minWidth }]}
     >
       {isPending ? (
         <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
@@ -55,8 +58,7 @@ export function ToolButton({
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: {
-    flexGrow: 1,
-    minWidth: 64,
+    flex: 1,
     paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: radii.card,

@@ -10,6 +10,7 @@ import { discardUploads } from '../uploads/discard-uploads';
 import {
   getItemFailure,
   getMemorialUploads,
+  isUploadActive,
   requeueUpload,
   type Upload,
   type UploadFailure,
@@ -95,9 +96,10 @@ export async function showUploadDialog(memorial: MemorialDetail, upload: Upload)
       value: () => shareLocalCopy(upload),
     });
   }
-  choices.push(createDiscardChoice('Cancel this upload', memorial.id, [upload]));
+  const verb = isUploadActive(upload) ? 'Cancel' : 'Remove';
+  choices.push(createDiscardChoice(`${verb} this upload`, memorial.id, [upload]));
   if (similarUploads.length > 1) {
-    const label = `Cancel all ${similarUploads.length}`;
+    const label = `${verb} all ${similarUploads.length}`;
     choices.push(createDiscardChoice(label, memorial.id, similarUploads));
   }
   const runChoice = await showDialog({ title, message, choices, cancelLabel: 'Close' });

@@ -58,16 +58,15 @@ interface PhotoPagerProps {
 
 /** Photos and video posters with swipe and pinch. A vertical swipe leaves the screen. */
 export const PhotoPager = memo(function PhotoPager({ items, ...props }: PhotoPagerProps) {
-  const isDismissed = useSharedValue(false);
+  const pullDistance = useSharedValue(0);
   const handleVerticalPull = useCallback(
     ({ translateY, released }: VerticalPullOptions) => {
       'worklet';
-      // After the release, this runs on every frame of the return animation.
-      if (!released || Math.abs(translateY) < DISMISS_DISTANCE || isDismissed.get()) return;
-      isDismissed.set(true);
-      scheduleOnRN(goBack);
+      // With `released`, this runs on each frame of the return animation, where `translateY` shrinks.
+      if (released && pullDistance.get() > DISMISS_DISTANCE) scheduleOnRN(goBack);
+      pullDistance.set(released ? 0 : Math.abs(translateY));
     },
-    [isDismissed],
+    [pullDistance],
   );
   return (
     <Gallery

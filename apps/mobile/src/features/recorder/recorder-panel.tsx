@@ -38,7 +38,7 @@ export function RecorderPanel({ memorialId }: { memorialId: string }): ReactNode
         <PageTitle
           overline="In your own voice"
           title="Record a memory"
-          description="A story, a poem, or a song they loved. You can listen before you add it."
+          description="A story, a poem, or a song they loved. You can listen back first."
         />
         {unsavedFile && (
           <Notice

@@ -51,7 +51,7 @@ export function RecordingReview({ draft }: { draft: Upload }): ReactNode {
       <PageTitle
         overline="In your own voice"
         title="Listen back"
-        description="Your recording stays on this phone until you add it or delete it."
+        description="Take your time. Your recording is kept on this phone, even if you leave."
       />
       {uri !== undefined && (
         <RecordingCard uri={uri} title="Your recording" durationSec={draft.durationSec ?? 0} />

@@ -59,7 +59,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   quota_exceeded: ({ kind, used, limit }) =>
     Number(used) > Number(limit)
       ? `This memorial has ${used} ${getMediaNoun(kind)}s, and the free plan has room for ${limit}. They all stay, but nothing new can be added for now.`
-      : `This memorial has reached its allowance of ${limit} ${getMediaNoun(kind)}s.`,
+      : `This memorial has an allowance of ${limit} ${getMediaNoun(kind)}s.`,
   media_too_large: ({ limitBytes }) =>
     `This file is too large. The limit is ${Math.round(Number(limitBytes) / 2 ** 20)} MB.`,
   media_empty: 'This file is empty.',
