@@ -66,6 +66,7 @@ ROUTES = {
     "GET /me/deletion-preview": Route(SIGNED_IN),
     "GET /me/usage": Route(SIGNED_IN),
     "GET /plan": Route(SIGNED_IN),
+    "GET /plan/limits": Route(ANYONE),
     "POST /plan/refresh": Route(SIGNED_IN),
     "POST /plan/purchases": Route(
         VERIFIED, {"store": "app_store", "transactionId": "1"}, admitted_status=422

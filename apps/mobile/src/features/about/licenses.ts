@@ -11,7 +11,7 @@ export interface LicenseCatalog {
 }
 
 export function loadLicenseNotices(): LicenseNotice[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would be evaluated at startup
+  // An import would be evaluated at startup.
   const { notices, paragraphs }: LicenseCatalog = require('./licenses.generated.json');
   return notices.map(({ paragraphIndexes, ...notice }) => ({
     ...notice,

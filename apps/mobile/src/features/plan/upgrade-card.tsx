@@ -28,7 +28,7 @@ const MESSAGE_BY_PROBLEM = {
   declined: 'The payment didn’t go through. Check your payment method with Apple, and try again.',
   unreachable: 'We can’t reach the App Store. Check your connection, and try again.',
   unavailable:
-    'Plus can’t be bought on this phone yet. If you subscribe on an iPhone with this Rosemary account, it works here too.',
+    'Plus can’t be bought on this phone. If you subscribe on an iPhone with this Rosemary account, it works here too.',
   restricted: 'Purchases are turned off on this phone. You can allow them in Screen Time.',
   notForSale: 'Plus isn’t on sale yet. Your free allowance is yours to use.',
   alreadySubscribed: 'This phone’s Apple Account already pays for Plus.',
