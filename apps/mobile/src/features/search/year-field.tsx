@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TextField } from '../../shared/components/text-field';
+import { normalizeDigits } from '../../shared/formatting/text';
 
 /** Returns `undefined` for an incomplete year, so that typing one does not empty the results. */
 export function parseYear(text: string): number | undefined {
-  const digits = text.normalize('NFKC').trim();
+  const digits = normalizeDigits(text).trim();
   return /^[1-9]\d{3}$/.test(digits) ? Number(digits) : undefined;
 }
 
