@@ -25,6 +25,7 @@ export function BlockedAuthors({ memorialId }: { memorialId: string }): ReactNod
             icon="people"
             title="Nobody is blocked"
             message="If someone is unkind, you can block them from the menu on their tribute."
+            onRefresh={query.refetch}
           />
         ) : (
           <ScreenScrollView

@@ -7,6 +7,7 @@ import { Button } from '../../shared/components/button';
 import { MessageState } from '../../shared/components/message-state';
 import { ScreenFooter } from '../../shared/components/screen';
 import type { MemorialDetail } from '../memorials/memorial';
+import { refreshMemorial } from '../memorials/memorial-queries';
 import { CommentList } from './comment-list';
 import { useVisibleComments, type Comment } from './comment-queries';
 
@@ -34,6 +35,7 @@ export function CommentsTab({ memorial }: { memorial: MemorialDetail }): ReactNo
         <MessageState
           title="No tributes yet"
           message="A few words or a small memory can mean a great deal."
+          onRefresh={() => refreshMemorial(memorial.id)}
         />
       )}
       <ScreenFooter>

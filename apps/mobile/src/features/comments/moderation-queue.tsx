@@ -9,6 +9,7 @@ import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { goBack } from '../../shared/navigation';
 import type { MemorialDetail } from '../memorials/memorial';
+import { refreshMemorial } from '../memorials/memorial-queries';
 import { QueryView } from '../requests/query-view';
 import { approveComment, rejectComment } from './comment-actions';
 import { CommentList } from './comment-list';
@@ -32,7 +33,7 @@ export function ModerationQueue({ memorial, status }: ModerationQueueProps): Rea
     <QueryView query={query} skeleton={<QueueSkeleton />}>
       {(comments) =>
         comments.length === 0 ? (
-          <EmptyQueue status={status} />
+          <EmptyQueue memorial={memorial} status={status} />
         ) : (
           <CommentList
             memorial={memorial}
@@ -58,18 +59,24 @@ export function QueueSkeleton(): ReactNode {
   );
 }
 
-function EmptyQueue({ status }: { status: QueueStatus }): ReactNode {
+function EmptyQueue({ memorial, status }: ModerationQueueProps): ReactNode {
+  const refreshQueue = (): Promise<void> => refreshMemorial(memorial.id);
   if (status === 'rejected') {
     return (
       <MessageState
         icon="hide"
         title="Nothing rejected"
         message="Tributes you reject or remove are kept here, in case you change your mind."
+        onRefresh={refreshQueue}
       />
     );
   }
   return (
-    <MessageState title="No comments waiting" message="New tributes will wait for you here.">
+    <MessageState
+      title="No comments waiting"
+      message="New tributes will wait for you here."
+      onRefresh={refreshQueue}
+    >
       <Button label="Done" variant="secondary" onPress={goBack} />
     </MessageState>
   );

@@ -44,6 +44,7 @@ function DeletedMemorialList(): ReactNode {
           <MessageState
             title="No deleted memorials"
             message="A memorial you delete waits here for 30 days, in case you change your mind."
+            onRefresh={query.refetch}
           >
             <Button label="Go back" variant="secondary" onPress={goBack} />
           </MessageState>

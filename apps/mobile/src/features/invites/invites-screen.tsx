@@ -88,6 +88,7 @@ function SentInvites({ memorial }: { memorial: MemorialDetail }): ReactNode {
       {(invites) => (
         <FormLayout
           footer={<SubmitButton label="Send invitation" icon="mail" submission={submission} />}
+          onRefresh={query.refetch}
         >
           <PageTitle overline="Invites" title="Family and friends" />
           <FormTextField

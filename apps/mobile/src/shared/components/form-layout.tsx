@@ -3,13 +3,15 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PullToRefresh } from './pull-to-refresh';
 import { ScreenFooter, useContentPadding } from './screen';
 
 /** Scrolling fields above a footer. The keyboard covers neither the focused field nor the footer. */
 export function FormLayout({
   footer,
+  onRefresh,
   children,
-}: PropsWithChildren<{ footer: ReactNode }>): ReactNode {
+}: PropsWithChildren<{ footer: ReactNode; onRefresh?: () => Promise<unknown> }>): ReactNode {
   const insets = useSafeAreaInsets();
   const padding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -19,6 +21,7 @@ export function FormLayout({
         bottomOffset={footerHeight - insets.bottom + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         contentContainerStyle={[padding, { paddingBottom: spacing.xxl, gap: spacing.lg }]}
       >
         {children}

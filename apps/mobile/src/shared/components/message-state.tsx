@@ -7,6 +7,7 @@ import { useColors } from '../theme/theme';
 import { Arch } from './arch';
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
+import { PullToRefresh } from './pull-to-refresh';
 import { Sprig } from './sprig';
 import { Text } from './text';
 
@@ -15,6 +16,8 @@ export interface MessageStateProps {
   message?: string;
   /** Replaces the sprig in the illustration. */
   icon?: IconName;
+  /** Enables pull to refresh, for the empty state of a list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** An empty, error or permission state that fills its parent. `children` are its buttons. */
@@ -22,13 +25,15 @@ export function MessageState({
   title,
   message,
   icon,
+  onRefresh,
   children,
 }: PropsWithChildren<MessageStateProps>): ReactNode {
   const colors = useColors();
   useAnnouncement(title);
   return (
     <ScrollView
-      alwaysBounceVertical={false}
+      alwaysBounceVertical={onRefresh !== undefined}
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
