@@ -151,6 +151,7 @@ ROUTES = {
     "POST /memorials/{memorial_id}/card-links": Route(VIEWERS, {"paperSize": "a4"}),
     "GET /memorials/{memorial_id}/card.pdf": Route(VIEWERS, query=CARD_SIGNATURE),
     "POST /memorials/{memorial_id}/export-links": Route(OWNER, {"sendMail": True}),
+    "GET /memorials/{memorial_id}/export-size": Route(OWNER),
     "GET /memorials/{memorial_id}/export": Route(OWNER),
     "GET /exports/{token}": Route(OWNER),
     # Shop. The address, the cart item and the order belong to the memorial's owner.

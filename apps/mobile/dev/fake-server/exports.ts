@@ -14,7 +14,8 @@ export class FakeExports {
   }
 
   readonly handlers: Handlers = {
-    create_export_link: () => ({ ...this.createLink('memorial.zip'), bytes: this.archiveBytes }),
+    get_export_size: () => ({ bytes: this.archiveBytes }),
+    create_export_link: () => this.createLink('memorial.zip'),
     create_card_link: () => this.createLink('card.pdf'),
   };
 }

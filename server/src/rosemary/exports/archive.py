@@ -33,11 +33,15 @@ class Archive:
     file_name: str
     stream: ZipStream
 
+    @property
+    def byte_count(self) -> int:
+        return len(self.stream)
+
     def build_response(self) -> StreamingResponse:
         headers = {
             "Content-Disposition": f'attachment; filename="{self.file_name}"',
             # With it, a client shows progress and detects a download that was cut short.
-            "Content-Length": str(len(self.stream)),
+            "Content-Length": str(self.byte_count),
             "Cache-Control": "no-store",
         }
         return StreamingResponse(self.stream, headers=headers, media_type="application/zip")

@@ -14,7 +14,7 @@ from rosemary.core.mail import Mail, MailLink
 from rosemary.core.settings import Settings
 from rosemary.exports.archive import Archive
 from rosemary.exports.models import ExportLink
-from rosemary.exports.schemas import ExportLinkResponse
+from rosemary.exports.schemas import DownloadLinkResponse
 from rosemary.memorials.models import Memorial
 
 LINK_LIFETIME = timedelta(days=7)
@@ -25,7 +25,9 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def create_link(session: AsyncSession, memorial: Memorial, archive: Archive) -> ExportLinkResponse:
+def create_link(
+    session: AsyncSession, memorial: Memorial, archive: Archive
+) -> DownloadLinkResponse:
     token = secrets.token_hex(TOKEN_BYTE_COUNT)
     link = ExportLink(
         token_hash=hash_token(token),
@@ -34,11 +36,10 @@ def create_link(session: AsyncSession, memorial: Memorial, archive: Archive) -> 
         expires_at=get_current_time() + LINK_LIFETIME,
     )
     session.add(link)
-    return ExportLinkResponse(
+    return DownloadLinkResponse(
         url=f"/exports/{token}",
         file_name=archive.file_name,
         expires_at=link.expires_at,
-        bytes=len(archive.stream),
     )
 
 
@@ -55,7 +56,7 @@ def format_size(byte_count: int) -> str:
 
 
 def build_link_mail(
-    settings: Settings, memorial: Memorial, owner: User, link: ExportLinkResponse
+    settings: Settings, memorial: Memorial, owner: User, link: DownloadLinkResponse, byte_count: int
 ) -> Mail:
     return Mail(
         recipient=owner.email,
@@ -64,7 +65,7 @@ def build_link_mail(
         paragraphs=[
             f"It holds the story, photos, videos, recordings and tributes of {memorial.full_name}, "
             "and opens without Rosemary or the internet.",
-            f"The download is about {format_size(link.bytes)}. It is easiest on a computer.",
+            f"The download is about {format_size(byte_count)}. It is easiest on a computer.",
         ],
         link=MailLink(label="Download the memorial", url=settings.app_origin + link.url),
         footnote=f"The link works for {LINK_LIFETIME.days} days, for anyone who has it.",

@@ -16,20 +16,30 @@ from rosemary.core.tasks import enqueue_mail
 from rosemary.core.transactions import open_transaction
 from rosemary.exports import card_routes, links
 from rosemary.exports.archive import load_archive
-from rosemary.exports.schemas import ExportLinkCreate, ExportLinkResponse
+from rosemary.exports.schemas import DownloadLinkResponse, ExportLinkCreate, ExportSizeResponse
 from rosemary.memorials.access import Permission, lock_memorial
 
 router = APIRouter(tags=["exports"])
 router.include_router(card_routes.router)
 
 EXPORTS_PER_USER = RateLimit("exports", 60, timedelta(hours=1))
+SIZE_REQUESTS_PER_USER = RateLimit("export_sizes", 600, timedelta(hours=1))
 
 
-async def authenticate_export(context: AppContext, token: str) -> User:
+async def authenticate_export(context: AppContext, token: str, limit: RateLimit) -> User:
     async with open_transaction(context) as session:
         user = await authenticate_token(session, context.settings, token)
-        await count_attempt(session, EXPORTS_PER_USER, user.id)
+        await count_attempt(session, limit, user.id)
         return user
+
+
+@router.get("/memorials/{memorial_id}/export-size")
+async def get_export_size(
+    memorial_id: UUID, token: BearerToken, context: Context
+) -> ExportSizeResponse:
+    user = await authenticate_export(context, token, SIZE_REQUESTS_PER_USER)
+    archive = await load_archive(context, memorial_id, user.id)
+    return ExportSizeResponse(bytes=archive.byte_count)
 
 
 @router.post("/memorials/{memorial_id}/export-links", status_code=201)
@@ -39,20 +49,21 @@ async def create_export_link(
     token: BearerToken,
     context: Context,
     background_tasks: BackgroundTasks,
-) -> ExportLinkResponse:
-    user = await authenticate_export(context, token)
+) -> DownloadLinkResponse:
+    user = await authenticate_export(context, token, EXPORTS_PER_USER)
     archive = await load_archive(context, memorial_id, user.id)
     async with open_transaction(context, background_tasks) as session:
         memorial = await lock_memorial(session, memorial_id, user.id, Permission.MANAGE)
         link = links.create_link(session, memorial, archive)
         if body.send_mail:
-            enqueue_mail(session, links.build_link_mail(context.settings, memorial, user, link))
+            mail = links.build_link_mail(context.settings, memorial, user, link, archive.byte_count)
+            enqueue_mail(session, mail)
     return link
 
 
 @router.get("/memorials/{memorial_id}/export", include_in_schema=False)
 async def download_export(memorial_id: UUID, token: BearerToken, context: Context) -> Response:
-    user = await authenticate_export(context, token)
+    user = await authenticate_export(context, token, EXPORTS_PER_USER)
     return (await load_archive(context, memorial_id, user.id)).build_response()
 
 

@@ -25,5 +25,5 @@ class DownloadLinkResponse(ApiModel):
     expires_at: datetime
 
 
-class ExportLinkResponse(DownloadLinkResponse):
+class ExportSizeResponse(ApiModel):
     bytes: int

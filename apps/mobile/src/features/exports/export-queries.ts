@@ -8,18 +8,16 @@ import type { Schemas } from '../../infrastructure/api/types';
 function createExportLink(
   memorialId: string,
   body: Schemas['ExportLinkCreate'] = {},
-): Promise<Schemas['ExportLinkResponse']> {
+): Promise<Schemas['DownloadLinkResponse']> {
   const params = { path: { memorial_id: memorialId } };
   return callApi((api) => api.POST('/memorials/{memorial_id}/export-links', { params, body }));
 }
 
-/** The archive's size in bytes. Export requests are rate-limited, so it is fetched once a visit. */
-export function useExportSize(memorialId: string): UseQueryResult<number> {
+export function useExportSize(memorialId: string): UseQueryResult<Schemas['ExportSizeResponse']> {
+  const params = { path: { memorial_id: memorialId } };
   return useQuery({
-    queryKey: ['export-size', memorialId],
-    queryFn: async () => (await createExportLink(memorialId)).bytes,
-    staleTime: 'static',
-    gcTime: 0,
+    queryKey: ['memorial', memorialId, 'export-size'],
+    queryFn: () => callApi((api) => api.GET('/memorials/{memorial_id}/export-size', { params })),
   });
 }
 

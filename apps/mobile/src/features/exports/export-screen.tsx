@@ -55,7 +55,7 @@ function ExportContent({
 
   return (
     <QueryView query={sizeQuery} skeleton={<BannerScreenSkeleton />}>
-      {(bytes) => (
+      {({ bytes }) => (
         <>
           <ScreenScrollView>
             <MemorialBanner memorial={memorial} />
