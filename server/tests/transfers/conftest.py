@@ -1,4 +1,10 @@
+from datetime import timedelta
+
 import pytest
+import time_machine
+
+from rosemary.core.database import get_current_time
+from rosemary.transfers.tasks import advance_pending_claims
 
 
 @pytest.fixture
@@ -19,6 +25,12 @@ def create_offer(client, memorial_path, owner):
         return await client.put(path, json=body, headers=sender.headers)
 
     return create_offer
+
+
+@pytest.fixture
+async def recipient(member, create_offer):
+    (await create_offer(member)).raise_for_status()
+    return member
 
 
 @pytest.fixture
@@ -80,3 +92,22 @@ def list_transfers(client):
         return (await client.get("/transfers", headers=user.headers)).json()["items"]
 
     return list_transfers
+
+
+@pytest.fixture
+def advance_claims(context):
+    """Return a function that runs the periodic job after the given time has passed."""
+
+    async def advance_claims(**elapsed_time):
+        with time_machine.travel(get_current_time() + timedelta(**elapsed_time)):
+            await advance_pending_claims(context)
+
+    return advance_claims
+
+
+@pytest.fixture
+async def successor_invite(private_memorial, user, create_accepted_invite, nominate_successor):
+    """Nominate `user`, and return their accepted invite."""
+    invite = await create_accepted_invite(private_memorial, user)
+    (await nominate_successor(user)).raise_for_status()
+    return invite

@@ -26,7 +26,7 @@ export class FakeDeletion {
 
   private buildPreview(memorial: StoredMemorial): Schemas['MemorialDeletionPreview'] {
     const plaqueCount = this.plaqueCountByMemorialId.get(memorial.id) ?? 0;
-    return { ...memorial, plaqueCount, successorName: null };
+    return { ...memorial, plaqueCount, successorName: null, offerRecipientName: null };
   }
 
   readonly handlers: Handlers = {

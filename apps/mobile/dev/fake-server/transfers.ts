@@ -62,7 +62,7 @@ export class FakeTransfers {
         recipient,
         owner: requireItem(this.accounts.users, memorial.ownerId),
         isIncoming: recipient.id === userId,
-        isOwnerAccountClosed: this.accounts.purgeAtByUserId.has(memorial.ownerId),
+        purgeAt: this.accounts.purgeAtByUserId.get(memorial.ownerId) ?? null,
       };
     });
   }
@@ -89,6 +89,7 @@ export class FakeTransfers {
       const memorial = requireItem(this.memorials.items, path.memorial_id);
       memorial.roleByUserId[memorial.ownerId] = 'editor';
       memorial.ownerId = requireUser(user).id;
+      memorial.deletedAt = null;
       this.offerByMemorialId.delete(memorial.id);
       this.successionByMemorialId.delete(memorial.id);
     },

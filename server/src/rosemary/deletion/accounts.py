@@ -14,15 +14,15 @@ from rosemary.core.database import get_current_time
 from rosemary.core.rate_limits import count_attempt
 from rosemary.core.settings import Settings
 from rosemary.core.tasks import enqueue_mail
-from rosemary.deletion.mail import build_closure_confirmation, build_successor_notice
+from rosemary.deletion.mail import build_closure_confirmation
 from rosemary.deletion.memorials import (
     DELETIONS_PER_RESOURCE,
     build_memorial_preview,
-    find_successor,
     mark_memorial_deleted,
     mark_memorial_restored,
 )
 from rosemary.deletion.schemas import AccountDeletionPreview
+from rosemary.deletion.transfer_notices import enqueue_transfer_notices
 from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial
 from rosemary.subscriptions.entitlement import get_effective_status
 
@@ -63,9 +63,7 @@ async def delete_owned_memorials(
     for memorial in await lock_owned_memorials(session, owner_id, Memorial.deleted_at.is_(None)):
         memorial.deleted_with_account = True
         await mark_memorial_deleted(session, settings, memorial, deleted_at)
-        successor = await find_successor(session, memorial.id)
-        if successor is not None and memorial.taken_down_at is None:
-            enqueue_mail(session, build_successor_notice(successor, memorial, purge_at))
+        await enqueue_transfer_notices(session, memorial, purge_at)
 
 
 async def close_account(session: AsyncSession, settings: Settings, user: User) -> datetime:

@@ -64,6 +64,21 @@ def build_successor_notice(successor: User, memorial: Memorial, purge_at: dateti
     )
 
 
+def build_offer_recipient_notice(recipient: User, memorial: Memorial, purge_at: datetime) -> Mail:
+    return Mail(
+        recipient=recipient.email,
+        subject=f"The memorial for {memorial.full_name} is waiting for your answer",
+        heading="You can keep this memorial going",
+        paragraphs=[
+            f"The memorial for {memorial.full_name} was offered to you. Its owner’s account has "
+            "since been closed, so the memorial is offline and will be erased on "
+            f"{format_purge_date(purge_at)}.",
+            "To keep it, open Rosemary before that day and accept the offer on Home. It comes "
+            "back online at once, and costs nothing.",
+        ],
+    )
+
+
 def build_account_mail(user: User, purge_at: datetime, subject: str, heading: str) -> Mail:
     paragraphs = [
         "Your account is closed and your memorials are offline. On "

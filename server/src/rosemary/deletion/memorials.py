@@ -20,7 +20,7 @@ from rosemary.memorials.access import Permission, lock_memorial
 from rosemary.memorials.models import Memorial, MemorialMember
 from rosemary.memorials.responses import build_memorial_summary
 from rosemary.memorials.schemas import MemorialIdentity
-from rosemary.memorials.succession import Succession
+from rosemary.memorials.succession import Succession, TransferOffer
 from rosemary.memorials.versions import increment_content_version
 from rosemary.orders.memorial_orders import (
     cancel_memorial_orders,
@@ -41,14 +41,25 @@ async def find_successor(session: AsyncSession, memorial_id: UUID) -> User | Non
     return successors.one_or_none()
 
 
+async def find_offer_recipient(session: AsyncSession, memorial_id: UUID) -> User | None:
+    recipients = await session.scalars(
+        select(User)
+        .join(TransferOffer, TransferOffer.recipient_id == User.id)
+        .where(TransferOffer.memorial_id == memorial_id, User.deleted_at.is_(None))
+    )
+    return recipients.one_or_none()
+
+
 async def build_memorial_preview(
     session: AsyncSession, settings: Settings, memorial: Memorial
 ) -> MemorialDeletionPreview:
     successor = await find_successor(session, memorial.id)
+    recipient = await find_offer_recipient(session, memorial.id)
     return MemorialDeletionPreview(
         **dict(build_memorial_summary(settings, memorial, memorial.owner_id)),
         plaque_count=await count_memorial_plaques(session, memorial.id),
         successor_name=successor.display_name if successor else None,
+        offer_recipient_name=recipient.display_name if recipient else None,
     )
 
 

@@ -16,6 +16,7 @@ from rosemary.core.storage import enqueue_file_deletion
 from rosemary.core.tasks import SEND_MAIL_JOB
 from rosemary.deletion.accounts import delete_owned_memorials
 from rosemary.invites.membership import delete_user_invites
+from rosemary.invites.successor_loss import enqueue_successor_loss_mail
 from rosemary.memorials.models import Memorial
 from rosemary.memorials.name_index import replace_token_rows
 from rosemary.memorials.succession import Succession
@@ -62,6 +63,7 @@ async def purge_account(session: AsyncSession, settings: Settings, user_id: UUID
     await delete_owned_memorials(session, settings, user_id, get_current_time())
     if await session.scalar(select(exists().where(Memorial.owner_id == user_id))):
         return
+    await enqueue_successor_loss_mail(session, Succession.successor_id == user_id)
     await delete_user_comments(session, user_id)
     await anonymize_user_orders(session, user_id)
     # An unverified address may be someone else's, and so may the invites and mail to it.

@@ -4,20 +4,15 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import TypeVar
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.closure import RECOVERY_PERIOD
 from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
 from rosemary.core.tasks import enqueue_mail
-from rosemary.deletion.mail import (
-    build_account_purge_warning,
-    build_memorial_purge_warning,
-    build_successor_notice,
-)
-from rosemary.deletion.memorials import find_successor
-from rosemary.deletion.purge import PURGE_IS_POSTPONED
+from rosemary.deletion.mail import build_account_purge_warning, build_memorial_purge_warning
+from rosemary.deletion.transfer_notices import enqueue_transfer_notices
 from rosemary.memorials.models import Memorial
 
 WARNING_PERIOD = timedelta(days=7)
@@ -48,10 +43,8 @@ async def enqueue_memorial_warnings(session: AsyncSession) -> None:
         if not memorial.deleted_with_account:
             owner = await session.get_one(User, memorial.owner_id)
             enqueue_mail(session, build_memorial_purge_warning(owner, memorial, purge_at))
-        elif successor := await find_successor(session, memorial.id):
-            postponement_query = select(PURGE_IS_POSTPONED).where(Memorial.id == memorial.id)
-            if memorial.taken_down_at is None and not await session.scalar(postponement_query):
-                enqueue_mail(session, build_successor_notice(successor, memorial, purge_at))
+        else:
+            await enqueue_transfer_notices(session, memorial, purge_at)
 
 
 async def enqueue_account_warnings(session: AsyncSession) -> None:

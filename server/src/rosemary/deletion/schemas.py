@@ -11,6 +11,7 @@ from rosemary.memorials.schemas import MemorialSummary
 class MemorialDeletionPreview(MemorialSummary):
     plaque_count: int = Field(description="Plaques that were paid for and not cancelled.")
     successor_name: str | None
+    offer_recipient_name: str | None
 
 
 class DeletedMemorial(MemorialSummary):

@@ -12,10 +12,11 @@ from rosemary.memorials.models import Memorial
 
 
 async def notify_invite_change(session: AsyncSession, invite: Invite) -> None:
-    """Refresh the owner's list of invites and the recipient's pending invites."""
+    """Refresh the owner's invites and transfers, and the recipient's pending invites."""
     memorial = await session.get_one(Memorial, invite.memorial_id)
-    memorial_event = LiveEvent(resource="memorial", id=memorial.id)
-    enqueue_event(session, build_user_topic(memorial.owner_id), memorial_event)
+    owner_topic = build_user_topic(memorial.owner_id)
+    enqueue_event(session, owner_topic, LiveEvent(resource="memorial", id=memorial.id))
+    enqueue_event(session, owner_topic, LiveEvent(resource="transfers"))
     recipient_query = select(User.id).where(User.email == invite.email, User.email_verified)
     if recipient_id := await session.scalar(recipient_query):
         enqueue_event(session, build_user_topic(recipient_id), LiveEvent(resource="invites"))

@@ -16,8 +16,10 @@ from rosemary.invites.events import notify_invite_change
 from rosemary.invites.membership import grant_membership, revoke_invite
 from rosemary.invites.models import Invite, InviteStatus
 from rosemary.invites.queries import build_token_filter, lock_invite
+from rosemary.invites.successor_loss import enqueue_successor_loss_mail
 from rosemary.memorials.access import Permission, lock_memorial, require_permission
 from rosemary.memorials.models import Memorial
+from rosemary.memorials.succession import Succession
 
 
 async def lock_received_invite(session: AsyncSession, token: str, user: User) -> Invite:
@@ -49,8 +51,17 @@ async def accept_invite(session: AsyncSession, token: str, user: User) -> Invite
     return invite
 
 
+async def revoke_own_invite(session: AsyncSession, invite: Invite) -> None:
+    await enqueue_successor_loss_mail(
+        session,
+        Succession.memorial_id == invite.memorial_id,
+        Succession.successor_id == invite.user_id,
+    )
+    await revoke_invite(session, invite)
+
+
 async def decline_invite(session: AsyncSession, token: str, user: User) -> None:
-    await revoke_invite(session, await lock_received_invite(session, token, user))
+    await revoke_own_invite(session, await lock_received_invite(session, token, user))
 
 
 async def leave_memorial(session: AsyncSession, memorial_id: UUID, user_id: UUID) -> None:
@@ -59,4 +70,4 @@ async def leave_memorial(session: AsyncSession, memorial_id: UUID, user_id: UUID
         raise OwnerCannotLeaveError(f"User {user_id} owns memorial {memorial_id}.")
     query = select(Invite).filter_by(memorial_id=memorial_id, user_id=user_id)
     if invite := await session.scalar(query):
-        await revoke_invite(session, invite)
+        await revoke_own_invite(session, invite)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.models import User
@@ -15,10 +15,9 @@ from rosemary.core.signing import create_signature
 from rosemary.core.tasks import enqueue_mail
 from rosemary.memorials.access import Permission, require_permission
 from rosemary.memorials.models import Memorial
-from rosemary.memorials.succession import CLAIM_WAITING_PERIOD
+from rosemary.memorials.succession import CLAIM_WAITING_PERIOD, MEMORIAL_IS_TRANSFERABLE, Succession
 from rosemary.transfers import mail
 from rosemary.transfers.errors import NotSuccessorError
-from rosemary.transfers.models import Succession
 from rosemary.transfers.ownership import (
     TRANSFER_REQUESTS_PER_MEMBER,
     change_owner,
@@ -27,11 +26,6 @@ from rosemary.transfers.ownership import (
 
 REMINDER_DELAYS = (timedelta(days=7), timedelta(days=21), timedelta(days=28))
 DECLINE_SIGNATURE_PURPOSE = "decline_claim"
-# Unlike a deliberate deletion, closing the owner's account leaves a memorial to its successor.
-MEMORIAL_IS_CLAIMABLE = and_(
-    Memorial.taken_down_at.is_(None),
-    or_(Memorial.deleted_at.is_(None), Memorial.deleted_with_account),
-)
 
 
 @dataclass(frozen=True)
@@ -46,7 +40,7 @@ class LockedSuccession:
 async def lock_succession(session: AsyncSession, memorial_id: UUID) -> LockedSuccession | None:
     """Lock the memorial's row, even if it is offline, and return its succession, if any."""
     result = await session.execute(
-        select(Memorial, MEMORIAL_IS_CLAIMABLE)
+        select(Memorial, MEMORIAL_IS_TRANSFERABLE)
         .where(Memorial.id == memorial_id)
         .with_for_update(key_share=True)
     )
@@ -124,7 +118,6 @@ async def advance_claim(session: AsyncSession, settings: Settings, memorial_id: 
         cancel_claim(session, locked)
         enqueue_mail(session, mail.build_claim_cancelled_mail(locked.memorial, locked.successor))
     elif elapsed_time >= CLAIM_WAITING_PERIOD:
-        locked.memorial.clear_deletion()
         await change_owner(session, locked.memorial, locked.successor.id)
     elif due_reminder_count > locked.succession.reminder_count:
         locked.succession.reminder_count = due_reminder_count

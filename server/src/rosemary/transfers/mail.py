@@ -27,13 +27,18 @@ def build_offer_mail(memorial: Memorial, owner: User, recipient: User) -> Mail:
 
 
 def build_offer_declined_mail(memorial: Memorial, owner: User, recipient: User) -> Mail:
+    consequence = (
+        "To keep it or to offer it to someone else, sign in to the app and restore your account."
+        if owner.deleted_at
+        else "Nothing has changed, and you can offer it to someone else."
+    )
     return Mail(
         recipient=owner.email,
-        subject=f"The memorial for {memorial.full_name} stays with you",
-        heading="The memorial stays with you",
+        subject=f"Your offer of the memorial for {memorial.full_name}",
+        heading="Your offer was declined",
         paragraphs=[
             f"{recipient.display_name} has declined to take over the memorial for "
-            f"{memorial.full_name}. Nothing has changed, and you can offer it to someone else."
+            f"{memorial.full_name}. {consequence}"
         ],
     )
 

@@ -8,9 +8,9 @@ from rosemary.accounts.models import User
 from rosemary.core.rate_limits import count_attempt
 from rosemary.core.tasks import enqueue_mail
 from rosemary.memorials.models import Memorial
+from rosemary.memorials.succession import Succession
 from rosemary.transfers import mail
 from rosemary.transfers.claims import decline_claim
-from rosemary.transfers.models import Succession
 from rosemary.transfers.ownership import (
     TRANSFER_REQUESTS_PER_MEMBER,
     load_invited_member,

@@ -13,10 +13,10 @@ from rosemary.core.tasks import enqueue_mail
 from rosemary.invites.events import notify_membership_change
 from rosemary.invites.membership import replace_owner_invite
 from rosemary.memorials.models import MemberRole, Memorial, MemorialMember
+from rosemary.memorials.succession import Succession, TransferOffer
 from rosemary.memorials.versions import increment_content_version
 from rosemary.transfers import mail
 from rosemary.transfers.errors import RecipientNotMemberError
-from rosemary.transfers.models import Succession, TransferOffer
 
 # Each offer, nomination and claim sends a mail.
 TRANSFER_REQUESTS_PER_MEMBER = RateLimit("transfer_requests", 10, timedelta(days=1))
@@ -63,6 +63,8 @@ async def change_owner(session: AsyncSession, memorial: Memorial, new_owner_id: 
         )
         session.add(MemorialMember(memorial_id=memorial.id, user_id=user.id, role=role))
     memorial.owner_id = new_owner.id
+    # The memorial is offline if the former owner closed their account.
+    memorial.clear_deletion()
     await replace_owner_invite(session, memorial.id, former_owner, new_owner)
     await increment_content_version(session, memorial.id)
 

@@ -5,15 +5,19 @@ from uuid import UUID
 from sqlalchemy import null, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.accounts.closure import RECOVERY_PERIOD
 from rosemary.accounts.models import User
 from rosemary.core.errors import ForbiddenError
 from rosemary.core.settings import Settings
 from rosemary.memorials.access import MemorialAccess
-from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial, MemorialMember
+from rosemary.memorials.models import Memorial, MemorialMember
 from rosemary.memorials.responses import build_memorial_summary
-from rosemary.memorials.succession import CLAIM_WAITING_PERIOD
-from rosemary.transfers.claims import MEMORIAL_IS_CLAIMABLE
-from rosemary.transfers.models import Succession, TransferOffer
+from rosemary.memorials.succession import (
+    CLAIM_WAITING_PERIOD,
+    MEMORIAL_IS_TRANSFERABLE,
+    Succession,
+    TransferOffer,
+)
 from rosemary.transfers.schemas import (
     MemberResponse,
     OwnershipResponse,
@@ -57,19 +61,17 @@ async def list_transfers(
     memorials = (
         select(Memorial)
         .join_from(Memorial, MemorialMember)
-        .where(MemorialMember.user_id == user_id)
+        .where(MemorialMember.user_id == user_id, MEMORIAL_IS_TRANSFERABLE)
         .order_by(Memorial.created_at.desc())
     )
     offers = (
         memorials.add_columns(TransferOffer.recipient_id, null())
         .join(TransferOffer, TransferOffer.memorial_id == Memorial.id)
-        .where(MEMORIAL_IS_AVAILABLE)
         .where(or_(Memorial.owner_id == user_id, TransferOffer.recipient_id == user_id))
     )
     successions = (
         memorials.add_columns(Succession.successor_id, Succession.claimed_at)
         .join(Succession, Succession.memorial_id == Memorial.id)
-        .where(MEMORIAL_IS_CLAIMABLE)
         .where(or_(Memorial.owner_id == user_id, Succession.successor_id == user_id))
     )
     items = []
@@ -90,7 +92,7 @@ async def list_transfers(
                     owner=await load_member(session, memorial.owner_id),
                     recipient=await load_member(session, recipient_id),
                     is_incoming=recipient_id == user_id,
-                    is_owner_account_closed=memorial.deleted_with_account,
+                    purge_at=memorial.deleted_at + RECOVERY_PERIOD if memorial.deleted_at else None,
                     claim_completes_at=claimed_at + CLAIM_WAITING_PERIOD if claimed_at else None,
                 )
             )

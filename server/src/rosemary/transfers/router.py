@@ -51,16 +51,14 @@ async def cancel_transfer_offer(
 async def accept_transfer_offer(
     memorial_id: UUID, user: VerifiedUser, session: DatabaseSession
 ) -> None:
-    memorial = await lock_memorial(session, memorial_id, user.id, Permission.VIEW)
-    await offers.accept_offer(session, memorial, user)
+    await offers.accept_offer(session, memorial_id, user)
 
 
 @router.post("/memorials/{memorial_id}/transfer-offer/decline", status_code=204)
 async def decline_transfer_offer(
     memorial_id: UUID, user: VerifiedUser, session: DatabaseSession
 ) -> None:
-    memorial = await lock_memorial(session, memorial_id, user.id, Permission.VIEW)
-    await offers.decline_offer(session, memorial, user)
+    await offers.decline_offer(session, memorial_id, user)
 
 
 @router.put("/memorials/{memorial_id}/successor", status_code=204)

@@ -49,7 +49,8 @@ class TransferListItem(ApiModel):
     owner: MemberResponse
     recipient: MemberResponse
     is_incoming: bool = Field(description="True if the caller is `recipient`, false if `owner`.")
-    is_owner_account_closed: bool = Field(
-        description="The memorial cannot be opened, and is purged unless it is claimed."
+    purge_at: datetime | None = Field(
+        description="Set if the memorial is offline because the owner's account is closed. "
+        "A pending claim postpones the purge beyond this time."
     )
     claim_completes_at: datetime | None

@@ -7,8 +7,8 @@ from sqlalchemy import select
 from rosemary.core.context import AppContext
 from rosemary.core.jobs import JobDefinition, enqueue_job, register_job, register_periodic_job
 from rosemary.core.transactions import open_transaction
+from rosemary.memorials.succession import Succession
 from rosemary.transfers import claims
-from rosemary.transfers.models import Succession
 
 
 class PendingClaim(BaseModel):

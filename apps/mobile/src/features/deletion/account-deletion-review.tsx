@@ -44,6 +44,11 @@ export function AccountDeletionReview({
           <ListCard key={memorial.id}>
             <MemorialStatusRow memorial={memorial}>
               <PlaqueWarning plaqueCount={memorial.plaqueCount} />
+              {memorial.offerRecipientName !== null && (
+                <Text variant="caption" color="textSecondary">
+                  {`Your offer to ${memorial.offerRecipientName} stays open. If they accept within 30 days, it comes back online.`}
+                </Text>
+              )}
               {memorial.successorName !== null && (
                 <Text variant="caption" color="textSecondary">
                   {`We’ll email your successor, ${memorial.successorName}, who can ask to take it over.`}

@@ -11,6 +11,7 @@ import {
   declineOffer,
   startClaim,
   withdrawClaim,
+  type Member,
   type Transfer,
 } from './ownership-queries';
 
@@ -21,7 +22,11 @@ export function IncomingTransferCard({ transfer }: { transfer: Transfer }): Reac
   return <ClaimCard {...transfer} claimCompletesAt={transfer.claimCompletesAt} />;
 }
 
-function IncomingOfferCard({ memorial, owner }: Transfer): ReactNode {
+function describePurge(owner: Member, purgeAt: string): string {
+  return `${owner.displayName}’s account has been closed, so the memorial is offline. It will be erased on ${formatTimestampDate(purgeAt)}`;
+}
+
+function IncomingOfferCard({ memorial, owner, purgeAt }: Transfer): ReactNode {
   async function handleAccept(): Promise<void> {
     await acceptOffer(memorial.id);
     playSuccessHaptic();
@@ -31,8 +36,11 @@ function IncomingOfferCard({ memorial, owner }: Transfer): ReactNode {
   async function confirmDecline(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Decline the offer?',
-      message: `The memorial stays with ${owner.displayName}, and we’ll let them know. You can still visit it.`,
+      message: purgeAt
+        ? `${describePurge(owner, purgeAt)}, and any plaques will stop working for good.`
+        : `The memorial stays with ${owner.displayName}, and we’ll let them know. You can still visit it.`,
       confirmLabel: 'Decline the offer',
+      isDestructive: purgeAt !== null,
     });
     if (isConfirmed) await declineOffer(memorial.id);
   }
@@ -41,7 +49,11 @@ function IncomingOfferCard({ memorial, owner }: Transfer): ReactNode {
     <OwnershipCard
       overline="An offer for you"
       title="Will you look after this memorial?"
-      message={`${owner.displayName} would like you to be its owner. You’d decide who can see it and which tributes appear. It costs nothing, and its story, photos and QR code stay as they are.`}
+      message={
+        purgeAt
+          ? `${describePurge(owner, purgeAt)} unless you accept. Accepting costs nothing and brings it back at once.`
+          : `${owner.displayName} would like you to be its owner. You’d decide who can see it and which tributes appear. It costs nothing, and its story, photos and QR code stay as they are.`
+      }
       memberName={owner.displayName}
     >
       <Button label="Decline" variant="secondary" onPress={() => runAction(confirmDecline)} />
@@ -50,7 +62,7 @@ function IncomingOfferCard({ memorial, owner }: Transfer): ReactNode {
   );
 }
 
-function NominationCard({ memorial, owner, isOwnerAccountClosed }: Transfer): ReactNode {
+function NominationCard({ memorial, owner, purgeAt }: Transfer): ReactNode {
   async function confirmClaim(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Ask to take over?',
@@ -64,37 +76,42 @@ function NominationCard({ memorial, owner, isOwnerAccountClosed }: Transfer): Re
   return (
     <OwnershipCard
       overline="Entrusted to you"
-      title={isOwnerAccountClosed ? 'You can keep this memorial going' : 'You are the successor'}
+      title={purgeAt ? 'You can keep this memorial going' : 'You are the successor'}
       message={
-        isOwnerAccountClosed
-          ? `${owner.displayName}’s account has been closed, so the memorial is offline. It will soon be erased unless you ask to take it over.`
+        purgeAt
+          ? `${describePurge(owner, purgeAt)} unless you ask to take it over.`
           : `${owner.displayName} chose you to look after this memorial if one day they can’t. There’s nothing to do until then.`
       }
       memberName={owner.displayName}
     >
       <Button
         label="Ask to take over"
-        variant={isOwnerAccountClosed ? 'primary' : 'secondary'}
+        variant={purgeAt ? 'primary' : 'secondary'}
         onPress={() => runAction(confirmClaim)}
       />
     </OwnershipCard>
   );
 }
 
+function describeWithdrawal(purgeAt: string | null): string {
+  if (!purgeAt) return 'You stay the successor. If you ask again, the 30 days start again.';
+  const purgeDay =
+    Date.parse(purgeAt) > Date.now() ? `on ${formatTimestampDate(purgeAt)}` : 'today';
+  return `Without your request, the memorial will be erased for good ${purgeDay}.`;
+}
+
 function ClaimCard({
   memorial,
   owner,
-  isOwnerAccountClosed,
+  purgeAt,
   claimCompletesAt,
 }: Transfer & { claimCompletesAt: string }): ReactNode {
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Withdraw your request?',
-      message: isOwnerAccountClosed
-        ? 'Without your request, the memorial will be erased for good, perhaps as soon as today.'
-        : 'You stay the successor. If you ask again, the 30 days start again.',
+      message: describeWithdrawal(purgeAt),
       confirmLabel: 'Withdraw',
-      isDestructive: isOwnerAccountClosed,
+      isDestructive: purgeAt !== null,
     });
     if (isConfirmed) await withdrawClaim(memorial.id);
   }
@@ -104,7 +121,7 @@ function ClaimCard({
       overline="Request sent"
       title={`It becomes yours on ${formatTimestampDate(claimCompletesAt)}`}
       message={
-        isOwnerAccountClosed
+        purgeAt
           ? `It comes back online that day, unless ${owner.displayName} says no. Nothing is erased while you wait.`
           : `${owner.displayName} can say no until then. There’s nothing more for you to do.`
       }

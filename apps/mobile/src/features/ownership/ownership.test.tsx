@@ -137,11 +137,22 @@ describe('succession', () => {
 
     expect(await screen.findByText('Your successor')).toBeVisible();
   });
+});
 
-  test('the successor claims the offline memorial of a closed account from Home', async () => {
+describe('after the owner closed their account', () => {
+  beforeEach(() => {
     fakeServer.transfers.nominateSuccessor(memorial.id, member.id);
-    fakeServer.accounts.purgeAtByUserId.set(owner.id, '2031-02-08T12:00:00Z');
-    memorial.deletedAt = '2031-01-09T12:00:00Z';
+    fakeServer.accounts.purgeAtByUserId.set(owner.id, '2091-02-08T12:00:00Z');
+    memorial.deletedAt = '2091-01-09T12:00:00Z';
+  });
+
+  test('Home gives the purge date', async () => {
+    await renderApp({ user: member });
+
+    expect(await screen.findByText(/will be erased on 8 February 2091/)).toBeVisible();
+  });
+
+  test('the successor claims from Home', async () => {
     await renderApp({ user: member });
 
     await pressButton('Keep the memorial');
@@ -149,5 +160,28 @@ describe('succession', () => {
     await pressButton('Send the request');
 
     expect(await screen.findByText(/Nothing is erased while you wait/)).toBeVisible();
+  });
+
+  test('the recipient accepts an open offer from Home', async () => {
+    fakeServer.transfers.createOffer(memorial.id, member.id);
+    await renderApp({ user: member });
+
+    await pressButton('Keep the memorial');
+    await pressButton('Accept');
+
+    expect(await screen.findByText('Name a successor')).toBeVisible();
+  });
+
+  test.each([
+    ['2091-02-08T12:00:00Z', /erased for good on 8 February 2091/],
+    ['2020-02-08T12:00:00Z', /erased for good today/],
+  ])('withdrawing warns of the purge that is due at %s', async (purgeAt, expectedWarning) => {
+    fakeServer.accounts.purgeAtByUserId.set(owner.id, purgeAt);
+    createClaim();
+    await openOwnershipScreen(member);
+
+    await pressButton('Withdraw my request');
+
+    expect(await screen.findByText(expectedWarning)).toBeVisible();
   });
 });

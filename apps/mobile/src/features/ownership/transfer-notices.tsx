@@ -7,10 +7,16 @@ import { useTransfers, type Transfer } from './ownership-queries';
 
 /** Returns `undefined` for a transfer that needs no answer and is reachable from its memorial. */
 function describeTransfer(transfer: Transfer): { message: string; label: string } | undefined {
-  const { kind, owner, recipient, isIncoming, isOwnerAccountClosed, claimCompletesAt } = transfer;
+  const { kind, owner, recipient, isIncoming, purgeAt, claimCompletesAt } = transfer;
   const memorial = `memorial for ${transfer.memorial.fullName}`;
   const completionDate = claimCompletesAt && formatTimestampDate(claimCompletesAt);
 
+  if (kind !== 'claim' && purgeAt) {
+    return {
+      message: `${owner.displayName}’s account has been closed. The ${memorial} will be erased on ${formatTimestampDate(purgeAt)} unless you take it over.`,
+      label: 'Keep the memorial',
+    };
+  }
   if (kind === 'offer' && isIncoming) {
     return {
       message: `${owner.displayName} would like you to look after the ${memorial}.`,
@@ -23,16 +29,10 @@ function describeTransfer(transfer: Transfer): { message: string; label: string 
       label: 'See the request',
     };
   }
-  if (kind === 'claim' && isOwnerAccountClosed) {
+  if (kind === 'claim' && purgeAt) {
     return {
       message: `The ${memorial} comes back online, in your care, on ${completionDate}.`,
       label: 'See your request',
-    };
-  }
-  if (kind === 'nomination' && isOwnerAccountClosed) {
-    return {
-      message: `${owner.displayName}’s account has been closed. The ${memorial} will be erased unless you take it over.`,
-      label: 'Keep the memorial',
     };
   }
   return undefined;
@@ -40,18 +40,19 @@ function describeTransfer(transfer: Transfer): { message: string; label: string 
 
 export function TransferNotices(): ReactNode {
   const { data: transfers = [] } = useTransfers();
-  return transfers.map((transfer) => {
-    const description = describeTransfer(transfer);
-    const path = `/memorials/${transfer.memorial.id}/ownership`;
-    return (
-      description && (
-        <Notice
-          key={`${transfer.kind}:${transfer.memorial.id}`}
-          icon="ownership"
-          message={description.message}
-          action={{ label: description.label, onPress: () => router.navigate(path) }}
-        />
-      )
-    );
-  });
+  // A memorial can have both an offer and a succession, but gets one notice.
+  const descriptionByMemorialId = new Map(
+    transfers.flatMap((transfer) => {
+      const description = describeTransfer(transfer);
+      return description ? [[transfer.memorial.id, description] as const] : [];
+    }),
+  );
+  return [...descriptionByMemorialId].map(([id, { message, label }]) => (
+    <Notice
+      key={id}
+      icon="ownership"
+      message={message}
+      action={{ label, onPress: () => router.navigate(`/memorials/${id}/ownership`) }}
+    />
+  ));
 }
