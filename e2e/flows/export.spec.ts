@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { expect, test, type Locator } from '@playwright/test';
 
@@ -13,6 +12,8 @@ import {
   requestApi,
 } from '../support/api';
 import { openApp, pressButton } from '../support/app';
+import { expectNoAxeViolations } from '../support/axe';
+import { downloadArchive } from '../support/export';
 
 const TEXT = {
   bio: 'A midwife who never lost her nerve.',
@@ -61,16 +62,12 @@ test('a downloaded archive holds the whole memorial', async ({ page, context }, 
   const memorialId = await createMemorialWithContent(session, uploadPaths);
   const outputDirectory = testInfo.outputPath('archive');
 
-  await test.step('download and unzip', async () => {
+  const indexUrl = await test.step('download and unzip', async () => {
     await openApp(page, `/memorials/${memorialId}`, session);
     await pressButton(page, 'More');
     await pressButton(page, 'Download a copy');
     await expect(page.getByText('2 photos, 1 video, 1 recording')).toBeVisible();
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      pressButton(page, 'Download'),
-    ]);
-    execFileSync('python3', ['-m', 'zipfile', '--extract', await download.path(), outputDirectory]);
+    return downloadArchive(page, outputDirectory);
   });
 
   await test.step('the originals equal the uploads', async () => {
@@ -86,7 +83,7 @@ test('a downloaded archive holds the whole memorial', async ({ page, context }, 
 
   await test.step('index.html works offline', async () => {
     await context.setOffline(true);
-    await page.goto(pathToFileURL(path.join(outputDirectory, 'index.html')).href);
+    await page.goto(indexUrl);
     for (const text of Object.values(TEXT)) await expect(page.getByText(text)).toBeVisible();
 
     const photos = page.locator('a[href^="#photo-"] img');
@@ -98,6 +95,8 @@ test('a downloaded archive holds the whole memorial', async ({ page, context }, 
     await expectPlayback(page.locator('video'));
     await expectPlayback(page.locator('audio'));
   });
+
+  await test.step('index.html is accessible', () => expectNoAxeViolations(page));
 });
 
 test('the mailed link downloads the archive without a session', async ({ page, request }) => {
