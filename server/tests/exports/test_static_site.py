@@ -83,6 +83,20 @@ async def test_originals_and_pending_comments_are_left_out(
     assert b"Unpublished words" not in content
 
 
+async def test_comment_of_a_closed_account_is_left_out(
+    public_memorial, user, create_comment, close_account, export_site, tmp_path
+):
+    await create_comment(public_memorial, text="Published words")
+    await create_comment(public_memorial, author_id=user.id, text="Withdrawn words")
+    await close_account(user)
+
+    await export_site()
+
+    content = b"".join(read_files(tmp_path).values())
+    assert b"Published words" in content
+    assert b"Withdrawn words" not in content
+
+
 async def test_directory_with_files_is_refused(export_site, tmp_path):
     (tmp_path / "notes.txt").write_bytes(b"keep")
 

@@ -85,6 +85,15 @@ async def test_mail_leaves_at_eight_in_the_recipients_time_zone(
     assert mail_counts == [0, 0, 1]
 
 
+@pytest.mark.parametrize(("local_time", "expected_count"), [("20:59", 1), ("21:00", 0)])
+async def test_mail_is_sent_until_the_evening_after_an_outage(
+    public_memorial, save_reminder, send_reminders, local_time, expected_count
+):
+    await save_reminder(public_memorial)
+
+    assert len(await send_reminders(f"2031-03-14T{local_time}Z")) == expected_count
+
+
 async def test_mail_is_sent_once_a_year(public_memorial, save_reminder, send_reminders):
     await save_reminder(public_memorial)
 

@@ -40,6 +40,19 @@ async def test_owner_is_reminded_three_times(owner, claimant, advance_claims, in
     assert reminder_counts == [0, 1, 1, 2, 2, 3, 3]
 
 
+async def test_new_claim_restarts_the_reminders(
+    client, memorial_path, owner, claimant, start_claim, advance_claims, inbox
+):
+    await advance_claims(days=7)
+    await client.delete(f"{memorial_path}/claim", headers=claimant.headers)
+
+    await start_claim(claimant)
+    await advance_claims(days=7)
+
+    mails = inbox.list_mail(owner.email)
+    assert [mail.subject.startswith("Reminder") for mail in mails] == [False, True, False, True]
+
+
 @pytest.mark.parametrize(("minute_count", "expected_role"), [(-1, "viewer"), (0, "owner")])
 async def test_claim_completes_after_30_days(
     claimant, advance_claims, get_role, minute_count, expected_role
