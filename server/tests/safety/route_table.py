@@ -218,6 +218,7 @@ ROUTES = {
     "POST /staff/orders/{order_id}/status": Route(
         STAFF, form=CSRF | {"status": "shipped", "tracking_number": "{markup}"}
     ),
+    "POST /staff/orders/{order_id}/tracking-number": Route(STAFF, form=CSRF, admitted_status=409),
     "POST /staff/orders/{order_id}/retry-refund": Route(STAFF, form=CSRF, admitted_status=409),
     "GET /staff/reports": Route(STAFF),
     "GET /staff/takedowns": Route(STAFF),
