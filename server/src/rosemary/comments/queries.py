@@ -9,6 +9,7 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import ColumnElement, and_, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.accounts.models import User
 from rosemary.comments.models import Comment, CommentStatus
 from rosemary.comments.schemas import CommentResponse
 from rosemary.core.pagination import Page, decode_cursor, encode_cursor
@@ -19,11 +20,12 @@ CursorTime = Annotated[
     AwareDatetime, Field(gt=datetime(2, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
 ]
 SORT_KEY_TYPE = TypeAdapter(tuple[CursorTime, UUID])
+AUTHOR_IS_OPEN = Comment.author_id.not_in(select(User.id).where(User.deleted_at.is_not(None)))
 
 
 def build_status_filter(memorial_id: UUID, status: CommentStatus) -> ColumnElement[bool]:
-    """Match the memorial's comments in `status`, except those that staff took down."""
-    condition = and_(Comment.memorial_id == memorial_id, Comment.status == status)
+    """Match the memorial's comments in `status`, except taken-down ones and closed accounts'."""
+    condition = and_(Comment.memorial_id == memorial_id, Comment.status == status, AUTHOR_IS_OPEN)
     if status is CommentStatus.REJECTED:
         return and_(condition, Comment.status_before_takedown.is_(None))
     return condition
@@ -64,6 +66,7 @@ async def count_pending_comments(
     rows = await session.execute(
         select(Comment.memorial_id, func.count())
         .where(Comment.memorial_id.in_(memorial_ids), Comment.status == CommentStatus.PENDING)
+        .where(AUTHOR_IS_OPEN)
         .group_by(Comment.memorial_id)
     )
     return dict.fromkeys(memorial_ids, 0) | dict(rows.all())

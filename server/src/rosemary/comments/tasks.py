@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.models import User
 from rosemary.comments.models import Comment, CommentStatus, ModerationMailSchedule
+from rosemary.comments.queries import AUTHOR_IS_OPEN
 from rosemary.core.context import AppContext
 from rosemary.core.database import get_current_time
 from rosemary.core.jobs import JobDefinition, enqueue_job, register_job
@@ -76,6 +77,7 @@ async def send_moderation_mail(context: AppContext, payload: ModerationMailPaylo
                 Memorial.owner_id == payload.owner_id,
                 MEMORIAL_IS_AVAILABLE,
                 Comment.status == CommentStatus.PENDING,
+                AUTHOR_IS_OPEN,
             )
             .group_by(Memorial.id)
             .order_by(func.max(Comment.created_at).desc())

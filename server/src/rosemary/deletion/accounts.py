@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.accounts.closure import RECOVERY_PERIOD, lock_open_account
 from rosemary.accounts.models import User
 from rosemary.accounts.tokens import revoke_all_tokens
+from rosemary.comments.closure import recalculate_commented_memorials
 from rosemary.core.database import get_current_time
 from rosemary.core.rate_limits import count_attempt
 from rosemary.core.settings import Settings
@@ -74,6 +75,7 @@ async def close_account(session: AsyncSession, settings: Settings, user: User) -
     user.pending_email = None
     purge_at = user.deleted_at + RECOVERY_PERIOD
     await revoke_all_tokens(session, user)
+    await recalculate_commented_memorials(session, user.id)
     await delete_owned_memorials(session, settings, user.id, user.deleted_at)
     if user.email_verified:
         enqueue_mail(session, build_closure_confirmation(user, purge_at))
@@ -87,6 +89,7 @@ async def restore_account(session: AsyncSession, user: User) -> None:
     user.clear_deletion()
     # A login that was concurrent with the closure can have left a token.
     await revoke_all_tokens(session, user)
+    await recalculate_commented_memorials(session, user.id)
     is_restorable = Memorial.deleted_with_account.is_(True)
     for memorial in await lock_owned_memorials(session, user.id, is_restorable):
         await mark_memorial_restored(session, memorial)

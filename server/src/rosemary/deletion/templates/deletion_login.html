@@ -14,7 +14,7 @@
 <p class="caption">Forgotten your password? Reset it from the app’s sign-in screen, or write to <a href="mailto:{{ settings.support_email }}">{{ settings.support_email }}</a> from your account’s address.</p>
 <h2>What happens</h2>
 <div class="card">
-<p><strong>Straight away,</strong> your account closes and your memorials go offline.</p>
+<p><strong>Straight away,</strong> your account closes and your memorials and tributes go offline.</p>
 <p><strong>For {{ recovery_days }} days,</strong> you can sign in to the app and restore them.</p>
 <p><strong>After that,</strong> your memorials, photos, recordings, tributes, ratings, addresses and invites are erased for good. We keep a record of finished orders for our accounts, without your name, address or engraving.</p>
 </div>
