@@ -15,13 +15,13 @@
 <dt>Invitations</dt>
 <dd>The email addresses that you invite, who has accepted, and whom you have named to look after a memorial.</dd>
 <dt>Plaque orders</dt>
-<dd>Your cart, delivery addresses, engraving and order history, with a payment reference. Your card details go straight to the card processor and never reach us.</dd>
+<dd>Your cart, delivery addresses, engraving and order history, with a payment reference and the last digits of your card. The full card number goes straight to the card processor and never reaches us.</dd>
 <dt>Rosemary Plus</dt>
 <dd>The app store’s reference for your subscription, its status and its end date.</dd>
 <dt>Reminders</dt>
 <dd>The days that you asked to be reminded of, and your time zone.</dd>
 <dt>Technical information</dt>
-<dd>Your internet address and the pages requested appear in our server logs. We also count requests from each address for a short time, to prevent abuse.</dd>
+<dd>Our logs record the time, kind and result of each request, without your internet address or anything that you wrote. We count requests from each internet address for a short time, to prevent abuse.</dd>
 </dl>
 <p>We use this information to provide the service that you asked for, to keep it safe, and to meet our accounting duties. Reminders are sent only if you turn them on.</p>
 
@@ -50,6 +50,7 @@
 <ul>
 <li>A memorial stays until its owner deletes it or closes their account.</li>
 <li>A deleted memorial or account goes offline at once and can be restored for 30 days. After that we erase it, and with an account, its tributes, ratings, addresses and invitations too.</li>
+<li>What you added as an editor of someone else’s memorial stays with that memorial.</li>
 <li>If the successor whom you named has asked to look after a memorial, erasing waits until that request is settled.</li>
 <li>Orders stay in our accounts, without your personal details once they are delivered or cancelled.</li>
 <li>Erased information can remain in backups until they are replaced.</li>
