@@ -54,22 +54,39 @@ async def test_production_purchase_skips_the_sandbox(app_store, subscription):
     assert app_store.requested_environments == ["Production"]
 
 
-async def test_sandbox_is_asked_after_production(app_store, user, submit_purchase):
-    subscription = app_store.create_subscription(user.id, environment="Sandbox")
+@pytest.fixture
+def tester(user, context, monkeypatch):
+    monkeypatch.setattr(context.settings, "sandbox_tester_emails", [user.email])
+    return user
 
-    response = await submit_purchase(user, subscription.transaction_id)
+
+async def test_sandbox_purchase_of_an_unlisted_account_grants_nothing(
+    app_store, tester, owner, submit_purchase, get_plan_status
+):
+    subscription = app_store.create_subscription(owner.id, environment="Sandbox")
+
+    response = await submit_purchase(owner, subscription.transaction_id)
+
+    assert response.json()["code"] == "sandbox_purchase_refused"
+    assert await get_plan_status(owner) == "none"
+
+
+async def test_sandbox_is_asked_after_production(app_store, tester, submit_purchase):
+    subscription = app_store.create_subscription(tester.id, environment="Sandbox")
+
+    response = await submit_purchase(tester, subscription.transaction_id)
 
     assert response.json()["status"] == "active"
     assert app_store.requested_environments == ["Production", "Sandbox"]
 
 
 async def test_sandbox_purchase_works_while_production_refuses_the_token(
-    app_store, user, submit_purchase
+    app_store, tester, submit_purchase
 ):
-    subscription = app_store.create_subscription(user.id, environment="Sandbox")
+    subscription = app_store.create_subscription(tester.id, environment="Sandbox")
     app_store.forced_responses["Production"] = Response(status_code=401)
 
-    response = await submit_purchase(user, subscription.transaction_id)
+    response = await submit_purchase(tester, subscription.transaction_id)
 
     assert response.json()["status"] == "active"
 

@@ -73,6 +73,28 @@ async def test_renewal_is_found_without_the_app(
         assert await get_plan_status(user) == "active"
 
 
+@pytest.mark.parametrize("will_renew", [True, False])
+async def test_purge_warning_states_whether_the_store_still_renews(
+    subscription,
+    user,
+    close_account,
+    run_periodic_jobs,
+    run_deletion_jobs,
+    inbox,
+    will_renew,
+):
+    await close_account(user)
+    subscription.expires_at += timedelta(days=30)
+    subscription.auto_renew_status = int(will_renew)
+    await run_deletion_jobs(after_days=22)
+    await run_periodic_jobs()
+
+    await run_deletion_jobs(after_days=1)
+
+    [warning] = [mail for mail in inbox.list_mail(user.email) if "erased" in mail.subject]
+    assert ("will keep renewing" in warning.text) is will_renew
+
+
 async def test_failed_renewal_gets_no_outage_grace_period(
     subscription, user, get_plan_status, run_periodic_jobs
 ):

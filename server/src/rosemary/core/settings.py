@@ -8,6 +8,8 @@ from redis import ConnectionPool
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+from rosemary.core.schemas import EmailAddress
+
 MIN_SECRET_DISTINCT_CHARACTERS = 12
 PLACEHOLDER_SECRET_WORDS = ("change", "example", "placeholder", "secret", "insecure")
 
@@ -46,6 +48,7 @@ class Settings(BaseSettings):
     app_store_issuer_id: str | None = None
     app_store_key_id: str | None = None
     app_store_private_key_path: Path | None = None
+    sandbox_tester_emails: list[EmailAddress] = []
 
     payments_implementation: str | None = None
 

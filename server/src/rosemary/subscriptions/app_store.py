@@ -10,19 +10,23 @@ from uuid import UUID
 
 import httpx
 import jwt
-from pydantic import BeforeValidator, ValidationError
+from pydantic import BeforeValidator, ValidationError, ValidationInfo
 
 from rosemary.accounts.models import PlusStatus
 from rosemary.core.database import get_current_time
 from rosemary.core.schemas import ApiModel
 from rosemary.core.settings import Settings
+from rosemary.subscriptions.apple_signatures import (
+    APPLE_ROOT_FINGERPRINT,
+    SIGNATURE_ALGORITHM,
+    verify_payload,
+)
 from rosemary.subscriptions.errors import StoreUnavailableError
 from rosemary.subscriptions.verifier import PurchaseVerifier, Store, VerifiedPurchase
 
 # Production, then the sandbox, which holds the purchases of App Review and TestFlight.
 APP_STORE_ORIGINS = ("https://api.storekit.apple.com", "https://api.storekit-sandbox.apple.com")
 REQUEST_TIMEOUT_SECONDS = 8
-TOKEN_ALGORITHM = "ES256"
 TOKEN_LIFETIME = timedelta(minutes=5)
 TRANSACTION_ID_PATTERN = re.compile("[0-9]{1,32}")
 # The error codes that mean, definitely, an invalid or unknown transaction or customer.
@@ -37,15 +41,16 @@ class AppleStatus(IntEnum):
     REVOKED = 5
 
 
-def decode_payload(signed_payload: str) -> dict[str, Any]:
-    """Decode a JWS from Apple's reply. TLS authenticates it; it never passed through the app."""
-    return jwt.decode(signed_payload, options={"verify_signature": False})
+def decode_payload(signed_payload: str, info: ValidationInfo) -> dict[str, Any]:
+    """Verify a JWS in Apple's reply. The validation context is the root's fingerprint."""
+    return verify_payload(signed_payload, root_fingerprint=str(info.context))
 
 
 class AppleTransaction(ApiModel):
     original_transaction_id: str
     bundle_id: str
     product_id: str
+    environment: str
     app_account_token: UUID | None = None
     expires_date: datetime
     revocation_date: datetime | None = None
@@ -86,18 +91,22 @@ def convert_subscription(subscription: AppleSubscription) -> VerifiedPurchase:
         status = PlusStatus.EXPIRED
         period_end = transaction.revocation_date or transaction.expires_date
     return VerifiedPurchase(
-        transaction.original_transaction_id, transaction.app_account_token, status, period_end
+        transaction.original_transaction_id,
+        transaction.app_account_token,
+        status,
+        period_end,
+        is_sandbox=transaction.environment != "Production",
     )
 
 
-def parse_subscriptions(response: httpx.Response) -> list[AppleSubscription]:
+def parse_subscriptions(response: httpx.Response, root_fingerprint: str) -> list[AppleSubscription]:
     if response.status_code in (httpx.codes.BAD_REQUEST, httpx.codes.NOT_FOUND):
         error_code = AppleErrorReply.model_validate_json(response.content).error_code
         if error_code in UNKNOWN_TRANSACTION_ERROR_CODES:
             return []
     if not response.is_success:
         raise StoreUnavailableError(f"The App Store answered with status {response.status_code}.")
-    reply = AppleStatusReply.model_validate_json(response.content)
+    reply = AppleStatusReply.model_validate_json(response.content, context=root_fingerprint)
     return [subscription for group in reply.data for subscription in group.last_transactions]
 
 
@@ -111,6 +120,7 @@ class AppStoreVerifier(PurchaseVerifier):
     issuer_id: str
     key_id: str
     private_key: jwt.Key = field(repr=False)
+    root_fingerprint: str = APPLE_ROOT_FINGERPRINT
 
     async def fetch_purchase(self, transaction_id: str) -> VerifiedPurchase | None:
         if not TRANSACTION_ID_PATTERN.fullmatch(transaction_id):
@@ -134,8 +144,8 @@ class AppStoreVerifier(PurchaseVerifier):
                     f"{origin}/inApps/v1/subscriptions/{transaction_id}",
                     headers={"Authorization": f"Bearer {self.create_token()}"},
                 )
-            subscriptions = parse_subscriptions(response)
-        except (httpx.HTTPError, jwt.InvalidTokenError, ValidationError) as error:
+            subscriptions = parse_subscriptions(response, self.root_fingerprint)
+        except (httpx.HTTPError, ValidationError) as error:
             raise StoreUnavailableError(
                 f"The App Store request failed with {type(error).__name__}."
             ) from error
@@ -156,7 +166,9 @@ class AppStoreVerifier(PurchaseVerifier):
             "aud": "appstoreconnect-v1",
             "bid": self.bundle_id,
         }
-        return jwt.encode(claims, self.private_key, TOKEN_ALGORITHM, headers={"kid": self.key_id})
+        return jwt.encode(
+            claims, self.private_key, SIGNATURE_ALGORITHM, headers={"kid": self.key_id}
+        )
 
 
 def create_app_store_verifier(
@@ -178,5 +190,5 @@ def create_app_store_verifier(
         product_id=settings.plus_product_id,
         issuer_id=issuer_id,
         key_id=key_id,
-        private_key=jwt.Key.load(key_path.read_text(), TOKEN_ALGORITHM),
+        private_key=jwt.Key.load(key_path.read_text(), SIGNATURE_ALGORITHM),
     )

@@ -10,12 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.accounts.models import PlusStatus, User
 from rosemary.core.context import AppContext
 from rosemary.core.database import acquire_advisory_lock, get_current_time
+from rosemary.core.errors import ApiError
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.core.settings import Settings
 from rosemary.core.transactions import open_transaction
 from rosemary.subscriptions.errors import (
     PurchaseInvalidError,
+    SandboxPurchaseRefusedError,
     StoreNotSupportedError,
-    StoreUnavailableError,
 )
 from rosemary.subscriptions.models import Purchase
 from rosemary.subscriptions.schedule import calculate_next_refresh
@@ -52,14 +54,23 @@ async def verify_purchase(
             field="transactionId",
         )
     async with open_transaction(context) as session:
-        return await record_purchase(session, reference.store, verified, verified_at, caller_id)
+        owner_id = await record_purchase(session, reference.store, verified, verified_at, caller_id)
+        if owner_id and verified.is_sandbox:
+            # A refusal rolls the transaction back.
+            require_sandbox_tester(context.settings, await session.get_one(User, owner_id))
+        return owner_id
+
+
+def require_sandbox_tester(settings: Settings, user: User) -> None:
+    if not (user.email_verified and user.email in settings.sandbox_tester_emails):
+        raise SandboxPurchaseRefusedError(f"User {user.id} is not in SANDBOX_TESTER_EMAILS.")
 
 
 async def refresh_purchase(context: AppContext, reference: PurchaseReference) -> None:
     """Update a known purchase. Without an answer from the store, its stored state stands."""
     try:
         await verify_purchase(context, reference, caller_id=None)
-    except (PurchaseInvalidError, StoreNotSupportedError, StoreUnavailableError) as error:
+    except ApiError as error:
         logger.warning("A purchase was not refreshed: %s", error)
 
 
@@ -81,7 +92,7 @@ async def record_purchase(
     candidate_ids = [verified.account_token, previous_owner_id]
     if any(candidate_ids):
         candidate_ids.append(caller_id)
-    owner_id = await find_first_open_account(session, candidate_ids)
+    owner_id = await find_first_open_account(session, candidate_ids) or previous_owner_id
     if owner_id is None:
         return None
 

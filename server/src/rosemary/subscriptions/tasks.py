@@ -29,8 +29,7 @@ async def refresh_due_purchases(context: AppContext) -> None:
     async with open_transaction(context) as session:
         purchases = await session.scalars(
             select(Purchase)
-            .join(User)
-            .where(Purchase.next_refresh_at <= get_current_time(), User.deleted_at.is_(None))
+            .where(Purchase.next_refresh_at <= get_current_time())
             .order_by(Purchase.next_refresh_at)
             .limit(REFRESH_BATCH_SIZE)
             .with_for_update(of=Purchase, skip_locked=True)

@@ -25,6 +25,8 @@ class VerifiedPurchase:
     account_token: UUID | None
     status: PlusStatus
     period_end: datetime
+    # A test purchase, for which nobody paid.
+    is_sandbox: bool = False
 
 
 class PurchaseVerifier(ABC):

@@ -120,6 +120,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
     'The App Store couldn’t confirm this purchase. If you were charged, write to us.',
   purchase_owned_by_another_account:
     'This Plus belongs to another Rosemary account. Sign in to that account to use it.',
+  sandbox_purchase_refused: 'That was a test purchase, so nothing was charged and Plus stays off.',
   store_not_supported: 'We can’t confirm purchases at the moment. Please try again later.',
   store_unavailable: 'We can’t reach the App Store just now. Please try again in a little while.',
 
