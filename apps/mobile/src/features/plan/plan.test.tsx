@@ -148,6 +148,7 @@ describe('purchase', () => {
     const button = await screen.findByRole('button', { name: 'Upgrade', busy: false });
     await act(() => services.billing.setMode('slow'));
 
+    // On a busy button, `fireEvent` bubbles to `Button`'s own `onPress` and awaits its fake timer.
     await userEvent.press(button);
     await userEvent.press(button);
 
@@ -181,6 +182,16 @@ describe('purchase', () => {
 
     expect(await screen.findByText(/Your payment went through/)).toBeVisible();
     expect(await services.billing.listUnfinishedPurchases()).toHaveLength(1);
+  });
+
+  test('is resent when the store does not know it yet', async () => {
+    const verification = refuseVerification(422, 'purchase_invalid');
+    await openPlan();
+
+    await pressUpgrade();
+
+    await waitFor(() => expect(verification).toHaveBeenCalledTimes(2));
+    expect(await screen.findByText(/Your payment went through/)).toBeVisible();
   });
 
   test('is granted and finished at the next launch after an outage', async () => {

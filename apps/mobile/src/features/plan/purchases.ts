@@ -16,8 +16,9 @@ const UNFINISHED_PURCHASES_KEY = ['unfinished-purchases'];
 // The server allows 30 verifications an hour.
 const RETRY_INTERVAL_MS = 5 * 60 * 1000;
 
+/** Excludes `purchase_invalid`: the store's server can learn of a purchase after the phone does. */
 function isFinalRefusal(error: unknown): boolean {
-  return hasErrorCode(error, 'purchase_invalid', 'purchase_owned_by_another_account');
+  return hasErrorCode(error, 'sandbox_purchase_refused', 'purchase_owned_by_another_account');
 }
 
 /** Finishes `purchase` only after the server has accepted it, so a failure loses no payment. */
@@ -31,10 +32,8 @@ export async function submitPurchase(purchase: PurchaseReference): Promise<Plan>
 /** Returns the number of submitted purchases. A refused one stays unfinished for its own account. */
 export async function submitUnfinishedPurchases(): Promise<number> {
   const purchases = await getServices().billing.listUnfinishedPurchases();
-  for (const purchase of purchases) {
-    await submitPurchase(purchase).catch((error) => {
-      if (!isFinalRefusal(error)) throw error;
-    });
+  for (const result of await Promise.allSettled(purchases.map(submitPurchase))) {
+    if (result.status === 'rejected' && !isFinalRefusal(result.reason)) throw result.reason;
   }
   return purchases.length;
 }
