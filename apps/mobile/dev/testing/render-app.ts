@@ -2,7 +2,7 @@
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { clearUserData } from '../../src/application/user-data';
@@ -11,6 +11,7 @@ import { setServices } from '../../src/infrastructure/services';
 import { startSession, useSessionStore } from '../../src/infrastructure/session/session-store';
 import { useFeedbackStore } from '../../src/shared/feedback/feedback';
 import { useAppearanceStore } from '../../src/shared/theme/appearance-store';
+import { TEST_PASSWORD } from '../fake-server/accounts';
 import { FakeServer } from '../fake-server/fake-server';
 import { createTestServices } from './test-services';
 
@@ -53,4 +54,25 @@ export async function pressButton(name) {
 
 export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Withholds the response to the next request, until the returned function is called. */
+export function delayNextResponse() {
+  let releaseResponse;
+  const release = new Promise((resolve) => (releaseResponse = resolve));
+  jest.spyOn(services, 'fetch').mockImplementationOnce(async (request) => {
+    await release;
+    return fakeServer.fetch(request);
+  });
+  return () =>
+    act(async () => {
+      releaseResponse();
+      await jest.advanceTimersByTimeAsync(100);
+    });
+}
+
+export async function submitSignIn(email, password = TEST_PASSWORD) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }

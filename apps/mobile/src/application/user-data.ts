@@ -2,7 +2,7 @@
 import { Image } from 'expo-image';
 
 import { usePaymentStore } from '../features/checkout/payment-page';
-import { useDraftStore } from '../features/editor/draft-store';
+import { clearDrafts, restoreDrafts, useDraftStore } from '../features/editor/draft-store';
 import { clearMemorialCache, restoreMemorialCache } from '../features/offline/memorial-cache';
 import { clearUploads, hasUnsentUploads, useUploadStore } from '../features/uploads/upload-store';
 import { queryClient } from '../infrastructure/api/query-client';
@@ -11,7 +11,7 @@ import { getServices } from '../infrastructure/services';
 export async function restoreUserData(): Promise<void> {
   await usePaymentStore.persist.rehydrate();
   await useUploadStore.persist.rehydrate();
-  await useDraftStore.persist.rehydrate();
+  await restoreDrafts();
   await restoreMemorialCache();
 }
 
@@ -20,10 +20,10 @@ export function hasUnsentUserData(): boolean {
 }
 
 export async function clearUserData(): Promise<void> {
-  useDraftStore.setState({ drafts: {} });
   usePaymentStore.setState({ unconfirmedOrderId: null });
   clearUploads();
   await Promise.all([
+    clearDrafts(),
     clearMemorialCache(),
     queryClient.resetQueries(),
     getServices().pendingFiles.deleteAllFiles(),

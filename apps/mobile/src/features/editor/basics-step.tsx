@@ -1,7 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { spacing } from '@rosemary/tokens';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 
+import { hasErrorCode } from '../../infrastructure/api/api-error';
 import { callApi } from '../../infrastructure/api/client';
 import { describeError } from '../../infrastructure/api/error-messages';
 import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
@@ -19,9 +22,9 @@ import {
   type BasicsValues,
 } from './basics-values';
 import { DraftNotice } from './draft-notice';
-import { diffValues, setDraft } from './draft-store';
+import { diffValues, rebaseDraft, setDraft } from './draft-store';
 import { StepButtons, useStepSubmit, type EditorStepProps } from './editor-step';
-import { applyPhotoChange, deletePendingPhoto } from './profile-photo';
+import { applyPhotoChange, deletePendingPhoto, isFileRejection } from './profile-photo';
 import { ProfilePhotoField } from './profile-photo-field';
 import { saveMemorialFields } from './save-memorial-fields';
 import { useDraftForm } from './use-draft-form';
@@ -31,6 +34,13 @@ function getDraftKey(memorialId = 'new'): string {
   return `${memorialId}/basics`;
 }
 
+function showPhotoError(error: unknown): void {
+  // An expired session has its own dialog.
+  if (hasErrorCode(error, 'unauthenticated')) return;
+  const message = `${describeError(error)} Everything else is saved.`;
+  void showDialog({ title: 'The photo wasn’t saved', message, choices: [], cancelLabel: 'OK' });
+}
+
 /** The first step. Without `memorial`, saving creates one. */
 export function BasicsStep({
   memorial,
@@ -38,6 +48,7 @@ export function BasicsStep({
   nextLabel,
   leaveStep,
 }: EditorStepProps<MemorialDetail | undefined>): ReactNode {
+  const navigation = useNavigation();
   const getIdempotencyHeader = useIdempotencyKey();
   const { form, baseValues, isRestored, discardDraft, markSaved } = useDraftForm(
     getDraftKey(memorial?.id),
@@ -62,19 +73,29 @@ export function BasicsStep({
     return id;
   }
 
+  /** Removes the photo of `values` from the draft and from the phone. */
+  async function releasePhoto(memorialId: string, { photoChange }: BasicsValues): Promise<void> {
+    rebaseDraft(getDraftKey(memorialId), { photoChange });
+    await deletePendingPhoto(photoChange);
+  }
+
   const buttonProps = useStepSubmit(form, async (values, destination) => {
+    Keyboard.dismiss();
     const memorialId = await saveFields(values);
     try {
       await applyPhotoChange(memorialId, values.photoChange);
     } catch (error) {
-      if (!memorial) router.replace(`/memorials/${memorialId}/edit?isNew=true`);
-      const message = `${describeError(error)} Everything else is saved.`;
-      void showDialog({ title: 'The photo wasn’t saved', message, choices: [], cancelLabel: 'OK' });
+      if (isFileRejection(error)) {
+        if (memorial) form.setValue('photoChange', 'none');
+        await releasePhoto(memorialId, values);
+      }
+      if (!memorial && navigation.isFocused()) {
+        router.replace(`/memorials/${memorialId}/edit?isNew=true`);
+      }
+      showPhotoError(error);
       return;
     }
-    markSaved(values);
-    if (!memorial) setDraft(getDraftKey(memorialId), undefined);
-    await deletePendingPhoto(values.photoChange);
+    await releasePhoto(memorialId, values);
     leaveStep(destination, memorialId);
   });
 
@@ -83,30 +104,34 @@ export function BasicsStep({
     discardDraft();
   }
 
+  // An edit during a save would go to the draft of the next new memorial, or delete the upload.
+  const pointerEvents = buttonProps.pendingDestination ? 'none' : 'auto';
   return (
     <FormLayout footer={<StepButtons nextLabel={nextLabel} {...buttonProps} />}>
       {heading}
-      {isRestored && <DraftNotice onDiscard={discardChanges} />}
-      <ProfilePhotoField control={form.control} savedPhoto={memorial?.photo} />
-      <FormTextField
-        control={form.control}
-        name="fullName"
-        label="Full name"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('birthDate')}
-      />
-      <DateField
-        control={form.control}
-        name="birthDate"
-        label="Born"
-        hint={memorial ? undefined : 'The year is enough if you aren’t sure.'}
-      />
-      <DateField control={form.control} name="passingDate" label="Passed away" />
-      {memorial?.role !== 'editor' && <VisibilityField control={form.control} />}
+      <View style={{ gap: spacing.lg, pointerEvents }}>
+        {isRestored && <DraftNotice onDiscard={discardChanges} />}
+        <ProfilePhotoField control={form.control} savedPhoto={memorial?.photo} />
+        <FormTextField
+          control={form.control}
+          name="fullName"
+          label="Full name"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('birthDate')}
+        />
+        <DateField
+          control={form.control}
+          name="birthDate"
+          label="Born"
+          hint={memorial ? undefined : 'The year is enough if you aren’t sure.'}
+        />
+        <DateField control={form.control} name="passingDate" label="Passed away" />
+        {memorial?.role !== 'editor' && <VisibilityField control={form.control} />}
+      </View>
     </FormLayout>
   );
 }

@@ -1,14 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { TEST_PASSWORD } from '../../../dev/fake-server/accounts';
 import { Refusal } from '../../../dev/fake-server/handlers';
 import {
+  delayNextResponse,
   fakeServer,
   fillField,
   pressButton,
   renderApp,
   restartApp,
+  submitSignIn,
 } from '../../../dev/testing/render-app';
+import { refreshMemorial } from '../memorials/memorial-queries';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -35,6 +38,22 @@ async function openStoryStep() {
   const url = `/memorials/${memorial.id}/edit?step=story`;
   await renderApp({ initialUrl: url, user });
   return { user, memorial, url };
+}
+
+async function saveWithExpiredSession(operationId) {
+  fakeServer.nextRefusals.set(operationId, new Refusal(401, 'unauthenticated'));
+  await pressButton('Save');
+  await screen.findByText('Please sign in again');
+  await pressButton('Sign in');
+}
+
+async function receiveRemoteChange(memorial, fields) {
+  Object.assign(memorial, fields);
+  await act(() => refreshMemorial(memorial.id));
+}
+
+async function selectStep(name) {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
 async function saveConflictingBio() {
@@ -102,6 +121,35 @@ test('a failed photo upload is retried without creating a second memorial', asyn
   );
 });
 
+test('a photo that the server rejects does not block the next Save', async () => {
+  await fillNewMemorial();
+  await pickPhoto();
+  fakeServer.nextRefusals.set('upload_profile_photo', new Refusal(422, 'media_damaged'));
+  await pressButton('Save');
+  await pressButton('OK');
+  await screen.findByRole('button', { name: 'Add a photo' });
+
+  await pressButton('Save');
+
+  await screen.findByText('In loving memory');
+  expect(fakeServer.memorials.items).toMatchObject([{ photo: null }]);
+});
+
+test('a picked photo can be undone without removing the saved one', async () => {
+  const { memorial } = await openStoryStep();
+  await selectStep('The basics');
+  await receiveRemoteChange(memorial, { photo: { smallUrl: '/photo.jpg' } });
+  await pressButton('Change photo');
+  await pressButton('Choose from library');
+
+  await pressButton('Change photo');
+  await pressButton('Keep the earlier photo');
+  await pressButton('Next: their story');
+
+  await screen.findByLabelText('Obituary');
+  expect(memorial.photo).toEqual({ smallUrl: '/photo.jpg' });
+});
+
 test('a denied camera points to the library', async () => {
   await fillNewMemorial();
 
@@ -141,16 +189,88 @@ test('an unsaved obituary survives a restart', async () => {
 test('a draft survives an expired session', async () => {
   const { user } = await openStoryStep();
   await fillField('Obituary', 'Born by the harbour.');
-  fakeServer.nextRefusals.set('update_memorial', new Refusal(401, 'unauthenticated'));
-  await pressButton('Save');
-  await screen.findByText('Please sign in again');
+  await saveWithExpiredSession('update_memorial');
 
-  await pressButton('Sign in');
-  await fillField('Email', user.email);
-  await fillField('Password', TEST_PASSWORD);
-  await pressButton('Sign in');
+  await submitSignIn(user.email);
 
   expect(await screen.findByLabelText('Obituary')).toHaveDisplayValue('Born by the harbour.');
+});
+
+test('the open form is emptied when another user signs in', async () => {
+  await fillNewMemorial();
+  await saveWithExpiredSession('create_memorial');
+
+  await submitSignIn(fakeServer.accounts.createUser().email);
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
+});
+
+test('a corrupt draft does not affect the others', async () => {
+  await fillNewMemorial();
+  await AsyncStorage.setItem('drafts/1/other/story', '{"changes":{"bi');
+
+  await restartApp('/memorials/new');
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Ada Quill');
+});
+
+test('warns when a draft cannot be stored', async () => {
+  await fillNewMemorial();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await fillField('Full name', 'Ada Mary Quill');
+
+  expect(await screen.findByText(/can’t keep your changes/)).toBeOnTheScreen();
+});
+
+test('a draft that the server already has is not reported as unsaved', async () => {
+  const { memorial, url } = await openStoryStep();
+  await fillField('Obituary', 'Born by the harbour.');
+  memorial.obituary = 'Born by the harbour.';
+
+  await restartApp(url);
+
+  await screen.findByLabelText('Obituary');
+  expect(screen.queryByText(/We kept what you were writing/)).toBeNull();
+});
+
+test('a slow save keeps the text typed after its step was reopened', async () => {
+  const { url } = await openStoryStep();
+  await fillField('Short biography', 'A teacher.');
+  const releaseResponse = delayNextResponse();
+  await pressButton('Save');
+  await selectStep('The basics');
+  await selectStep('Their story');
+  await fillField('Obituary', 'Born by the harbour.');
+
+  await releaseResponse();
+
+  await restartApp(url);
+  expect(await screen.findByLabelText('Obituary')).toHaveDisplayValue('Born by the harbour.');
+});
+
+test('a newer memorial updates the unedited fields only', async () => {
+  const { memorial } = await openStoryStep();
+  await fillField('Short biography', 'From the phone.');
+
+  await receiveRemoteChange(memorial, { bio: 'From the tablet.', obituary: 'A newer obituary.' });
+
+  await screen.findByDisplayValue('A newer obituary.');
+  expect(screen.getByLabelText('Short biography')).toHaveDisplayValue('From the phone.');
+});
+
+test('an edited field keeps its previous value when a newer memorial arrives', async () => {
+  const { memorial } = await openStoryStep();
+  await fillField('Short biography', 'From the phone.');
+  await receiveRemoteChange(memorial, { bio: 'From the tablet.', obituary: 'A newer obituary.' });
+  await screen.findByDisplayValue('A newer obituary.');
+
+  await pressButton('Save');
+
+  const body = { bio: 'From the phone.', previous: { bio: '' } };
+  await waitFor(() =>
+    expect(fakeServer.requestLog).toContainEqual({ operationId: 'update_memorial', body }),
+  );
 });
 
 test('signing out warns about a draft', async () => {

@@ -49,6 +49,13 @@ export function ProfilePhotoField({ control, savedPhoto }: ProfilePhotoFieldProp
       { label: 'Choose from library', icon: 'library', onPress: () => pickPhoto('library') },
       { label: 'Take a photo', icon: 'camera', onPress: () => pickPhoto('camera') },
     ];
+    if (savedPhoto && change !== 'none') {
+      actions.push({
+        label: 'Keep the earlier photo',
+        icon: 'undo',
+        onPress: () => replaceChange('none'),
+      });
+    }
     if (uri) {
       actions.push({
         label: 'Remove photo',

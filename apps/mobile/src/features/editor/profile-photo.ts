@@ -38,6 +38,11 @@ export async function deletePendingPhoto(change: PhotoChange): Promise<void> {
   if (typeof change === 'object') await getServices().pendingFiles.deleteFile(change.fileKey);
 }
 
+/** Whether the server refused the file itself, so that a retry cannot succeed. */
+export function isFileRejection(error: unknown): boolean {
+  return error instanceof ApiError && [413, 422].includes(error.status);
+}
+
 export async function applyPhotoChange(memorialId: string, change: PhotoChange): Promise<void> {
   if (change === 'none') return;
   if (change === 'remove') {

@@ -37,11 +37,18 @@ export function saveMemorialFields(
     {
       groups: FIELD_GROUPS,
       patchResource: (body) => patchMemorial(memorialId, body),
-      fetchResource: () => fetchMemorial(memorialId),
+      fetchResource: () => reloadMemorial(memorialId),
     },
     fields,
     baseFields,
   );
+}
+
+/** Updates the cache too, because choosing the other device's version sends no further request. */
+async function reloadMemorial(memorialId: string): Promise<MemorialDetail> {
+  const memorial = await fetchMemorial(memorialId);
+  queryClient.setQueryData(getMemorialDetailKey(memorialId), memorial);
+  return memorial;
 }
 
 async function patchMemorial(memorialId: string, body: Schemas['MemorialUpdate']): Promise<void> {

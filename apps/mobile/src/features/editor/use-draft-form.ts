@@ -1,26 +1,37 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type FieldPath,
   type FieldValues,
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { diffValues, getDraft, setDraft } from './draft-store';
+import {
+  diffValues,
+  getDraft,
+  isEqualValue,
+  rebaseDraft,
+  setDraft,
+  useDraftStore,
+} from './draft-store';
 
 export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** The saved values that the edit started from. */
   baseValues: Values;
-  /** Whether the form opened with unsaved changes from earlier. */
+  /** Whether the form opened with changes from earlier that are still unsaved. */
   isRestored: boolean;
   discardDraft: () => void;
   /** Records that the server now has `values`. Text typed during the request stays a draft. */
   markSaved: (values: Partial<Values>) => void;
 }
 
-/** A form whose unsaved changes are kept on the phone under `draftKey`. */
+/**
+ * A form whose unsaved changes are kept on the phone under `draftKey`. Its unedited fields follow
+ * `savedValues`, which can come from an outdated cache at first.
+ */
 export function useDraftForm<Values extends FieldValues>(
   draftKey: string,
   savedValues: Values,
@@ -33,27 +44,56 @@ export function useDraftForm<Values extends FieldValues>(
     defaultValues: { ...savedValues, ...restoredDraft?.changes } as DefaultValues<Values>,
   });
 
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => setDraft(draftKey, diffValues(values, baseValues)),
-      }),
-    [subscribe, draftKey, baseValues],
-  );
+  // This can run after an unmount, when a newer form owns the draft, so it must not read `form`.
+  function updateBaseValues(values: Partial<Values>): void {
+    setBaseValues((currentValues) => ({ ...currentValues, ...values }));
+    rebaseDraft(draftKey, values);
+  }
 
   function markSaved(values: Partial<Values>): void {
-    const newBaseValues = { ...baseValues, ...values };
-    setBaseValues(newBaseValues);
+    updateBaseValues(values);
     setRestoredDraft(undefined);
-    setDraft(draftKey, diffValues(form.getValues(), newBaseValues));
   }
 
   function discardDraft(): void {
     form.reset(savedValues);
+    setDraft(draftKey, undefined);
     markSaved(savedValues);
   }
 
-  return { form, baseValues, isRestored: restoredDraft !== undefined, discardDraft, markSaved };
+  const storeDraft = useEffectEvent((values: Values) =>
+    setDraft(draftKey, diffValues(values, baseValues)),
+  );
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
+    [subscribe],
+  );
+
+  // An edited field keeps its base value, so that saving it reports the conflict.
+  const applySavedValues = useEffectEvent(() => {
+    const { changes } = diffValues(savedValues, baseValues);
+    for (const name of Object.keys(changes) as FieldPath<Values>[]) {
+      const value = form.getValues(name);
+      if (isEqualValue(value, baseValues[name]) || isEqualValue(value, savedValues[name])) {
+        form.setValue(name, savedValues[name]);
+        updateBaseValues({ [name]: savedValues[name] } as Partial<Values>);
+      }
+    }
+  });
+  const savedJson = JSON.stringify(savedValues);
+  useEffect(() => applySavedValues(), [savedJson]);
+
+  // The form can stay mounted under the sign-in screen while another user signs in.
+  const resetForm = useEffectEvent(discardDraft);
+  useEffect(
+    () =>
+      useDraftStore.subscribe((state, previousState) => {
+        if (state.clearCount !== previousState.clearCount) resetForm();
+      }),
+    [],
+  );
+
+  const isRestored = !isEqualValue({ ...savedValues, ...restoredDraft?.changes }, savedValues);
+  return { form, baseValues, isRestored, discardDraft, markSaved };
 }
