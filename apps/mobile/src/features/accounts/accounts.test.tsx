@@ -3,11 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
 import { Refusal } from '../../../dev/fake-server/handlers';
 import {
+  delayNextResponse,
   fakeServer,
   fillField,
   pressButton,
   renderApp,
   restartApp,
+  submitSignIn,
 } from '../../../dev/testing/render-app';
 
 async function submitSignUp() {
@@ -19,11 +21,9 @@ async function submitSignUp() {
   await pressButton('Create account');
 }
 
-async function submitSignIn(email, password) {
+async function signIn(email, password) {
   await renderApp({ initialUrl: '/sign-in' });
-  await fillField('Email', email);
-  await fillField('Password', password);
-  await pressButton('Sign in');
+  await submitSignIn(email, password);
 }
 
 test('verifying a new account leads to the empty Home', async () => {
@@ -63,7 +63,7 @@ test('an unverified user must verify before creating a memorial', async () => {
 });
 
 test('explains a wrong password', async () => {
-  await submitSignIn(fakeServer.accounts.createUser().email, 'wrong password');
+  await signIn(fakeServer.accounts.createUser().email, 'wrong password');
 
   expect(await screen.findByText(/don’t match an account/)).toBeVisible();
 });
@@ -71,9 +71,32 @@ test('explains a wrong password', async () => {
 test('asks for a retry when the server is unreachable', async () => {
   fakeServer.switches.offline = true;
 
-  await submitSignIn('ruth@example.com', TEST_PASSWORD);
+  await signIn('ruth@example.com', TEST_PASSWORD);
 
   expect(await screen.findByText(/needs a connection.*try again/)).toBeVisible();
+});
+
+test('sign-in returns to the private memorial whose link started the app', async () => {
+  const user = fakeServer.accounts.createUser();
+  const fields = { ownerId: user.id, visibility: 'private', bio: 'A teacher.' };
+  await renderApp({ initialUrl: `/m/${fakeServer.memorials.createMemorial(fields).qrSlug}` });
+  await pressButton('Sign in');
+
+  await submitSignIn(user.email);
+
+  expect(await screen.findByText('A teacher.')).toBeVisible();
+});
+
+test('a sign-in that ends after Back does not close another screen', async () => {
+  await renderApp({ initialUrl: '/memorials/new' });
+  await pressButton('Sign in');
+  const releaseResponse = delayNextResponse();
+  await submitSignIn(fakeServer.accounts.createUser().email);
+  await pressButton('Back');
+
+  await releaseResponse();
+
+  expect(await screen.findByLabelText('Full name')).toBeVisible();
 });
 
 test('resetting the password signs the user in', async () => {
@@ -196,13 +219,13 @@ describe('a closed account', () => {
   }
 
   test('sign-in shows the purge date', async () => {
-    await submitSignIn(createClosedUser().email, TEST_PASSWORD);
+    await signIn(createClosedUser().email, TEST_PASSWORD);
 
     expect(await screen.findByText(/will be erased on .*February.* 2031/)).toBeVisible();
   });
 
   test('sign-in restores it after a confirmation', async () => {
-    await submitSignIn(createClosedUser().email, TEST_PASSWORD);
+    await signIn(createClosedUser().email, TEST_PASSWORD);
 
     await pressButton('Restore my account');
 
@@ -211,7 +234,7 @@ describe('a closed account', () => {
 
   test('stays closed when the user declines', async () => {
     const user = createClosedUser();
-    await submitSignIn(user.email, TEST_PASSWORD);
+    await signIn(user.email, TEST_PASSWORD);
 
     await pressButton('Leave it closed');
 

@@ -2,7 +2,7 @@
  * Sign in, Sign up and Verify email replace one another above the screen that needed an account,
  * so that screen keeps its state. Their `next` parameter names a screen to open afterwards.
  */
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 
 import type { Schemas } from '../../infrastructure/api/types';
 import { startSession, useSessionStore } from '../../infrastructure/session/session-store';
@@ -16,16 +16,20 @@ interface AuthNavigation {
   leaveAuthFlow: () => void;
 }
 
+/** Nothing navigates once the screen has lost focus, which it can during a slow request. */
 export function useAuthNavigation(): AuthNavigation {
+  const navigation = useNavigation();
   const params = useLocalSearchParams<{ next?: string }>();
   // A link can set `next`, so only a path inside the app is accepted.
   const next = /^\/\w/.test(params.next ?? '') ? params.next : undefined;
 
   function switchScreen(pathname: AuthPath, extraParams?: { email: string }): void {
+    if (!navigation.isFocused()) return;
     router.replace({ pathname, params: { ...(next && { next }), ...extraParams } });
   }
 
   function leaveAuthFlow(): void {
+    if (!navigation.isFocused()) return;
     if (next) router.replace(next);
     else goBack();
   }

@@ -1,18 +1,19 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
 import { AccountGate } from './account-gate';
+import { useAuthNavigation } from './auth-navigation';
 import { EmailChangeForm } from './email-change-form';
 
 export default function ChangeEmailScreen(): ReactNode {
+  const { switchScreen } = useAuthNavigation();
   return (
     <Screen>
       <StackHeader />
       <AccountGate allowsUnverified>
         {(user) => (
-          <EmailChangeForm user={user} onCodeSent={() => router.replace('/verify-email')}>
+          <EmailChangeForm user={user} onCodeSent={() => switchScreen('/verify-email')}>
             <PageTitle
               overline="Your account"
               title="Change your email"

@@ -11,7 +11,6 @@ import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
 import { showToast } from '../../shared/feedback/feedback';
 import { playSuccessHaptic } from '../../shared/haptics';
-import { goBack } from '../../shared/navigation';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
 import {
@@ -38,7 +37,7 @@ export default function ChangePasswordScreen(): ReactNode {
 }
 
 function PasswordChangeForm({ email }: { email: string }): ReactNode {
-  const { switchScreen } = useAuthNavigation();
+  const { switchScreen, leaveAuthFlow } = useAuthNavigation();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -47,7 +46,7 @@ function PasswordChangeForm({ email }: { email: string }): ReactNode {
     await callApi((api) => api.POST('/me/password', { body }));
     playSuccessHaptic();
     showToast('Your password has been changed.');
-    goBack();
+    leaveAuthFlow();
   });
 
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -32,10 +32,11 @@ export default function ProfileScreen(): ReactNode {
 
 function ProfileForm({ user }: { user: User }): ReactNode {
   const { displayName, email, pendingEmail } = user;
+  const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { displayName } });
   const submission = useSubmit(form, async (body) => {
     updateCurrentUser(await callApi((api) => api.PATCH('/me', { body })));
-    goBack();
+    if (navigation.isFocused()) goBack();
   });
   const variant = form.formState.isDirty ? 'primary' : 'secondary';
   return (

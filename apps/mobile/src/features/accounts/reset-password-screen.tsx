@@ -82,7 +82,7 @@ export default function ResetPasswordScreen(): ReactNode {
 }
 
 function NewPasswordForm({ email }: { email: string }): ReactNode {
-  const { completeSignIn } = useAuthNavigation();
+  const { completeSignIn, leaveAuthFlow } = useAuthNavigation();
   const form = useForm({
     resolver: zodResolver(confirmationSchema),
     defaultValues: { code: '', password: '' },
@@ -93,7 +93,7 @@ function NewPasswordForm({ email }: { email: string }): ReactNode {
       api.POST('/auth/password-reset/confirm', { body }),
     ).catch((error: unknown) => offerAccountRestore(error, { email, password: values.password }));
     if (response) await completeSignIn(response);
-    else goBack();
+    else leaveAuthFlow();
     showToast('Your password has been changed.');
   });
 

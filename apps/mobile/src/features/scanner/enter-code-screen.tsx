@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fontFamilies } from '@rosemary/tokens';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -28,6 +28,7 @@ const schema = z.object({
 });
 
 export default function EnterCodeScreen(): ReactNode {
+  const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { slug: '' } });
   // The lookup happens here, so that a mistyped code stays on screen to be corrected.
   const submission = useSubmit(form, async ({ slug }) => {
@@ -40,7 +41,7 @@ export default function EnterCodeScreen(): ReactNode {
       }
       if (!hasErrorCode(error, 'memorial_private', 'memorial_removed')) throw error;
     }
-    router.replace(`/m/${slug}`);
+    if (navigation.isFocused()) router.replace(`/m/${slug}`);
   });
 
   return (
