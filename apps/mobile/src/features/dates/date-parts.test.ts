@@ -43,3 +43,7 @@ test('prefixes an approximate date with "c."', () => {
 
   expect(formatPartialDate(date)).toBe('c. 1899');
 });
+
+test('formats a date before the Gregorian reform with the day that was typed', () => {
+  expect(formatPartialDate(parseDate('23', '4', '1564'))).toMatch(/^(23 April|April 23) 1564$/);
+});

@@ -10,14 +10,20 @@ export interface PartialDate {
 
 const ISO_LENGTH_BY_PRECISION = { year: 4, month: 7, day: 10 };
 const EARLIEST_TIME_ZONE_OFFSET_MS = 14 * 60 * 60 * 1000;
+// The phones' formatters convert earlier dates to the Julian calendar, which shifts the day.
+const FIRST_GREGORIAN_YEAR = 1583;
 
 function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', calendar: 'gregory', ...options });
 }
 
+const OPTIONS_BY_PRECISION = {
+  day: { day: 'numeric', month: 'long' },
+  month: { month: 'long' },
+} as const;
 const FORMAT_BY_PRECISION = {
-  day: createFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
-  month: createFormat({ month: 'long', year: 'numeric' }),
+  day: createFormat({ ...OPTIONS_BY_PRECISION.day, year: 'numeric' }),
+  month: createFormat({ ...OPTIONS_BY_PRECISION.month, year: 'numeric' }),
 };
 
 /** Compares at the lower precision of the two dates. */
@@ -35,15 +41,24 @@ export function isInFuture(partialDate: PartialDate): boolean {
   return isBefore({ date: today, precision: 'day', approximate: false }, partialDate);
 }
 
-export function formatPartialDate({ date, precision, approximate }: PartialDate): string {
-  const text =
-    precision === 'year'
-      ? date.slice(0, 4)
-      : FORMAT_BY_PRECISION[precision].format(new Date(`${date}T12:00:00Z`));
-  return approximate ? `c. ${text}` : text;
+export function formatPartialDate(partialDate: PartialDate): string {
+  const text = formatExactDate(partialDate);
+  return partialDate.approximate ? `c. ${text}` : text;
+}
+
+function formatExactDate({ date, precision }: PartialDate): string {
+  const year = date.slice(0, 4);
+  if (precision === 'year') return year;
+  if (Number(year) < FIRST_GREGORIAN_YEAR) return `${formatWithoutYear(date, precision)} ${year}`;
+  return FORMAT_BY_PRECISION[precision].format(new Date(`${date}T12:00:00Z`));
+}
+
+function formatWithoutYear(date: string, precision: 'day' | 'month'): string {
+  const leapYearDate = new Date(`2000${date.slice(4)}T12:00:00Z`);
+  return createFormat(OPTIONS_BY_PRECISION[precision]).format(leapYearDate);
 }
 
 /** Formats the YYYY-MM-DD `date` without its year. */
 export function formatDayAndMonth(date: string): string {
-  return createFormat({ day: 'numeric', month: 'long' }).format(new Date(`${date}T12:00:00Z`));
+  return formatWithoutYear(date, 'day');
 }

@@ -12,7 +12,6 @@ import { canEditMemorial, type MemorialDetail } from './memorial';
 export function Story({ memorial }: { memorial: MemorialDetail }): ReactNode {
   const padding = useContentPadding();
   const hasBio = memorial.bio !== '';
-  // One text view for each paragraph, because iOS cannot draw a very tall one.
   const paragraphs = memorial.obituary.split(/\n\s*\n/).filter(Boolean);
 
   if (!hasBio && paragraphs.length === 0) {
@@ -42,8 +41,19 @@ export function Story({ memorial }: { memorial: MemorialDetail }): ReactNode {
       )}
       {hasBio && <SprigDivider />}
       {paragraphs.map((paragraph, index) => (
+        <Paragraph key={index} text={paragraph} />
+      ))}
+    </View>
+  );
+}
+
+/** One text view for each line break, because iOS cannot draw a very tall one. */
+function Paragraph({ text }: { text: string }): ReactNode {
+  return (
+    <View>
+      {text.split('\n').map((line, index) => (
         <Text key={index} selectable variant="reading">
-          {paragraph}
+          {line}
         </Text>
       ))}
     </View>
