@@ -1,8 +1,14 @@
 import { expect, test } from '@playwright/test';
 
-import { createEmailAddress, createSeedSession, PASSWORD } from '../support/api';
+import {
+  createEmailAddress,
+  createSeedSession,
+  createVerifiedSession,
+  PASSWORD,
+  requestApi,
+} from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureMail, captureScreen } from '../support/capture';
 
 test('sign-up', async ({ page }) => {
   await openApp(page);
@@ -45,4 +51,12 @@ test('account', async ({ page }) => {
 
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'account-sign-out');
+});
+
+test('code mails', async ({ page }) => {
+  const { email } = (await createVerifiedSession()).user;
+  await captureMail(page, 'mail-verify-email', email, /Confirm your email address/);
+
+  await requestApi('POST', '/auth/password-reset', { body: { email } });
+  await captureMail(page, 'mail-reset-password', email, /Choose a new password/);
 });

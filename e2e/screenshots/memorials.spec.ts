@@ -5,13 +5,12 @@ import {
   createSeedSession,
   createVerifiedSession,
   findSeedMemorial,
+  LONG_NAME,
+  requestApi,
 } from '../support/api';
 import { createQrImage, fillField, openApp, pressButton, scanImage } from '../support/app';
 import { captureRequestStates, captureScreen } from '../support/capture';
 import { apiOrigin } from '../support/environment';
-
-const LONG_NAME =
-  'María de los Ángeles Wolfeschlegelsteinhausen-Featherstonehaugh y Fernández Ruiz';
 
 test('empty home', async ({ page }) => {
   await openApp(page, '/', await createVerifiedSession());
@@ -66,6 +65,30 @@ test('private memorial with a long name and no photo', async ({ page }) => {
   await openApp(page, `/m/${memorial.qrSlug}`, session);
   await expect(page.getByText('In loving memory')).toBeVisible();
   await captureScreen(page, 'memorial-long-name');
+
+  await pressButton(page, 'Share QR');
+  await captureScreen(page, 'share-private');
+
+  await requestApi('DELETE', `/memorials/${memorial.id}`, { session });
+  await openApp(page, `/m/${memorial.qrSlug}`);
+  await expect(page.getByText('This memorial is no longer available')).toBeVisible();
+  await captureScreen(page, 'memorial-removed');
+});
+
+test('draft and conflict', async ({ page }) => {
+  const session = await createVerifiedSession();
+  const route = `/memorials/${(await createMemorial(session)).id}`;
+  await openApp(page, `${route}/edit?step=story`, session);
+  await fillField(page, 'Short biography', 'She kept bees.');
+  const body = { bio: 'A nurse for forty years, and the best baker on Harbour Street.' };
+  await requestApi('PATCH', route, { session, body });
+  await page.reload();
+  await expect(page.getByText(/We kept what you were writing/)).toBeVisible();
+  await captureScreen(page, 'editor-draft');
+
+  await pressButton(page, 'Save');
+  await expect(page.getByText(body.bio)).toBeVisible();
+  await captureScreen(page, 'editor-conflict');
 });
 
 test('scanner', async ({ page }) => {

@@ -7,6 +7,8 @@ import { expect } from '@playwright/test';
 import { apiOrigin } from './environment';
 
 export const PASSWORD = 'rosemary-dev';
+export const LONG_NAME =
+  'María de los Ángeles Wolfeschlegelsteinhausen-Featherstonehaugh y Fernández Ruiz';
 
 export function getSeedPhotoPath(name) {
   return path.resolve(__dirname, `../../server/dev/seed/media/${name}.jpg`);
