@@ -3,7 +3,7 @@ import { textStyles } from '@rosemary/tokens';
 import { z } from 'zod';
 
 import type { TextFieldProps } from '../../shared/components/text-field';
-import { countCharacters } from '../../shared/formatting/text';
+import { countCharacters, normalizeDigits } from '../../shared/formatting/text';
 import { createTextSchema } from '../../shared/validation';
 
 export const displayNameSchema = createTextSchema(80, 'Enter your name.');
@@ -14,7 +14,8 @@ export const newPasswordSchema = createTextSchema(200).refine(
 );
 export const codeSchema = z
   .string()
-  .refine((code) => code.normalize('NFKC').replace(/\D/g, '').length === 6, 'Enter all 6 digits.');
+  .overwrite((code) => normalizeDigits(code).replace(/\D/g, ''))
+  .length(6, 'Enter all 6 digits.');
 
 export const displayNameFieldProps: TextFieldProps = {
   label: 'Your name',

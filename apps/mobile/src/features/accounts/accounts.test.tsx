@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
@@ -11,6 +12,7 @@ import {
   restartApp,
   submitSignIn,
 } from '../../../dev/testing/render-app';
+import { restoreSession } from '../../infrastructure/session/session-store';
 
 async function submitSignUp() {
   await renderApp();
@@ -26,10 +28,10 @@ async function signIn(email, password) {
   await submitSignIn(email, password);
 }
 
-test('verifying a new account leads to the empty Home', async () => {
+test.each(['123 456', '١٢٣٤٥٦'])('verifying with %s leads to the empty Home', async (code) => {
   await submitSignUp();
 
-  await fillField('6-digit code', '123 456');
+  await fillField('6-digit code', code);
   await pressButton('Confirm');
 
   expect(await screen.findByText('Create your first memorial')).toBeVisible();
@@ -117,6 +119,15 @@ test('the session survives a restart', async () => {
   await restartApp();
 
   expect(await screen.findByText('My memorials')).toBeVisible();
+});
+
+test('a failed read does not overwrite the stored session', async () => {
+  await AsyncStorage.setItem('session', 'the stored session');
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+
+  await restoreSession();
+
+  expect(await AsyncStorage.getItem('session')).toBe('the stored session');
 });
 
 test('offers sign-in when the server refuses the token', async () => {

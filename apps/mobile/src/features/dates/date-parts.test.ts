@@ -10,6 +10,7 @@ test.each([
   ['14.', 'MAR.', '1938'],
   ['１４', '３', '１９３８'],
   ['١٤', '٣', '١٩٣٨'],
+  ['१४', '३', '१९३८'],
 ])('parses %j %j %j as 1938-03-14', (day, month, year) => {
   expect(parseDate(day, month, year)).toMatchObject({ date: '1938-03-14', precision: 'day' });
 });

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { describeErrorCode } from '../../infrastructure/api/error-messages';
+import { normalizeDigits } from '../../shared/formatting/text';
 import { isInFuture, type PartialDate } from './partial-date';
 
 export interface DateParts {
@@ -24,14 +25,10 @@ const LOCAL_MONTH_NAMES = listMonthNames();
 const ENGLISH_MONTH_NAMES = listMonthNames('en');
 
 function normalizePart(text: string): string {
-  return (
-    text
-      .normalize('NFKD')
-      .replace(/[\u0300-\u036f.,\s]/g, '')
-      // Arabic and Persian keypads type their own digits.
-      .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      .toLowerCase()
-  );
+  return normalizeDigits(text)
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f.,\s]/g, '')
+    .toLowerCase();
 }
 
 /** Returns 1 to 12 for a month's number or for an unambiguous start of its name. */

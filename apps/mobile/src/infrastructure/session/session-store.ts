@@ -24,12 +24,13 @@ export function useCurrentUser(): User | null {
 
 export async function restoreSession(): Promise<void> {
   await useSessionStore.persist.rehydrate();
-  // The keychain outlasts a reinstall, and a backup restores `user` without a readable token.
+  // The keychain outlasts a reinstall. Any write here would replace a row that failed to load.
+  if (!useSessionStore.getState().user) return;
+  // A backup restores `user` without a readable token.
   const token = await getServices()
     .secureStorage.getItem(TOKEN_KEY)
     .catch(() => null);
-  const { user } = useSessionStore.getState();
-  useSessionStore.setState(token && user ? { token } : { token: null, user: null });
+  useSessionStore.setState(token ? { token } : { token: null, user: null });
 }
 
 export async function startSession({ token, user }: Schemas['AuthResponse']): Promise<void> {
