@@ -82,6 +82,7 @@ export function useDraftForm<Values extends FieldValues>(
     }
   });
   const savedJson = JSON.stringify(savedValues);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- baseValues must change together with react-hook-form's external store
   useEffect(() => applySavedValues(), [savedJson]);
 
   // The form can stay mounted under the sign-in screen while another user signs in.
