@@ -22,7 +22,7 @@ test('published and pending comments', async ({ page }) => {
   await pressButton(page, 'More');
   await captureScreen(page, 'moderation-menu-entry');
 
-  await pressButton(page, 'Moderation');
+  await pressButton(page, /Moderation/);
   await expect(page.getByText(/only after you approve/)).toBeVisible();
   await captureScreen(page, 'moderation');
   await captureRequestStates(page, 'moderation', `${apiOrigin}/memorials/*/moderation-queue*`);

@@ -54,17 +54,23 @@ test('editor', async ({ page }) => {
   await captureScreen(page, 'editor-basics-empty');
 });
 
-test('private memorial with a long name and no photo', async ({ page }) => {
-  const session = await createVerifiedSession();
-  const memorial = await createMemorial(session, { fullName: LONG_NAME, visibility: 'private' });
+test('private memorial', async ({ page }) => {
+  const memorial = await createMemorial(await createVerifiedSession(), { visibility: 'private' });
   await openApp(page, `/m/${memorial.qrSlug}`);
   await expect(page.getByText('This memorial is private')).toBeVisible();
   await captureScreen(page, 'memorial-private');
   await captureRequestStates(page, 'memorial', `${apiOrigin}/memorials/by-slug/*`);
+});
 
+test('memorial with a long name and no photo', async ({ page }) => {
+  const session = await createVerifiedSession();
+  const memorial = await createMemorial(session, { fullName: LONG_NAME, visibility: 'private' });
   await openApp(page, `/m/${memorial.qrSlug}`, session);
   await expect(page.getByText('In loving memory')).toBeVisible();
   await captureScreen(page, 'memorial-long-name');
+
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await captureScreen(page, 'memorial-long-name-compact');
 
   await pressButton(page, 'Share QR');
   await captureScreen(page, 'share-private');

@@ -13,6 +13,11 @@ const PHONES = [
 const SETTLE_DELAY_MS = 300;
 
 async function saveScreenshot(page: Page, name) {
+  // A scheme or size change reaches the page at the start of a frame, which load can delay.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }

@@ -1,6 +1,6 @@
 import { spacing } from '@rosemary/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../shared/components/icon-button';
@@ -11,6 +11,8 @@ import { formatLifeYears, type MemorialSummary } from './memorial';
 import { MemorialPortrait } from './memorial-portrait';
 
 const BAR_HEIGHT = 64;
+// On a narrower screen the portrait would leave no room for a short name.
+const MIN_WIDTH_WITH_PORTRAIT = 375;
 // The bar has a fixed height; the hero shows the same text at the full scale.
 const MAX_TEXT_SCALE = 1.3;
 
@@ -31,11 +33,12 @@ export function MemorialTopBar({
   children,
 }: PropsWithChildren<MemorialTopBarProps>): ReactNode {
   const styles = useStyles();
+  const hasPortrait = useWindowDimensions().width >= MIN_WIDTH_WITH_PORTRAIT;
   const size = { height: useTopBarHeight(), paddingTop: useSafeAreaInsets().top };
   return (
     <View style={[styles.bar, size, !isTransparent && styles.opaqueBar]}>
       <IconButton variant="hero" icon="back" label="Back" onPress={goBack} />
-      {memorial && <MemorialPortrait memorial={memorial} width={34} />}
+      {memorial && hasPortrait && <MemorialPortrait memorial={memorial} width={34} />}
       <View style={styles.identity}>
         {memorial && (
           <>

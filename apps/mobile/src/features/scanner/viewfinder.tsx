@@ -18,6 +18,8 @@ import { parseMemorialLink } from '../memorials/memorial-link';
 
 export const FOREIGN_CODE_MESSAGE = 'Not a memorial code';
 const FOREIGN_CODE_MESSAGE_DURATION_MS = 3000;
+// The hint sits between the frame and the button, and cannot scroll.
+const MAX_HINT_SCALE = 1.4;
 
 /** Opens the first memorial code that is scanned. The camera reports a code many times a second. */
 function useScanHandler(): { handleScan: (content: string) => void; isForeignCode: boolean } {
@@ -86,11 +88,17 @@ export function Viewfinder({ onError }: { onError: () => void }): ReactNode {
         <View style={[styles.lowerArea, { paddingBottom: insets.bottom + spacing.md }]}>
           <View style={styles.hint}>
             {isForeignCode && (
-              <Text role="alert" variant="title" color="heroAccent" isCentered>
+              <Text
+                role="alert"
+                variant="title"
+                color="heroAccent"
+                isCentered
+                maxFontSizeMultiplier={MAX_HINT_SCALE}
+              >
                 {FOREIGN_CODE_MESSAGE}
               </Text>
             )}
-            <Text color="onHero" isCentered>
+            <Text color="onHero" isCentered maxFontSizeMultiplier={MAX_HINT_SCALE}>
               {isForeignCode
                 ? 'Try the code on a Rosemary plaque'
                 : 'Hold the code inside the frame'}

@@ -9,6 +9,8 @@ import type { IconName } from './icon-symbols';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const CHEVRON = <Icon name="forward" size={20} color="textSecondary" />;
+
 export interface ListRowProps {
   label: string;
   detail?: string;
@@ -24,15 +26,17 @@ export function ListRow({
   detail,
   icon,
   isDestructive,
-  trailing = <Icon name="forward" size={20} color="textSecondary" />,
+  trailing = CHEVRON,
   onPress,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [handlePress, isPending] = usePendingAction(onPress);
+  // Without a label, screen readers read the row's content, including `trailing`.
+  const hasOwnLabel = trailing === CHEVRON || trailing === null;
   return (
     <Touchable
-      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-label={hasOwnLabel ? [label, detail].filter(Boolean).join(', ') : undefined}
       aria-busy={isPending}
       onPress={handlePress}
       style={styles.row}
