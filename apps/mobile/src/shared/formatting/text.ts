@@ -15,10 +15,3 @@ export function normalizeDigits(text: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
-
-/** Converts full-width digits, and those that Arabic and Persian keypads type, to ASCII. */
-export function normalizeDigits(text: string): string {
-  return text.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) =>
-    String(digit.charCodeAt(0) % 16),
-  );
-}
