@@ -11,6 +11,8 @@ import {
   restartApp,
   submitSignIn,
 } from '../../../dev/testing/render-app';
+import * as textFieldModule from '../../shared/components/text-field';
+import * as touchableModule from '../../shared/components/touchable';
 import { refreshMemorial } from '../memorials/memorial-queries';
 
 jest.mock('expo-image-picker', () => ({
@@ -175,6 +177,22 @@ test('a saved memorial leaves no draft for the next one', async () => {
   await restartApp('/memorials/new');
 
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
+});
+
+test('typing in the obituary re-renders only that field', async () => {
+  const renderTextField = jest.spyOn(textFieldModule, 'TextField');
+  const renderTouchable = jest.spyOn(touchableModule, 'Touchable');
+  await openStoryStep();
+  await screen.findByLabelText('Obituary');
+  expect(renderTouchable).toHaveBeenCalled();
+  renderTextField.mockClear();
+  renderTouchable.mockClear();
+
+  await fillField('Obituary', 'Born by the harbour.');
+
+  const renderedLabels = renderTextField.mock.calls.map(([props]) => props.label);
+  expect(new Set(renderedLabels)).toEqual(new Set(['Obituary']));
+  expect(renderTouchable).not.toHaveBeenCalled();
 });
 
 test('an unsaved obituary survives a restart', async () => {
