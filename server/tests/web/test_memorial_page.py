@@ -11,6 +11,7 @@ from rosemary.media.listing import GALLERY_PAGE_SIZE
 
 MARKUP = '"></title><script>alert(1)</script>'
 INITIAL_CONGESTION_WINDOW_BYTES = 14_000
+TWO_PACKETS_BYTES = 3000
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 
@@ -180,6 +181,13 @@ async def test_biography_arrives_in_first_round_trip(client, create_memorial):
 
     received_bytes = body[: INITIAL_CONGESTION_WINDOW_BYTES - len(str(response.headers.raw))]
     assert bio.encode() in zlib.decompressobj(GZIP_WINDOW_BITS).decompress(received_bytes)
+
+
+async def test_hero_arrives_in_first_two_packets(client, page_url):
+    async with client.stream("GET", page_url) as response:
+        body = b"".join([chunk async for chunk in response.aiter_raw()])
+
+    assert b"</header>" in zlib.decompressobj(GZIP_WINDOW_BITS).decompress(body[:TWO_PACKETS_BYTES])
 
 
 @pytest.mark.parametrize(

@@ -1,10 +1,14 @@
 """Renders web pages. Their templates extend `page.html` and import `components.html`."""
 
-from collections.abc import Sequence
+import re
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from fastapi.responses import HTMLResponse
-from jinja2 import Environment, Template
+from jinja2 import Environment, Template, pass_context
+from jinja2.runtime import Context
+from markupsafe import Markup
 
 from rosemary.core.settings import Settings
 from rosemary.core.static_files import build_static_url
@@ -19,6 +23,7 @@ PAGE_HEADERS = {
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
 }
+OPTIONAL_CSS_WHITESPACE = re.compile(r"(?<=[{};:,])\s+|\s+(?=[{}])")
 
 
 @dataclass(frozen=True)
@@ -27,10 +32,27 @@ class PageLink:
     url: str
 
 
+@lru_cache
+def render_style_sheet(
+    template: Template, build_static_url: Callable[[str], str], link_origin: str
+) -> str:
+    css = template.render(build_static_url=build_static_url, link_origin=link_origin)
+    return OPTIONAL_CSS_WHITESPACE.sub("", css)
+
+
+@pass_context
+def render_styles(context: Context, *template_names: str) -> Markup:
+    """Return the minified style sheets. They are cached, so they see no value of the page."""
+    templates = map(context.environment.get_template, template_names)
+    options = (context["build_static_url"], context["link_origin"])
+    return Markup("".join(render_style_sheet(template, *options) for template in templates))
+
+
 def create_page_environment(*packages: str) -> Environment:
     """Load the templates of `packages` and the shared layout."""
     environment = create_template_environment(*packages, "rosemary.core")
     environment.globals["build_static_url"] = build_static_url
+    environment.globals["render_styles"] = render_styles
     # Prefixes the layout's links. A page that is opened from disk passes the app origin.
     environment.globals["link_origin"] = ""
     return environment

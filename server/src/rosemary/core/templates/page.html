@@ -1,4 +1,4 @@
-{# Blocks: title, head, robots, preload, styles, header, main_class ("wide"), content, footer_links. #}
+{# Blocks: title, head, robots, layout_styles, styles, header, preload, navigation, main_class ("wide"), content, footer_links. #}
 {% from "components.html" import sprig %}
 <!doctype html>
 <html lang="en">
@@ -13,11 +13,14 @@
 <link rel="icon" href="{{ build_static_url('icon.svg') }}">
 <link rel="apple-touch-icon" href="{{ build_static_url('icon.png') }}">
 <style>
-{% include "page.css" %}
+{% block layout_styles %}{{ render_styles("base.css", "page.css") }}{% endblock %}
 {% block styles %}{% endblock %}
 </style>
 </head>
 <body>
+{% block header %}
+<header class="site-header"><a class="wordmark" href="{{ link_origin }}/">{{ sprig() }}Rosemary</a></header>
+{% endblock %}
 {# In the head, a font preload would delay Chromium's first paint. #}
 {% block preload %}
 {% for file_name in ("newsreader-normal-latin.woff2", "ibm-plex-mono-latin.woff2") %}
@@ -25,9 +28,7 @@
 {% endfor %}
 {% endblock %}
 <svg class="definitions" aria-hidden="true"><path id="sprig" d="{{ tokens.sprig.path }}"/></svg>
-{% block header %}
-<header class="site-header"><a class="wordmark" href="{{ link_origin }}/">{{ sprig() }}Rosemary</a></header>
-{% endblock %}
+{% block navigation %}{% endblock %}
 <main class="{% block main_class %}column{% endblock %}">
 {% block content %}{% endblock %}
 </main>

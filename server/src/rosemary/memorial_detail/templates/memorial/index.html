@@ -25,7 +25,13 @@
 <meta name="twitter:card" content="summary">
 <link rel="canonical" href="{{ canonical_url }}">
 {% endif %}
+{# Centred text would shift if it were painted while only part of it had arrived. #}
+<link rel="expect" href="#hero" blocking="render">
 {% endblock %}
+
+{# Only the hero's rules precede it, so that it is painted from the first packets. #}
+{% block layout_styles %}{{ render_styles("base.css") }}{% endblock %}
+{% block styles %}{{ render_styles("memorial/hero.css") }}{% endblock %}
 
 {% block preload %}
 {{ super() }}
@@ -35,7 +41,7 @@
 {% endblock %}
 
 {% block header %}
-<header class="hero memorial-hero">
+<header class="hero memorial-hero" id="hero">
 {{ sprig("hero-sprig") }}{{ sprig("hero-sprig mirrored") }}
 {{ portrait(memorial) }}
 <p class="overline">In loving memory</p>
@@ -51,6 +57,10 @@
 </div>
 {% endif %}
 </header>
+{% endblock %}
+
+{% block navigation %}
+<style>{{ render_styles("page.css", "memorial/memorial.css") }}</style>
 {% if sections|length > 1 %}
 <nav class="tabs" aria-label="Sections">
 {% for id, label, _, _ in sections %}<a href="#{{ id }}">{{ label }}</a>{% endfor %}

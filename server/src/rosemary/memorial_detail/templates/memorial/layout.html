@@ -7,7 +7,7 @@
 {% endblock %}
 {# Browsers refuse to preload a font from disk. #}
 {% block preload %}{% if links %}{{ super() }}{% endif %}{% endblock %}
-{% block styles %}{% include "memorial/memorial.css" %}{% endblock %}
+{% block styles %}{{ render_styles("memorial/hero.css", "memorial/memorial.css") }}{% endblock %}
 {% block main_class %}memorial{% endblock %}
 {% block footer_links %}
 {% if links %}

@@ -6,25 +6,10 @@ html { scroll-padding-top: 52px }
 .section-heading, figcaption { display: flex; align-items: baseline; justify-content: space-between; gap: 12px }
 .section-heading { margin-bottom: 12px }
 figcaption > :first-child { min-width: 0 }
-.stars { color: var(--accentText); letter-spacing: 1px; white-space: nowrap }
 .icon { width: 22px; fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round }
 .icon-button { display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 50%; outline-color: var(--heroAccent); background: {{ tokens.fixedColors.heroOverlay }}; color: var(--onHero) }
 .icon-button:active { opacity: .75 }
 
-.memorial-hero { padding-bottom: 20px }
-.memorial-hero .hero-sprig { top: 70px; left: calc(50% - 265px); height: 260px }
-.memorial-hero .mirrored { right: calc(50% - 265px); left: auto }
-.memorial-hero .long-name { font-size: 1.625rem }
-.memorial-hero .hero-detail { margin-top: 4px; font-size: .9375rem }
-.hero-detail span { display: inline-block }
-.memorial-hero .stars { color: var(--heroAccent) }
-.memorial-hero .actions { max-width: 24rem; margin: 16px auto 0 }
-.memorial-hero .button { flex-basis: 8rem; padding-inline: 4px }
-.portrait { width: 150px; height: 184px; border-radius: 75px 75px 6px 6px }
-.portrait > * { overflow: hidden; border-radius: 68px 68px 3px 3px }
-.portrait > picture { display: block }
-.portrait img { width: 100%; height: 100%; object-fit: cover; color: transparent }
-.portrait .sprig { height: 88px }
 .compact-hero { padding: 12px 20px; text-align: start }
 .compact-hero > div { display: flex; align-items: center; gap: 12px; max-width: 40rem; margin: auto }
 .compact-hero div { min-width: 0 }
@@ -33,6 +18,8 @@ figcaption > :first-child { min-width: 0 }
 .compact-hero h1 { font-size: 1.3125rem }
 
 .tabs { position: sticky; z-index: 1; top: 0; display: flex; justify-content: safe center; overflow-x: auto; padding: 0 8px; background: var(--background); box-shadow: inset 0 -1px var(--border); scroll-target-group: auto }
+{# The tabs would shift if they were painted while only some of them had arrived. #}
+.tabs:not(:has(+ main)) { display: none }
 .tabs a { flex: 1 0 auto; max-width: 10rem; padding: 15px 4px 13px; border-bottom: 2px solid transparent; outline-offset: -4px; color: var(--textSecondary); font-weight: 500; text-align: center; text-decoration: none }
 .tabs a:hover { color: var(--primary) }
 .tabs a:target-current { border-color: var(--primary); color: var(--primary) }
@@ -91,14 +78,6 @@ body:has(.viewer:target) { visibility: hidden; overflow: hidden }
 
 @media (min-width: 48rem) {
 .memorial > section { padding: 40px 0 28px }
-.memorial-hero { padding: 56px 20px 40px }
-.memorial-hero h1 { font-size: 3.25rem }
-.memorial-hero .long-name { max-width: 42rem; font-size: 2.5rem }
-.memorial-hero .hero-detail { font-size: 1rem }
-.memorial-hero .hero-sprig { top: 70px; left: calc(50% - 520px); height: 440px }
-.memorial-hero .mirrored { right: calc(50% - 520px); left: auto }
-.portrait { width: 188px; height: 232px; margin-bottom: 20px; border-radius: 94px 94px 6px 6px }
-.portrait > * { border-radius: 87px 87px 3px 3px }
 .section-heading h2 { font-size: 1.875rem }
 .biography { font-size: 1.625rem; text-align: center; text-wrap: balance }
 .ornament { margin: 28px 0 }
