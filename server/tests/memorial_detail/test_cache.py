@@ -26,8 +26,10 @@ def patch_memorial(client, public_memorial, owner):
 
 
 @pytest.fixture
-def patch_during_load(monkeypatch, patch_memorial):
+async def patch_during_load(monkeypatch, patch_memorial, client, public_memorial, owner):
     """Return a function that makes an edit commit after the access check of the next load."""
+    url = f"/memorials/{public_memorial.id}/timeline-events"
+    await client.post(url, json={"date": "1960-01-01", "title": "Married"}, headers=owner.headers)
     list_events = service.list_events
 
     def patch_during_load(**fields):

@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable
 from dataclasses import replace
 
 from cachetools import LRUCache
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.core.encoded_bodies import EncodedBody, encode_body
 from rosemary.memorials.access import MemorialAccess, Permission, require_permission
@@ -26,26 +26,28 @@ body_cache: LRUCache[tuple[str | None, MemorialAccess], EncodedBody] = LRUCache(
 
 
 async def load_body(
-    session: AsyncSession,
+    connection: AsyncConnection,
     access: MemorialAccess,
     cache_name: str | None,
-    render_text: Callable[[], Awaitable[str]],
+    render_text: Callable[[AsyncSession], Awaitable[str]],
 ) -> EncodedBody:
     """Return the result of `render_text`, cached under `cache_name` unless that is None.
 
     `access` is the rest of the key, because it holds everything that a body varies with: content
     version, visibility, owner, plan, role and, for a private memorial's signed URLs, the viewer.
     """
-    is_public = access.visibility is Visibility.PUBLIC
-    key = (cache_name, replace(access, user_id=None) if is_public else access)
+    key = (cache_name, access)
+    if access.user_id and access.visibility is Visibility.PUBLIC:
+        key = (cache_name, replace(access, user_id=None))
     if cached_body := body_cache.get(key):
         return cached_body
 
-    text = await render_text()
+    async with AsyncSession(connection) as session:
+        text = await render_text(session)
     # A write may have committed since `access` was read. The viewer must still be permitted,
     # and a body that may combine two versions must not be cached.
     latest_access = await require_permission(
-        session, access.memorial_id, access.user_id, Permission.VIEW
+        connection, access.memorial_id, access.user_id, Permission.VIEW
     )
     body = await asyncio.to_thread(encode_body, text)
     if cache_name is not None and latest_access == access:

@@ -2,12 +2,14 @@ from typing import Any
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.dependencies import CurrentUser, OptionalToken
 from rosemary.accounts.tokens import authenticate_token
+from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext, Context
 from rosemary.core.pagination import Page
-from rosemary.core.transactions import DatabaseSession, open_autocommit_session
+from rosemary.core.transactions import DatabaseSession
 from rosemary.memorial_detail import service
 from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.schemas import MemorialDetail, MemorialListItem
@@ -24,15 +26,18 @@ DETAIL_RESPONSES: dict[int | str, dict[str, Any]] = {
 async def build_detail_response(
     request: Request, context: AppContext, token: str | None, id_or_slug: UUID | str
 ) -> Response:
-    async with open_autocommit_session(context) as session:
-        user_id = (await authenticate_token(session, context.settings, token)).id if token else None
-        access = await require_permission(session, id_or_slug, user_id, Permission.VIEW)
+    async with open_autocommit_connection(context) as connection:
+        user_id = None
+        if token:
+            async with AsyncSession(connection) as session:
+                user_id = (await authenticate_token(session, context.settings, token)).id
+        access = await require_permission(connection, id_or_slug, user_id, Permission.VIEW)
 
-        async def render_json() -> str:
+        async def render_json(session: AsyncSession) -> str:
             detail = await service.load_memorial_detail(session, context.settings, access)
             return detail.model_dump_json()
 
-        body = await load_body(session, access, "json", render_json)
+        body = await load_body(connection, access, "json", render_json)
     return body.build_response(request, "application/json", DETAIL_HEADERS)
 
 

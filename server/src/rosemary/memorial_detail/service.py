@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -11,18 +11,31 @@ from rosemary.comments.schemas import CommentResponse
 from rosemary.core.pagination import Page
 from rosemary.core.settings import Settings
 from rosemary.media.listing import count_items_by_kind, list_gallery_items, list_recordings
-from rosemary.media.models import MediaKind
+from rosemary.media.models import MEDIA_IS_LISTED, MediaItem, MediaKind
 from rosemary.media.schemas import MediaItemResponse
 from rosemary.memorial_detail.schemas import MediaCounts, MemorialDetail, MemorialListItem
 from rosemary.memorials.access import MemorialAccess
 from rosemary.memorials.media_urls import create_media_url_builder
 from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial, MemorialMember
 from rosemary.memorials.responses import build_memorial_summary, convert_memorial
+from rosemary.timeline.models import TimelineEvent
 from rosemary.timeline.service import list_events
 
+MEDIA_COUNTS = (
+    select(*(func.count().filter(MediaItem.kind == kind).label(kind.value) for kind in MediaKind))
+    .where(MediaItem.memorial_id == bindparam("memorial_id"), MEDIA_IS_LISTED)
+    .subquery()
+)
+# It tells which collections are empty, so that they cost no query.
 MEMORIAL_QUERY = (
-    select(Memorial, CommentCounter.approved_count)
-    .outerjoin(CommentCounter)
+    select(
+        Memorial,
+        CommentCounter.approved_count,
+        exists().where(TimelineEvent.memorial_id == Memorial.id).label("has_events"),
+        MEDIA_COUNTS,
+    )
+    .outerjoin_from(Memorial, CommentCounter)
+    .join_from(Memorial, MEDIA_COUNTS, true())
     .where(Memorial.id == bindparam("memorial_id"))
 )
 
@@ -37,19 +50,21 @@ async def load_memorial_detail(
 ) -> MemorialDetail:
     """Load the memorial with one page each of its gallery and comments, by default the first."""
     result = await session.execute(MEMORIAL_QUERY, {"memorial_id": access.memorial_id})
-    memorial, comment_count = result.one()
+    row = result.one()
+    memorial = row.Memorial
     urls = create_media_url_builder(settings, memorial.id, memorial.visibility, access.user_id)
-    counts = (await count_items_by_kind(session, [memorial.id]))[memorial.id]
     detail = MemorialDetail(
         **dict(convert_memorial(settings, memorial, access.user_id, access.plus_enabled)),
         role=access.role,
-        timeline_events=await list_events(session, memorial.id),
+        timeline_events=[],
         recordings=[],
         gallery=Page[MediaItemResponse](items=[], next_cursor=None),
-        media_counts=MediaCounts(**{kind.value: counts[kind] for kind in MediaKind}),
+        media_counts=MediaCounts.model_validate(row),
         comments=Page[CommentResponse](items=[], next_cursor=None),
-        comment_count=comment_count or 0,
+        comment_count=row.approved_count or 0,
     )
+    if row.has_events:
+        detail.timeline_events = await list_events(session, memorial.id)
     if detail.media_counts.audio:
         detail.recordings = await list_recordings(session, memorial.id, urls)
     if detail.media_counts.photo or detail.media_counts.video:

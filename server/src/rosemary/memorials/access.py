@@ -5,7 +5,7 @@ from enum import Enum, auto
 from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.accounts.models import User
 from rosemary.core.errors import ForbiddenError
@@ -58,6 +58,7 @@ ACCESS_QUERY = (
 )
 ACCESS_QUERY_BY_ID = ACCESS_QUERY.where(Memorial.id == bindparam("key"))
 ACCESS_QUERY_BY_SLUG = ACCESS_QUERY.where(Memorial.qr_slug == bindparam("key"))
+ISSUED_SLUG_QUERY = select(IssuedSlug.slug).where(IssuedSlug.slug == bindparam("key"))
 
 
 @dataclass(frozen=True)
@@ -73,7 +74,7 @@ class MemorialAccess:
 
 
 async def require_permission(
-    session: AsyncSession,
+    session: AsyncSession | AsyncConnection,
     id_or_slug: UUID | str,
     user_id: UUID | None,
     permission: Permission,
@@ -83,7 +84,7 @@ async def require_permission(
     query = ACCESS_QUERY_BY_ID if isinstance(key, UUID) else ACCESS_QUERY_BY_SLUG
     row = (await session.execute(query, {"key": key, "user_id": user_id})).one_or_none()
     if row is None:
-        if isinstance(key, str) and await session.get(IssuedSlug, key) is not None:
+        if isinstance(key, str) and await session.scalar(ISSUED_SLUG_QUERY, {"key": key}):
             raise MemorialRemovedError(f"Memorial {key} was removed.")
         raise MemorialNotFoundError(f"Memorial {key} does not exist.")
 

@@ -1,17 +1,17 @@
 """The page that a plaque's QR code opens. Its visitor is always anonymous."""
 
-from typing import Annotated
 from urllib.parse import urlencode
 
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext, Context
 from rosemary.core.encoded_bodies import EncodedBody
 from rosemary.core.errors import ValidationFailedError
 from rosemary.core.pages import PAGE_HEADERS, PageLink, render_message_page
 from rosemary.core.static_files import build_static_url
-from rosemary.core.transactions import open_autocommit_session
 from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.page import PageView, ServerLinks, render_memorial_page
 from rosemary.memorial_detail.schemas import MemorialDetail
@@ -58,10 +58,10 @@ async def load_page_body(
     elif comment_cursor:
         view = PageView.COMMENTS
 
-    async with open_autocommit_session(context) as session:
-        access = await require_permission(session, qr_slug, None, Permission.VIEW)
+    async with open_autocommit_connection(context) as connection:
+        access = await require_permission(connection, qr_slug, None, Permission.VIEW)
 
-        async def render_html() -> str:
+        async def render_html(session: AsyncSession) -> str:
             memorial = await load_memorial_detail(
                 session,
                 context.settings,
@@ -74,17 +74,14 @@ async def load_page_body(
 
         # Clients choose cursors, so caching further pages would let one client fill the cache.
         cache_name = "html" if view is PageView.MEMORIAL else None
-        return await load_body(session, access, cache_name, render_html)
+        return await load_body(connection, access, cache_name, render_html)
 
 
 @router.get("/m/{qr_slug}")
-async def get_memorial_page(
-    qr_slug: str,
-    request: Request,
-    context: Context,
-    gallery_cursor: Annotated[str | None, Query(alias=GALLERY_CURSOR_PARAMETER)] = None,
-    comment_cursor: Annotated[str | None, Query(alias=COMMENT_CURSOR_PARAMETER)] = None,
-) -> Response:
+async def get_memorial_page(qr_slug: str, request: Request, context: Context) -> Response:
+    # As declared parameters, these two would take a tenth of a cached request's time.
+    gallery_cursor = request.query_params.get(GALLERY_CURSOR_PARAMETER)
+    comment_cursor = request.query_params.get(COMMENT_CURSOR_PARAMETER)
     try:
         body = await load_page_body(context, qr_slug, gallery_cursor, comment_cursor)
     except MemorialNotFoundError:
