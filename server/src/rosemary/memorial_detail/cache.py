@@ -5,15 +5,20 @@ from collections.abc import Awaitable, Callable
 from dataclasses import replace
 
 from cachetools import LRUCache
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.core.context import AppContext
 from rosemary.core.encoded_bodies import EncodedBody, encode_body
-from rosemary.memorials.access import MemorialAccess, Permission, require_permission
+from rosemary.core.transactions import open_autocommit_session
+from rosemary.memorials.access import MemorialAccess
+from rosemary.memorials.batched_access import require_view_permission
 from rosemary.memorials.models import Visibility
 
 MAX_CACHE_BYTES = 64 * 1024 * 1024
 # An estimate of the key and the Python objects around the two byte strings.
 ENTRY_OVERHEAD_BYTES = 1024
+# Compressing a shorter text takes less time than a switch to a thread.
+MIN_THREADED_TEXT_LENGTH = 4096
 
 
 def measure_entry(body: EncodedBody) -> int:
@@ -26,7 +31,7 @@ body_cache: LRUCache[tuple[str | None, MemorialAccess], EncodedBody] = LRUCache(
 
 
 async def load_body(
-    connection: AsyncConnection,
+    context: AppContext,
     access: MemorialAccess,
     cache_name: str | None,
     render_text: Callable[[AsyncSession], Awaitable[str]],
@@ -42,14 +47,13 @@ async def load_body(
     if cached_body := body_cache.get(key):
         return cached_body
 
-    async with AsyncSession(connection) as session:
+    async with open_autocommit_session(context) as session:
         text = await render_text(session)
     # A write may have committed since `access` was read. The viewer must still be permitted,
     # and a body that may combine two versions must not be cached.
-    latest_access = await require_permission(
-        connection, access.memorial_id, access.user_id, Permission.VIEW
-    )
-    body = await asyncio.to_thread(encode_body, text)
+    latest_access = await require_view_permission(context, access.memorial_id, access.user_id)
+    is_short = len(text) < MIN_THREADED_TEXT_LENGTH
+    body = encode_body(text) if is_short else await asyncio.to_thread(encode_body, text)
     if cache_name is not None and latest_access == access:
         body_cache[key] = body
     return body

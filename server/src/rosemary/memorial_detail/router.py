@@ -13,7 +13,7 @@ from rosemary.core.transactions import DatabaseSession
 from rosemary.memorial_detail import service
 from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.schemas import MemorialDetail, MemorialListItem
-from rosemary.memorials.access import Permission, require_permission
+from rosemary.memorials.batched_access import require_view_permission
 
 router = APIRouter(tags=["memorials"])
 
@@ -26,18 +26,18 @@ DETAIL_RESPONSES: dict[int | str, dict[str, Any]] = {
 async def build_detail_response(
     request: Request, context: AppContext, token: str | None, id_or_slug: UUID | str
 ) -> Response:
-    async with open_autocommit_connection(context) as connection:
-        user_id = None
-        if token:
+    user_id = None
+    if token:
+        async with open_autocommit_connection(context) as connection:
             async with AsyncSession(connection) as session:
                 user_id = (await authenticate_token(session, context.settings, token)).id
-        access = await require_permission(connection, id_or_slug, user_id, Permission.VIEW)
+    access = await require_view_permission(context, id_or_slug, user_id)
 
-        async def render_json(session: AsyncSession) -> str:
-            detail = await service.load_memorial_detail(session, context.settings, access)
-            return detail.model_dump_json()
+    async def render_json(session: AsyncSession) -> str:
+        detail = await service.load_memorial_detail(session, context.settings, access)
+        return detail.model_dump_json()
 
-        body = await load_body(connection, access, "json", render_json)
+    body = await load_body(context, access, "json", render_json)
     return body.build_response(request, "application/json", DETAIL_HEADERS)
 
 

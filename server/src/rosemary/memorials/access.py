@@ -1,10 +1,11 @@
-"""The one function that decides who may do what with a memorial."""
+"""The one module that decides who may do what with a memorial."""
 
 from dataclasses import dataclass
 from enum import Enum, auto
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Row, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.accounts.models import User
@@ -87,7 +88,13 @@ async def require_permission(
         if isinstance(key, str) and await session.scalar(ISSUED_SLUG_QUERY, {"key": key}):
             raise MemorialRemovedError(f"Memorial {key} was removed.")
         raise MemorialNotFoundError(f"Memorial {key} does not exist.")
+    return evaluate_permission(row, key, user_id, permission)
 
+
+def evaluate_permission(
+    row: Row[*tuple[Any, ...]], key: UUID | str, user_id: UUID | None, permission: Permission
+) -> MemorialAccess:
+    """Decide from the `row` that `ACCESS_QUERY` returned for `key` and `user_id`."""
     is_permitted = permission in PERMISSIONS_BY_ROLE[row.role]
     is_restoring = permission is Permission.RESTORE and is_permitted
     if row.taken_down_at or (row.deleted_at and not is_restoring):

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext, Context
 from rosemary.core.encoded_bodies import EncodedBody
 from rosemary.core.errors import ValidationFailedError
@@ -16,7 +15,7 @@ from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.page import PageView, ServerLinks, render_memorial_page
 from rosemary.memorial_detail.schemas import MemorialDetail
 from rosemary.memorial_detail.service import load_memorial_detail
-from rosemary.memorials.access import Permission, require_permission
+from rosemary.memorials.batched_access import require_view_permission
 from rosemary.memorials.errors import (
     MemorialNotFoundError,
     MemorialPrivateError,
@@ -58,23 +57,22 @@ async def load_page_body(
     elif comment_cursor:
         view = PageView.COMMENTS
 
-    async with open_autocommit_connection(context) as connection:
-        access = await require_permission(connection, qr_slug, None, Permission.VIEW)
+    access = await require_view_permission(context, qr_slug, None)
 
-        async def render_html(session: AsyncSession) -> str:
-            memorial = await load_memorial_detail(
-                session,
-                context.settings,
-                access,
-                gallery_cursor=gallery_cursor,
-                comment_cursor=comment_cursor,
-            )
-            links = build_server_links(memorial)
-            return render_memorial_page(context.settings, memorial, build_static_url, links, view)
+    async def render_html(session: AsyncSession) -> str:
+        memorial = await load_memorial_detail(
+            session,
+            context.settings,
+            access,
+            gallery_cursor=gallery_cursor,
+            comment_cursor=comment_cursor,
+        )
+        links = build_server_links(memorial)
+        return render_memorial_page(context.settings, memorial, build_static_url, links, view)
 
-        # Clients choose cursors, so caching further pages would let one client fill the cache.
-        cache_name = "html" if view is PageView.MEMORIAL else None
-        return await load_body(connection, access, cache_name, render_html)
+    # Clients choose cursors, so caching further pages would let one client fill the cache.
+    cache_name = "html" if view is PageView.MEMORIAL else None
+    return await load_body(context, access, cache_name, render_html)
 
 
 @router.get("/m/{qr_slug}")
