@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from rosemary.core.database import build_asyncpg_url
+from rosemary.core.pool import FairPool
 from rosemary.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 20
@@ -45,7 +46,11 @@ def reject_closed_connection(
 
 
 def create_database_engine(settings: Settings, *, is_pooled: bool) -> AsyncEngine:
-    pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0}
+    pool_options = {
+        "poolclass": FairPool,
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+    }
     engine = create_async_engine(
         build_asyncpg_url(settings.database_url.get_secret_value()),
         hide_parameters=True,
