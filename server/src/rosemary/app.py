@@ -21,6 +21,8 @@ from rosemary.core.settings import Settings
 
 # Holds the longest obituary and its previous value with every character escaped.
 MAX_BODY_BYTES = 1024 * 1024
+# Routers are tried in order, so those that visitors use most come first.
+PRIORITY_PACKAGES = ("rosemary.media", "rosemary.memorial_detail", "rosemary.web")
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
@@ -49,6 +51,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     register_error_handlers(app)
     import_feature_modules("models")
     import_feature_modules("tasks")
-    for module in import_feature_modules("router"):
+    modules = import_feature_modules("router")
+    for module in sorted(modules, key=lambda module: module.__package__ not in PRIORITY_PACKAGES):
         app.include_router(module.router)
     return app

@@ -1,11 +1,12 @@
 """Bearer tokens: a signed reference to an `AuthToken` row."""
 
 from datetime import timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Row, bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.accounts.errors import UnauthenticatedError
 from rosemary.accounts.models import AuthToken, User
@@ -48,22 +49,35 @@ def decode_token_id(settings: Settings, token: str) -> UUID:
     return UUID(claims["jti"])
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
-    """Return the user of `token` and renew its lifetime."""
+async def load_token_row(
+    session: AsyncSession | AsyncConnection, settings: Settings, token: str
+) -> Row[*tuple[Any, ...]]:
+    """Return the row of `TOKEN_USER_QUERY` for `token`, and renew its lifetime."""
     token_id = decode_token_id(settings, token)
     now = get_current_time()
     result = await session.execute(TOKEN_USER_QUERY, {"token_id": token_id, "now": now})
     row = result.one_or_none()
     if row is None:
         raise UnauthenticatedError("The bearer token is expired or revoked.")
-    user, expires_at = row
-    if expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
+    if row.expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
         await session.execute(
             update(AuthToken)
             .where(AuthToken.id == token_id)
             .values(expires_at=now + TOKEN_LIFETIME)
         )
+    return row
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
+    user: User = (await load_token_row(session, settings, token)).User
     return user
+
+
+async def identify_viewer(
+    connection: AsyncConnection, settings: Settings, token: str | None
+) -> UUID | None:
+    """Return the user id of `token`, without the cost of a session and a `User` object."""
+    return (await load_token_row(connection, settings, token)).id if token else None
 
 
 def notify_token_revocation(session: AsyncSession, user_id: UUID) -> None:

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from rosemary.accounts.dependencies import CurrentUser, NewResourceId, OptionalUser, VerifiedUser
+from rosemary.accounts.dependencies import CurrentUser, NewResourceId, OptionalToken, VerifiedUser
+from rosemary.accounts.tokens import identify_viewer
 from rosemary.cart import service
 from rosemary.cart.lines import load_cart_line
 from rosemary.cart.models import CartItem
@@ -15,6 +16,7 @@ from rosemary.cart.schemas import (
     CartResponse,
     PlaqueLayoutRequest,
 )
+from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import Context
 from rosemary.core.errors import NotFoundError
 from rosemary.core.transactions import DatabaseSession
@@ -26,11 +28,12 @@ router = APIRouter(tags=["cart"])
 
 @router.post("/plaque-layouts")
 async def compute_plaque_layout(
-    body: PlaqueLayoutRequest, user: OptionalUser, session: DatabaseSession, context: Context
+    body: PlaqueLayoutRequest, token: OptionalToken, context: Context
 ) -> PlaqueLayout:
     """Return the geometry of the live preview. Nothing is stored."""
-    user_id = user.id if user else None
-    return await service.compute_requested_layout(session, context.settings, user_id, body)
+    async with open_autocommit_connection(context) as connection:
+        user_id = await identify_viewer(connection, context.settings, token)
+        return await service.compute_requested_layout(connection, context.settings, user_id, body)
 
 
 @router.get("/cart")

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.cart.errors import CartFullError
 from rosemary.cart.lines import load_cart_line, lock_cart, notify_cart_changed
@@ -21,7 +21,7 @@ MAX_LINE_COUNT = 20
 
 
 async def compute_requested_layout(
-    session: AsyncSession,
+    session: AsyncSession | AsyncConnection,
     settings: Settings,
     user_id: UUID | None,
     request: PlaqueLayoutRequest | CartItemCreate,

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.dependencies import CurrentUser, OptionalToken
-from rosemary.accounts.tokens import authenticate_token
+from rosemary.accounts.tokens import identify_viewer
 from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext, Context
 from rosemary.core.pagination import Page
@@ -29,8 +29,7 @@ async def build_detail_response(
     user_id = None
     if token:
         async with open_autocommit_connection(context) as connection:
-            async with AsyncSession(connection) as session:
-                user_id = (await authenticate_token(session, context.settings, token)).id
+            user_id = await identify_viewer(connection, context.settings, token)
     access = await require_view_permission(context, id_or_slug, user_id)
 
     async def render_json(session: AsyncSession) -> str:

@@ -1,7 +1,7 @@
 """Products as the shop lists them."""
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.core.settings import Settings
 from rosemary.plaques.artwork import ARTWORKS
@@ -19,16 +19,19 @@ from rosemary.plaques.shaping import PlaqueFont
 SAMPLE_TEXT = "Ada Quill\n1938 – 2024\nForever loved"
 # U is not in the slug alphabet, so no memorial can have this slug.
 SAMPLE_SLUG = "YOURCODE"
-ACTIVE_PRODUCT_QUERY = select(PlaqueProduct).where(
+ACTIVE_PRODUCT_QUERY = select(PlaqueProduct.__table__).where(
     PlaqueProduct.id == bindparam("product_id"), PlaqueProduct.active
 )
 
 
-async def get_active_product(session: AsyncSession, product_id: str) -> PlaqueProduct:
-    product = await session.scalar(ACTIVE_PRODUCT_QUERY, {"product_id": product_id})
-    if product is None:
+async def get_active_product(
+    session: AsyncSession | AsyncConnection, product_id: str
+) -> PlaqueProduct:
+    """Return a transient copy of the product, for reading only."""
+    row = (await session.execute(ACTIVE_PRODUCT_QUERY, {"product_id": product_id})).one_or_none()
+    if row is None:
         raise ProductUnavailableError(f"Product {product_id} is not on sale.", field="productId")
-    return product
+    return PlaqueProduct(**row._asdict())
 
 
 def build_sample_design(
