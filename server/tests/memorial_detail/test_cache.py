@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -61,6 +62,14 @@ async def test_cached_response_takes_one_query(client, context, cached_url):
         await client.get(cached_url)
 
     assert len(queries) == 1
+
+
+async def test_simultaneous_misses_share_one_load(client, context, cached_url):
+    with record_queries(context.engine) as queries:
+        responses = await asyncio.gather(*(client.get(cached_url) for _ in range(5)))
+
+    assert {response.status_code for response in responses} == {200}
+    assert sum("memorials.obituary" in query for query in queries) == 1
 
 
 async def test_matching_etag_gets_304(client, cached_url):
