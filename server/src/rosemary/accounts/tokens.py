@@ -1,16 +1,15 @@
 """Bearer tokens: a signed reference to an `AuthToken` row."""
 
 from datetime import timedelta
-from typing import Any
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import Row, bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.accounts.errors import UnauthenticatedError
 from rosemary.accounts.models import AuthToken, User
-from rosemary.core.database import get_current_time
+from rosemary.core.database import AnyRow, get_current_time
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
 from rosemary.core.settings import Settings
 
@@ -51,7 +50,7 @@ def decode_token_id(settings: Settings, token: str) -> UUID:
 
 async def load_token_row(
     session: AsyncSession | AsyncConnection, settings: Settings, token: str
-) -> Row[*tuple[Any, ...]]:
+) -> AnyRow:
     """Return the row of `TOKEN_USER_QUERY` for `token`, and renew its lifetime."""
     token_id = decode_token_id(settings, token)
     now = get_current_time()

@@ -2,13 +2,13 @@
 
 from dataclasses import dataclass
 from enum import Enum, auto
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.accounts.models import User
+from rosemary.core.database import AnyRow
 from rosemary.core.errors import ForbiddenError
 from rosemary.memorials.errors import (
     MemorialNotFoundError,
@@ -92,7 +92,7 @@ async def require_permission(
 
 
 def evaluate_permission(
-    row: Row[*tuple[Any, ...]], key: UUID | str, user_id: UUID | None, permission: Permission
+    row: AnyRow, key: UUID | str, user_id: UUID | None, permission: Permission
 ) -> MemorialAccess:
     """Decide from the `row` that `ACCESS_QUERY` returned for `key` and `user_id`."""
     is_permitted = permission in PERMISSIONS_BY_ROLE[row.role]

@@ -5,14 +5,15 @@ before it arrived.
 """
 
 import asyncio
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, any_, bindparam
+from sqlalchemy import any_, bindparam
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext
+from rosemary.core.database import AnyRow
 from rosemary.memorials.access import (
     ACCESS_QUERY,
     MemorialAccess,
@@ -42,9 +43,7 @@ class AccessBatch:
         self.memorial_keys: set[UUID | str] = set()
         self.row_by_key = asyncio.create_task(self.load_rows(context, batch_key))
 
-    async def load_rows(
-        self, context: AppContext, batch_key: BatchKey
-    ) -> dict[UUID | str, Row[*tuple[Any, ...]]]:
+    async def load_rows(self, context: AppContext, batch_key: BatchKey) -> dict[UUID | str, AnyRow]:
         try:
             async with open_autocommit_connection(context) as connection:
                 del open_batches[batch_key]

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.models import User
+from rosemary.core.database import AnyRow
 from rosemary.core.settings import Settings
 from rosemary.memorials.media_urls import create_media_url_builder
 from rosemary.memorials.models import Memorial
@@ -13,7 +14,7 @@ from rosemary.subscriptions.entitlement import has_plus
 
 
 def build_memorial_summary(
-    settings: Settings, memorial: Memorial, viewer_id: UUID | None
+    settings: Settings, memorial: Memorial | AnyRow, viewer_id: UUID | None
 ) -> MemorialSummary:
     photo = None
     if memorial.photo_media_id is not None:

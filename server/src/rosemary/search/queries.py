@@ -22,7 +22,6 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import TSQUERY
-from sqlalchemy.orm import load_only
 from sqlalchemy.types import TypeEngine
 
 from rosemary.memorials.models import (
@@ -118,8 +117,8 @@ def build_match_query(*year_fields: str) -> Executable:
     )
     summary_columns = [getattr(Memorial, name) for name in MemorialIdentity.model_fields]
     return (
-        select(Memorial, page.c.tier_index, page.c.driver_index, page.c.token)
+        select(*summary_columns, Memorial.photo_placeholder)
+        .add_columns(page.c.tier_index, page.c.driver_index, page.c.token)
         .join_from(page, Memorial, Memorial.id == page.c.memorial_id)
         .order_by(page.c.scan_number, page.c.token, page.c.name_length, page.c.memorial_id)
-        .options(load_only(*summary_columns, Memorial.photo_placeholder))
     )
