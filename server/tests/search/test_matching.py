@@ -51,6 +51,13 @@ import pytest
         ("john gale", "John Hale"),
         ("jhon ha", "John Hale"),
         ("шукин", "Иван Щукин"),
+        ("mueller", "Hans Müller"),
+        ("Ada Quill’s", "Ada Quill"),
+        ("Mrs Quill", "Ada Quill"),
+        ("Dr. John Hale Jr.", "John Hale"),
+        ("Ada M. Quill", "Ada Quill"),
+        ("Ada Mary Quill", "Ada M. Quill"),
+        ("Ada Quill (1938–2024)", "Ada Quill"),
     ],
 )
 async def test_query_finds_name(create_public_memorials, search_names, query, full_name):
@@ -65,6 +72,8 @@ async def test_query_finds_name(create_public_memorials, search_names, query, fu
         ("ida", "Ada Quill"),
         ("ill", "Ada Quill"),
         ("ada hale", "Ada Quill"),
+        ("ada quill hale", "Ada Quill"),
+        ("mrs 1938", "Ada Quill"),
         ("qiull", "Ada Quell"),
         ("中田", "田中花子"),
     ],
@@ -85,6 +94,13 @@ async def test_results_rank_from_exact_to_corrected(create_public_memorials, sea
     await create_public_memorials(*reversed(expected_names))
 
     assert await search_names("john hale") == expected_names
+
+
+async def test_name_without_the_typed_middle_name_ranks_last(create_public_memorials, search_names):
+    expected_names = ["John Peter Hale", "John Petr Hale", "John Hale"]
+    await create_public_memorials(*expected_names)
+
+    assert await search_names("john peter hale") == expected_names
 
 
 async def test_transposition_ranks_before_other_corrections(create_public_memorials, search_names):

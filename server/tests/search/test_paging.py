@@ -15,7 +15,7 @@ async def list_remaining_ids(client, name, cursor=""):
     return memorial_ids
 
 
-@pytest.mark.parametrize("query", ["m", "mary", "hale mary", "mary hale"])
+@pytest.mark.parametrize("query", ["m", "mary", "hale mary", "mary hale", "mrs hale"])
 async def test_pages_list_each_match_once(client, create_public_memorials, query):
     memorials = await create_public_memorials(*NAMES * 17)
 

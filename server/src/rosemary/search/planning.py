@@ -5,6 +5,7 @@ one of its terms, the driver, and tests the other terms against each row's `name
 read in result order, so a page costs about the same for a common name as for a rare one.
 """
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import pairwise
@@ -23,6 +24,10 @@ MAX_COUNTED_ROWS = 1000
 SELECTIVE_PREFIX_LENGTH = 4
 MAX_CHARACTER = "\U0010ffff"
 MIN_UUID = UUID(int=0)
+# Titles, suffixes and years, which people type beside a name that is stored without them.
+OPTIONAL_TOKEN = re.compile(
+    r"mrs?|ms|miss|dr|prof|rev|fr|sir|dame|capt|sgt|jr|sr|aunt|auntie|uncle|grand[mp]a|\d+"
+)
 
 
 class Position(NamedTuple):
@@ -82,6 +87,13 @@ def join_adjacent_tokens(tokens: list[str]) -> list[str]:
     return [first + second for first, second in pairwise(tokens)]
 
 
+def select_essential_terms(terms: list[Term]) -> list[Term]:
+    """Return the first and last name among `terms`, or no term if that would omit none."""
+    name_terms = [term for term in terms if not OPTIONAL_TOKEN.fullmatch(term.words[0])]
+    del name_terms[1:-1]
+    return name_terms if len(name_terms) < len(terms) else []
+
+
 def build_tiers(row_counts: dict[str, int], similar_words: set[str]) -> list[Tier]:
     """Return the tiers, best first. The keys of `row_counts` are the query's tokens."""
     exact_terms = [Term([token], False, row_count) for token, row_count in row_counts.items()]
@@ -98,6 +110,7 @@ def build_tiers(row_counts: dict[str, int], similar_words: set[str]) -> list[Tie
         Tier(prefix_terms),
         *(replace_terms(index, 2, [word]) for index, word in enumerate(joined_tokens)),
         *(replace_terms(index, 1, words) for index, words in enumerate(corrections)),
+        Tier(select_essential_terms(prefix_terms)),
     ]
 
 
@@ -105,7 +118,7 @@ def plan_scans(tiers: list[Tier], position: Position | None) -> Iterator[Scan]:
     """Yield the scans of the results after `position`. No two scans match the same memorial."""
     exclusions = ""
     for tier_index, tier in enumerate(tiers):
-        if not all(term.words for term in tier.terms):
+        if not tier.terms or not all(term.words for term in tier.terms):
             continue
         if position is None or tier_index > position.tier_index:
             yield from plan_tier_scans(tier, tier_index, tier.choose_driver(), exclusions)
