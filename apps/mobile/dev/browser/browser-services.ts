@@ -15,6 +15,7 @@ export function createBrowserServices(): Omit<Services, 'billing' | 'crashReport
     openWebSocket: (url) => new WebSocket(url),
     // A browser revalidates every image, so it has no offline copy to delete.
     deleteCachedImages: async () => undefined,
+    renewCachedImages: async () => undefined,
     secureStorage: AsyncStorage,
     pendingFiles: browserPendingFiles,
     fileSharing: browserFileSharing,

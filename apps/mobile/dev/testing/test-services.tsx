@@ -12,6 +12,7 @@ export function createTestServices(server) {
     appOrigin: 'https://rosemary.example',
     fetch: server.fetch,
     deleteCachedImages: jest.fn(async () => undefined),
+    renewCachedImages: jest.fn(async () => undefined),
     openWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     billing: new FakeBilling(),
     crashReporter: { startReporting: jest.fn(), recordError: jest.fn() },

@@ -70,6 +70,8 @@ export interface Services {
   fetch(request: Request): Promise<Response>;
   openWebSocket(url: string): LiveSocket;
   deleteCachedImages(urls: string[]): Promise<void>;
+  /** Prevents the cached ones of `urls` from expiring. */
+  renewCachedImages(urls: string[]): Promise<void>;
   billing: Billing;
   crashReporter: CrashReporter;
   secureStorage: SecureStorage;

@@ -1,38 +1,20 @@
 /** Applies the results of requests to the memorial cache. */
-import {
-  focusManager,
-  hashKey,
-  type Query,
-  type QueryCacheNotifyEvent,
-} from '@tanstack/react-query';
+import { focusManager, hashKey, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import { queryClient } from '../../infrastructure/api/query-client';
-import type { MemorialListItem } from '../memorials/memorial';
 import { isAccessRefusal } from '../memorials/memorial-error-state';
-import { getMemorialDetailKey, MEMORIAL_LIST_KEY } from '../memorials/memorial-queries';
+import { MEMORIAL_LIST_KEY } from '../memorials/memorial-queries';
 import {
   evictExpiredMemorials,
   evictMemorial,
+  findDetailQuery,
   isUnobserved,
-  listEntries,
+  renewStoredImages,
+  storeMemorialList,
   updateStoredMemorial,
 } from './memorial-cache';
-import { writeListRow } from './offline-storage';
 
 const LIST_QUERY_HASH = hashKey(MEMORIAL_LIST_KEY);
-
-function findDetailQuery(memorialId: string): Query | undefined {
-  return queryClient.getQueryCache().find({ queryKey: getMemorialDetailKey(memorialId) });
-}
-
-/** Stores Home's list, and evicts the memorials that have left it. An open one gets its own refusal. */
-function storeMemorialList(memorials: MemorialListItem[], fetchedAt: number): void {
-  writeListRow({ memorials, fetchedAt });
-  for (const { memorial } of listEntries()) {
-    const hasLeftList = memorial.role !== null && !memorials.some(({ id }) => id === memorial.id);
-    if (hasLeftList && !findDetailQuery(memorial.id)?.isActive()) evictMemorial(memorial.id);
-  }
-}
 
 /** Evicts the memorial, and replaces it with `error` on every screen that shows it. */
 function closeRefusedMemorial(memorialId: string, error: Error): void {
@@ -61,14 +43,20 @@ function handleQueryEvent(event: QueryCacheNotifyEvent): void {
     event.type === 'updated' &&
     event.action.type === 'success'
   ) {
-    storeMemorialList(state.data, state.dataUpdatedAt);
+    storeMemorialList({ memorials: state.data, fetchedAt: state.dataUpdatedAt });
   }
+}
+
+function handleFocusChange(isFocused: boolean): void {
+  evictExpiredMemorials();
+  if (isFocused) renewStoredImages();
 }
 
 /** Returns a function that stops. */
 export function startCacheSync(): () => void {
   const stopQueryListener = queryClient.getQueryCache().subscribe(handleQueryEvent);
-  const stopFocusListener = focusManager.subscribe(evictExpiredMemorials);
+  const stopFocusListener = focusManager.subscribe(handleFocusChange);
+  renewStoredImages();
   return () => {
     stopQueryListener();
     stopFocusListener();

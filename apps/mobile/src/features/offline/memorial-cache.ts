@@ -5,22 +5,24 @@ import { create } from 'zustand';
 import { resolveUrl } from '../../infrastructure/api/client';
 import { queryClient } from '../../infrastructure/api/query-client';
 import { getServices } from '../../infrastructure/services';
-import type { MemorialDetail } from '../memorials/memorial';
+import type { MemorialDetail, MemorialListItem } from '../memorials/memorial';
 import { getMemorialDetailKey, getSlugKey, MEMORIAL_LIST_KEY } from '../memorials/memorial-queries';
 import {
   deleteListRow,
   deleteMemorialRow,
   readListRow,
   readMemorialRows,
+  writeListRow,
   writeMemorialRow,
   type CacheEntry,
+  type ListRow,
 } from './offline-storage';
 import { isExpired, listExcessEntries } from './retention';
 
 const IMAGE_URL_FIELDS = ['smallUrl', 'mediumUrl', 'largeUrl'];
 
 /** `entries` are sorted by `viewedAt`, newest first. */
-const useCacheStore = create<{ entries: CacheEntry[] }>(() => ({ entries: [] }));
+const useCacheStore = create<{ entries: CacheEntry[]; listRow?: ListRow }>(() => ({ entries: [] }));
 
 export function useRecentMemorials(): MemorialDetail[] {
   return useCacheStore(({ entries }) => entries).map(({ memorial }) => memorial);
@@ -38,6 +40,14 @@ function setEntries(entries: CacheEntry[]): void {
   useCacheStore.setState({ entries: entries.sort((a, b) => b.viewedAt - a.viewedAt) });
 }
 
+function getListItems(): MemorialListItem[] {
+  return useCacheStore.getState().listRow?.memorials ?? [];
+}
+
+export function findDetailQuery(memorialId: string): Query | undefined {
+  return queryClient.getQueryCache().find({ queryKey: getMemorialDetailKey(memorialId) });
+}
+
 export function isUnobserved(query: Query): boolean {
   return query.getObserversCount() === 0;
 }
@@ -50,9 +60,10 @@ function extractImageUrls(value: unknown): string[] {
 }
 
 function listImageUrls(memorialId: string): string[] {
-  const loadedUrls = extractImageUrls(
+  const loadedUrls = extractImageUrls([
     queryClient.getQueriesData({ queryKey: ['memorial', memorialId] }),
-  );
+    getListItems().find(({ id }) => id === memorialId),
+  ]);
   return [...new Set([...(findEntry(memorialId)?.imageUrls ?? []), ...loadedUrls])];
 }
 
@@ -99,6 +110,30 @@ export function evictMemorial(memorialId: string): void {
   });
 }
 
+/** Stores Home's list, and evicts the memorials that have left it. An open one gets its own refusal. */
+export function storeMemorialList(listRow: ListRow): void {
+  const knownMemorials = [...getListItems(), ...listEntries().map(({ memorial }) => memorial)];
+  const removedIds = new Set(knownMemorials.filter(({ role }) => role).map(({ id }) => id));
+  for (const { id } of listRow.memorials) removedIds.delete(id);
+  for (const id of removedIds) {
+    if (!findDetailQuery(id)?.isActive()) evictMemorial(id);
+  }
+  useCacheStore.setState({ listRow });
+  writeListRow(listRow);
+}
+
+function evictExpiredListItems(): void {
+  const { listRow } = useCacheStore.getState();
+  if (!listRow) return;
+  const { fetchedAt } = listRow;
+  const memorials = listRow.memorials.filter(
+    (item) => findEntry(item.id) !== undefined || !isExpired(item, fetchedAt),
+  );
+  if (memorials.length === listRow.memorials.length) return;
+  storeMemorialList({ memorials, fetchedAt });
+  seedQuery(MEMORIAL_LIST_KEY, memorials, fetchedAt);
+}
+
 export function evictExpiredMemorials(): void {
   for (const { memorial, fetchedAt } of listEntries()) {
     if (!isExpired(memorial, fetchedAt)) continue;
@@ -106,25 +141,29 @@ export function evictExpiredMemorials(): void {
     // A screen that still shows the memorial has to load it again.
     void queryClient.resetQueries({ queryKey: getMemorialDetailKey(memorial.id) });
   }
+  evictExpiredListItems();
+}
+
+export function renewStoredImages(): void {
+  const urls = listEntries().flatMap(({ imageUrls }) => imageUrls);
+  void getServices().renewCachedImages(urls.map(resolveUrl));
 }
 
 export async function restoreMemorialCache(): Promise<void> {
   const [entries, listRow] = await Promise.all([readMemorialRows(), readListRow()]);
   setEntries(entries);
+  useCacheStore.setState({ listRow });
+  if (listRow) seedQuery(MEMORIAL_LIST_KEY, listRow.memorials, listRow.fetchedAt);
   evictExpiredMemorials();
   for (const { memorial, fetchedAt } of listEntries()) {
     seedQuery(getMemorialDetailKey(memorial.id), memorial, fetchedAt);
     seedQuery(getSlugKey(memorial.qrSlug), memorial.id, fetchedAt);
   }
-  if (listRow) {
-    const memorials = listRow.memorials.filter((item) => !isExpired(item, listRow.fetchedAt));
-    seedQuery(MEMORIAL_LIST_KEY, memorials, listRow.fetchedAt);
-  }
 }
 
 export async function clearMemorialCache(): Promise<void> {
   const memorialIds = listEntries().map(({ memorial }) => memorial.id);
-  setEntries([]);
+  useCacheStore.setState({ entries: [], listRow: undefined });
   // A reset alone would leave the `initialData` of these queries in memory.
   queryClient.removeQueries({ queryKey: ['memorial'], predicate: isUnobserved });
   await Promise.all([deleteListRow(), ...memorialIds.map(deleteMemorialRow)]);

@@ -17,7 +17,7 @@ import { queryClient } from '../../infrastructure/api/query-client';
 import { endSession, startSession } from '../../infrastructure/session/session-store';
 import { getMemorialDetailKey, refreshMemorial } from '../memorials/memorial-queries';
 import { storeMemorial } from './memorial-cache';
-import { FORMAT_VERSION, readMemorialRows } from './offline-storage';
+import { FORMAT_VERSION, readListRow, readMemorialRows } from './offline-storage';
 import { MAX_ENTRY_COUNT } from './retention';
 
 const BIO = 'A teacher.';
@@ -38,6 +38,25 @@ function viewMemorialAs(role, visibility = 'private') {
   const membership =
     role === 'owner' ? { ownerId: user.id } : { roleByUserId: { [user.id]: role } };
   return viewMemorial({ visibility, ...membership }, user);
+}
+
+/** Renders Home with a private memorial that the user was invited to and has not opened. */
+async function listInvitedMemorial() {
+  const user = fakeServer.accounts.createUser();
+  const memorial = fakeServer.memorials.createMemorial({
+    visibility: 'private',
+    roleByUserId: { [user.id]: 'viewer' },
+    photo: fakeServer.files.addImage(undefined),
+  });
+  await renderApp({ user });
+  await screen.findByText('Ada Quill');
+  return memorial;
+}
+
+async function returnToForeground(dayCount) {
+  await act(() => focusManager.setFocused(false));
+  jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+  await act(() => focusManager.setFocused(true));
 }
 
 function disconnectNetwork() {
@@ -114,6 +133,18 @@ describe('reading', () => {
     await restartApp(`/m/${memorial.qrSlug}`);
 
     expect(await screen.findByText(BIO)).toBeVisible();
+  });
+
+  test('a start renews the images of stored memorials', async () => {
+    const photo = fakeServer.files.addImage(undefined);
+    await viewMemorial({ photo });
+
+    await restartApp();
+
+    await screen.findByText('Recently viewed');
+    expect(services.renewCachedImages).toHaveBeenLastCalledWith(
+      expect.arrayContaining([services.appOrigin + photo.smallUrl]),
+    );
   });
 
   test('a refetch updates the stored copy', async () => {
@@ -220,12 +251,31 @@ describe('eviction', () => {
   test('an open memorial that has expired closes when the app returns to the foreground', async () => {
     await viewMemorialAs('viewer');
     await disconnectNetwork();
-    await act(() => focusManager.setFocused(false));
-    jest.setSystemTime(Date.now() + 8 * DAY_MS);
 
-    await act(() => focusManager.setFocused(true));
+    await returnToForeground(8);
 
     expect(await screen.findByText('No connection')).toBeVisible();
+  });
+
+  test('a revocation deletes the portrait of a memorial that was only listed', async () => {
+    const memorial = await listInvitedMemorial();
+    memorial.roleByUserId = {};
+
+    await act(() => refreshMemorial(memorial.id));
+
+    expect(services.deleteCachedImages).toHaveBeenCalledWith(
+      expect.arrayContaining([services.appOrigin + memorial.photo.smallUrl]),
+    );
+  });
+
+  test('an expired memorial leaves Home when the app returns to the foreground', async () => {
+    await listInvitedMemorial();
+    await disconnectNetwork();
+
+    await returnToForeground(8);
+
+    await waitFor(() => expect(screen.queryByText('Ada Quill')).toBeNull());
+    expect(await readListRow()).toMatchObject({ memorials: [] });
   });
 
   test('signing out deletes every row', async () => {

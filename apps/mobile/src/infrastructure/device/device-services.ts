@@ -7,7 +7,7 @@ import { createDeviceBilling } from './billing';
 import { createDeviceCrashReporter } from './crash-reporter';
 import { DeviceDatePicker } from './date-picker';
 import { deviceFileSharing } from './file-sharing';
-import { deleteCachedImages } from './image-cache';
+import { deleteCachedImages, renewCachedImages } from './image-cache';
 import { devicePendingFiles } from './pending-files';
 import { deviceQrCamera } from './qr-camera';
 
@@ -20,6 +20,7 @@ export function createDeviceServices(): Services {
     fetch: (request) => fetch(request),
     openWebSocket: (url) => new WebSocket(url),
     deleteCachedImages,
+    renewCachedImages,
     billing: createDeviceBilling(),
     crashReporter: createDeviceCrashReporter(),
     secureStorage: {
