@@ -69,11 +69,12 @@ export class FakeComments {
   readonly handlers: Handlers = {
     list_comments: ({ path, query }) =>
       slicePage(this.listComments(path.memorial_id, 'approved'), query.cursor),
-    list_own_pending_comments: ({ path, user }) =>
-      createPage(
+    list_own_pending_comments: ({ path, query, user }) =>
+      slicePage(
         this.listComments(path.memorial_id, 'pending').filter(
           ({ authorId }) => authorId === user?.id,
         ),
+        query.cursor,
       ),
     list_moderation_queue: ({ path, query }) => {
       const comments = this.listComments(path.memorial_id, query.status ?? 'pending');

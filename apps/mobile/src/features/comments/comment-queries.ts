@@ -46,16 +46,25 @@ export function useCommentPages(
   });
 }
 
+/** Fetches every page, because these comments precede the paged, published ones in one list. */
+async function fetchOwnPendingComments(memorialId: string, cursor?: string): Promise<Comment[]> {
+  const params = { path: { memorial_id: memorialId }, query: { cursor } };
+  const { items, nextCursor } = await callApi((api) =>
+    api.GET('/memorials/{memorial_id}/comments/mine', { params }),
+  );
+  if (nextCursor === null) return items;
+  return [...items, ...(await fetchOwnPendingComments(memorialId, nextCursor))];
+}
+
 function useOwnPendingComments(memorial: MemorialDetail): Comment[] {
   // A moderator's comments are approved at once.
   const enabled = useCurrentUser() !== null && !canEditMemorial(memorial);
-  const params = { path: { memorial_id: memorial.id } };
   const { data } = useQuery({
     queryKey: ['memorial', memorial.id, 'comments', 'mine'],
-    queryFn: () => callApi((api) => api.GET('/memorials/{memorial_id}/comments/mine', { params })),
+    queryFn: () => fetchOwnPendingComments(memorial.id),
     enabled,
   });
-  return enabled && data ? data.items : [];
+  return enabled && data ? data : [];
 }
 
 /**

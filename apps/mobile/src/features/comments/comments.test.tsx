@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
 import { Refusal } from '../../../dev/fake-server/handlers';
+import { pullToRefresh } from '../../../dev/testing/pull-to-refresh';
 import {
   fakeServer,
   fillField,
@@ -9,6 +10,7 @@ import {
   renderApp,
   restartApp,
 } from '../../../dev/testing/render-app';
+import { queryClient } from '../../infrastructure/api/query-client';
 
 const TEXT = 'I still plant sweet peas the way she showed me.';
 
@@ -71,6 +73,18 @@ describe('memorial view', () => {
     await openCommentsTab(visitor);
 
     expect(await screen.findByText('Awaiting approval')).toBeVisible();
+  });
+
+  test('lists the author’s pending comments beyond the first page', async () => {
+    for (let index = 0; index < 21; index++) {
+      createComment({ authorId: visitor.id, status: 'pending' });
+    }
+    await openCommentsTab(visitor);
+
+    await screen.findAllByText('Awaiting approval');
+
+    const queryKey = ['memorial', memorial.id, 'comments', 'mine'];
+    expect(queryClient.getQueryData(queryKey)).toHaveLength(21);
   });
 
   test('the author deletes their comment', async () => {
@@ -213,6 +227,16 @@ describe('moderation', () => {
     await screen.findByText('No comments waiting');
 
     await pressButton('Undo');
+
+    expect(await screen.findByText(TEXT)).toBeVisible();
+  });
+
+  test('pulling an empty queue loads new comments', async () => {
+    await openScreen('/moderation', owner);
+    await screen.findByText('No comments waiting');
+    createComment({ status: 'pending' });
+
+    await pullToRefresh('No comments waiting');
 
     expect(await screen.findByText(TEXT)).toBeVisible();
   });
