@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
 
 import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
 import { Refusal } from '../../../dev/fake-server/handlers';
+import { pullToRefresh } from '../../../dev/testing/pull-to-refresh';
 import {
   fakeServer,
   fillField,
@@ -96,6 +98,40 @@ describe('owner', () => {
     await pressButton('Resend the email');
 
     await waitFor(() => expect(invite.lastSentAt).not.toBeNull());
+  });
+
+  test('shares a pending invite’s link with the address that it needs', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue(undefined);
+    const { token } = createInvite();
+    await openInvitesScreen();
+
+    await pressButton(/noor@example.com/);
+    await pressButton(/^Share the link/);
+
+    const message = expect.stringContaining(`noor@example.com: ${services.appOrigin}/i/${token}`);
+    await waitFor(() => expect(share).toHaveBeenCalledWith({ message }));
+  });
+
+  test('inviting a revoked editor again sends a view-only invite', async () => {
+    createInvite({ status: 'revoked', role: 'editor' });
+    await openInvitesScreen();
+
+    await pressButton(/noor@example.com/);
+    await pressButton(/^Invite again/);
+
+    const name = /noor@example.com.*Pending.*View only/;
+    expect(await screen.findByRole('button', { name })).toBeVisible();
+  });
+
+  test('pulling the list loads a changed status', async () => {
+    const invite = createInvite();
+    await openInvitesScreen();
+    await screen.findByText('Pending');
+    invite.status = 'accepted';
+
+    await pullToRefresh('Pending');
+
+    expect(await screen.findByText('Accepted')).toBeVisible();
   });
 
   test('changes a viewer to an editor', async () => {
@@ -209,6 +245,18 @@ describe('recipient', () => {
 
     await waitFor(() => expect(screen.queryByText('Ada Quill')).toBeNull());
     expect(invite.status).toBe('revoked');
+  });
+
+  test('a refused acceptance removes the invite from Home', async () => {
+    const invite = createInvite();
+    await renderApp({ user: recipient });
+    await screen.findByText('Ada Quill');
+    invite.status = 'revoked';
+    fakeServer.nextRefusals.set('accept_invite', new Refusal(403, 'invite_revoked'));
+
+    await pressButton('Accept the invitation for Ada Quill');
+
+    await waitFor(() => expect(screen.queryByText('Ada Quill')).toBeNull());
   });
 
   test('Home hides pending invites from an unverified account', async () => {

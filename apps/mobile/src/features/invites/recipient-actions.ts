@@ -11,12 +11,13 @@ import { refreshReceivedInvites, type ReceivedInvite } from './invite-queries';
 
 /** Accepts the invite of `token` and returns its memorial's id. A repeat changes nothing. */
 export async function acceptInvite(token: string): Promise<string> {
-  const { memorialId } = await callApi((api) => api.POST('/invites/accept', { body: { token } }));
+  const request = callApi((api) => api.POST('/invites/accept', { body: { token } }));
+  // A refusal also removes the invite from Home.
+  const { memorialId } = await request.finally(refreshReceivedInvites);
   await Promise.all([
     // A reset also discards a cached `memorial_private` refusal.
     queryClient.resetQueries({ queryKey: ['memorial', memorialId] }),
     queryClient.invalidateQueries({ queryKey: ['memorials'] }),
-    refreshReceivedInvites(),
   ]);
   return memorialId;
 }
@@ -30,10 +31,8 @@ export async function confirmDeclineInvite({ token, inviterName }: ReceivedInvit
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  await runAction(async () => {
-    await callApi((api) => api.POST('/invites/decline', { body: { token } }));
-    await refreshReceivedInvites();
-  });
+  await runAction(() => callApi((api) => api.POST('/invites/decline', { body: { token } })));
+  await refreshReceivedInvites();
 }
 
 export async function confirmLeaveMemorial(memorial: MemorialDetail): Promise<void> {

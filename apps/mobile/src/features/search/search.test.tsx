@@ -31,9 +31,9 @@ test('an incomplete year does not filter', async () => {
   expect(await screen.findByText('Ada Quill')).toBeVisible();
 });
 
-test('offers to drop a year that matches nothing', async () => {
+test.each(['1901', '١٩٠١'])('offers to drop the year %s, which matches nothing', async (year) => {
   await pressButton('Filter by years');
-  await fillField('Born in', '1901');
+  await fillField('Born in', year);
   await fillField('Their name', 'ada');
 
   await pressButton('Search all years');
