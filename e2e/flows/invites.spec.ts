@@ -1,8 +1,16 @@
 import { expect, test } from '@playwright/test';
 
-import { createMemorial, createVerifiedSession, findInMail, PASSWORD } from '../support/api';
+import {
+  createMemorial,
+  createVerifiedSession,
+  findInMail,
+  PASSWORD,
+  requestApi,
+} from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
+import { expectNoAxeViolations } from '../support/axe';
 import { acceptInvite, createInvite } from '../support/comments-and-invites';
+import { apiOrigin } from '../support/environment';
 
 const BIO = 'A lighthouse keeper’s daughter.';
 
@@ -34,6 +42,9 @@ test('revoking a mailed invite closes the recipient’s open memorial', async ({
   await expect(page.getByText('No longer active')).toBeVisible();
   await expect(recipientPage.getByText('This memorial is private')).toBeVisible();
   await expect(recipientPage.getByText(BIO)).toBeHidden();
+  await expect
+    .poll(() => recipientPage.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(memorial.fullName);
 
   await recipientPage.goto(invitePath);
   await expect(recipientPage.getByText('This invitation is no longer active')).toBeVisible();
@@ -73,4 +84,16 @@ test('leaving a private memorial removes it from Home', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'My memorials' })).toBeVisible();
   await expect(page.getByText(memorial.fullName)).toHaveCount(0);
+});
+
+test('the web pages of a pending and a revoked invite have no axe violations', async ({ page }) => {
+  const invite = await createInvite(owner, memorial, recipient.user.email);
+  await page.goto(`${apiOrigin}/i/${invite.token}`);
+  await expect(page.getByRole('link', { name: 'Open in Rosemary' })).toBeVisible();
+  await expectNoAxeViolations(page);
+
+  await requestApi('DELETE', `/invites/${invite.id}`, { session: owner });
+  await page.reload();
+  await expect(page.getByRole('heading', { name: /no longer available/ })).toBeVisible();
+  await expectNoAxeViolations(page);
 });

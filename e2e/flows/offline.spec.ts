@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
-import { openApp } from '../support/app';
+import { createQrImage, fillField, openApp, pressButton, scanImage } from '../support/app';
+import { apiOrigin } from '../support/environment';
 import { disconnectApi } from '../support/network';
 
 const BIO = 'She kept bees.';
@@ -10,13 +11,13 @@ function getBanner(page) {
   return page.getByText(/changes need a connection/).filter({ visible: true });
 }
 
-async function viewMemorialThenDisconnect(page) {
+async function viewMemorialThenDisconnect(page, viewer = undefined) {
   const session = await createVerifiedSession();
   const { id, qrSlug } = await createMemorial(session);
   await requestApi('PATCH', `/memorials/${id}`, { session, body: { bio: BIO } });
   const body = { date: '1955-05-01', title: 'Married Tom' };
   await requestApi('POST', `/memorials/${id}/timeline-events`, { session, body });
-  await openApp(page, `/m/${qrSlug}`);
+  await openApp(page, `/m/${qrSlug}`, viewer);
   await expect(page.getByText(BIO)).toBeVisible();
   await disconnectApi(page);
 }
@@ -44,4 +45,25 @@ test('the banner disappears when the API is reachable again', async ({ page }) =
 
   await expect(getBanner(page)).toBeHidden();
   await expect(page.getByText(BIO)).toBeVisible();
+});
+
+test('sending a comment says that it needs a connection, and keeps the text', async ({ page }) => {
+  await viewMemorialThenDisconnect(page, await createVerifiedSession('Noor'));
+  await page.getByRole('tab', { name: 'Tributes' }).click();
+  await pressButton(page, 'Leave a tribute');
+  await fillField(page, 'Your tribute', 'We miss her.');
+
+  await pressButton(page, 'Send tribute');
+
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Your tribute' })).toHaveValue('We miss her.');
+});
+
+test('scanning a memorial without a copy says that it needs a connection', async ({ page }) => {
+  const { qrSlug } = await createMemorial(await createVerifiedSession());
+  await disconnectApi(page);
+
+  await scanImage(page, await createQrImage(`${apiOrigin}/m/${qrSlug}`));
+
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
 });

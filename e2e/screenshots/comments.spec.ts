@@ -7,7 +7,7 @@ import {
   findSeedMemorial,
 } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureRequestStates, captureScreen } from '../support/capture';
+import { captureMail, captureRequestStates, captureScreen } from '../support/capture';
 import { createComment } from '../support/comments-and-invites';
 import { apiOrigin } from '../support/environment';
 
@@ -84,4 +84,18 @@ test('blocking an author with a long name', async ({ page }) => {
   await page.getByRole('tab', { name: 'Blocked' }).click();
   await expect(page.getByText('Unblock')).toBeVisible();
   await captureScreen(page, 'moderation-blocked');
+});
+
+test('right-to-left and CJK comments, and the moderation mail', async ({ page }) => {
+  const [owner, arabicAuthor, japaneseAuthor] = await Promise.all(
+    ['Ruth Quill', 'فاطمة منصور', '山田太郎'].map((name) => createVerifiedSession(name)),
+  );
+  const memorial = await createMemorial(owner);
+  await createComment(arabicAuthor, memorial, 'كانت جارة طيبة، ولن ننسى ابتسامتها كل صباح.', 5);
+  await createComment(japaneseAuthor, memorial, 'いつも優しく声をかけてくださいました。');
+  await openApp(page, `/memorials/${memorial.id}/moderation`, owner);
+  await expect(page.getByText('山田太郎')).toBeVisible();
+  await captureScreen(page, 'moderation-scripts');
+
+  await captureMail(page, 'mail-moderation', owner.user.email, /to read for/);
 });

@@ -7,7 +7,7 @@ import {
   requestApi,
 } from '../support/api';
 import { openApp, pressButton } from '../support/app';
-import { captureRequestStates, captureScreen } from '../support/capture';
+import { captureMail, captureRequestStates, captureScreen } from '../support/capture';
 import { acceptInvite, createInvite } from '../support/comments-and-invites';
 import { apiOrigin } from '../support/environment';
 
@@ -76,4 +76,16 @@ test('invite link', async ({ page }) => {
   await expect(page.getByText('This invitation is no longer active')).toBeVisible();
   await captureScreen(page, 'invite-link-revoked');
   await captureRequestStates(page, 'invite-link', `${apiOrigin}/invites/accept`);
+});
+
+test('invite mail and web page', async ({ page }) => {
+  const invite = await createInvite(owner, memorial, createEmailAddress());
+  await captureMail(page, 'mail-invite', invite.email, /has invited you/);
+
+  await page.goto(`${apiOrigin}/i/${invite.token}`);
+  await captureScreen(page, 'web-invite');
+
+  await requestApi('DELETE', `/invites/${invite.id}`, { session: owner });
+  await page.reload();
+  await captureScreen(page, 'web-invite-revoked');
 });

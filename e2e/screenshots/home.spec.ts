@@ -1,0 +1,36 @@
+import { test } from '@playwright/test';
+
+import { createMemorial, createVerifiedSession } from '../support/api';
+import { openApp } from '../support/app';
+import { captureScreen, captureScreenWithText } from '../support/capture';
+import { acceptInvite, createComment, createInvite } from '../support/comments-and-invites';
+import { disconnectApi } from '../support/network';
+
+const LONG_NAME =
+  'Margarethe Wilhelmina Featherstonehaugh-Cholmondeley von Hohenzollern-Sigmaringen';
+
+test('Home with every section', async ({ page }) => {
+  const [session, relative] = await Promise.all([
+    createVerifiedSession(),
+    createVerifiedSession('Noor'),
+  ]);
+  const { email } = session.user;
+  const ownedMemorial = await createMemorial(session, { fullName: '山田太郎' });
+  await createComment(relative, ownedMemorial, 'He is missed.');
+  await createMemorial(session, { fullName: LONG_NAME, visibility: 'private' });
+  const sharedMemorial = await createMemorial(relative, { fullName: 'فاطمة منصور' });
+  await acceptInvite(session, await createInvite(relative, sharedMemorial, email, 'editor'));
+  const viewedMemorial = await createMemorial(relative);
+  await createInvite(relative, viewedMemorial, email);
+  await openApp(page, `/memorials/${viewedMemorial.id}`, session);
+  await page.getByText('In loving memory').waitFor();
+
+  await openApp(page);
+  await captureScreenWithText(page, 'home-full', /has invited you/);
+  await page.getByText('Clear this list').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-full-end');
+
+  await disconnectApi(page);
+  await page.reload();
+  await captureScreenWithText(page, 'home-full-cached', /changes need a connection/);
+});
