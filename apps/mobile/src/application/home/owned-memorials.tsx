@@ -1,7 +1,7 @@
 import { fixedColors, spacing } from '@rosemary/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
 import { PendingCountBadge } from '../../features/comments/pending-count';
@@ -17,6 +17,9 @@ import { Sprig } from '../../shared/components/sprig';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatCount } from '../../shared/formatting/text';
+
+// With less width beside the portrait, the name goes below it instead of breaking inside a word.
+const MIN_NAME_WIDTH = 150;
 
 export function OwnedMemorials({ memorials }: { memorials: MemorialListItem[] }): ReactNode {
   const [newestMemorial, ...otherMemorials] = memorials;
@@ -64,12 +67,13 @@ function FirstMemorialCard(): ReactNode {
 }
 
 function FeaturedMemorialCard({ memorial }: { memorial: MemorialListItem }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const openMemorial = (): void => router.navigate(`/memorials/${memorial.id}`);
   return (
     <HeroCard>
       <Touchable onPress={openMemorial} style={styles.summary}>
         <MemorialPortrait memorial={memorial} width={96} isFramed />
-        <View style={styles.summaryText}>
+        <View style={[styles.summaryText, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <Text variant="title" color="onHero" numberOfLines={3} style={styles.name}>
             {memorial.fullName}
           </Text>
@@ -103,8 +107,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   invitationTitle: { marginTop: spacing.lg, maxWidth: 260, fontSize: 28, lineHeight: 32 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  summaryText: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  summaryText: { flexGrow: 1, flexShrink: 1 },
   name: { fontSize: 28, lineHeight: 32 },
   status: { marginTop: spacing.sm },
 });

@@ -61,9 +61,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  author: { flexGrow: 1, maxWidth: '100%' },
+  author: { maxWidth: '100%' },
   menuButton: { marginHorizontal: -10 },
 });
