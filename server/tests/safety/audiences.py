@@ -51,6 +51,8 @@ class Route:
     form: dict | None = None
     query: dict = field(default_factory=dict)
     has_file: bool = False
+    # A browser or a media player requests it, so the URL is the only credential.
+    is_link: bool = False
     # The error status that an admitted actor gets, where the scenario cannot satisfy the request.
     admitted_status: int | None = None
     refusal_statuses: tuple = (401, 403, 404)

@@ -100,7 +100,7 @@ ROUTES = {
     "PATCH /media/{media_id}": Route(EDITORS, {"caption": "At home"}),
     "POST /media/{media_id}/move": Route(EDITORS, {"afterId": None}),
     "DELETE /media/{media_id}": Route(EDITORS),
-    "GET /media/{media_id}/{rendition_name}": Route(VIEWERS, query=MEDIA_SIGNATURE),
+    "GET /media/{media_id}/{rendition_name}": Route(VIEWERS, query=MEDIA_SIGNATURE, is_link=True),
     "HEAD /media/{media_id}/{rendition_name}": Route(VIEWERS),
     # Comments and reports
     "GET /memorials/{memorial_id}/comments": Route(VIEWERS),
@@ -149,11 +149,11 @@ ROUTES = {
     "GET /memorials/{memorial_id}/reminders": Route(SIGNED_IN_VIEWERS),
     "PUT /memorials/{memorial_id}/reminders": Route(VERIFIED_VIEWERS, REMINDERS),
     "POST /memorials/{memorial_id}/card-links": Route(VIEWERS, {"paperSize": "a4"}),
-    "GET /memorials/{memorial_id}/card.pdf": Route(VIEWERS, query=CARD_SIGNATURE),
+    "GET /memorials/{memorial_id}/card.pdf": Route(VIEWERS, query=CARD_SIGNATURE, is_link=True),
     "POST /memorials/{memorial_id}/export-links": Route(OWNER, {"sendMail": True}),
     "GET /memorials/{memorial_id}/export-size": Route(OWNER),
     "GET /memorials/{memorial_id}/export": Route(OWNER),
-    "GET /exports/{token}": Route(OWNER),
+    "GET /exports/{token}": Route(OWNER, is_link=True),
     # Shop. The address, the cart item and the order belong to the memorial's owner.
     "GET /products": Route(ANYONE),
     "GET /artworks/{artwork_id}.svg": Route(ANYONE),

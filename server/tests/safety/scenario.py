@@ -44,7 +44,7 @@ class Scenario:
         for part, replacement in VALUE_NAME_BY_PATH_PART.items():
             path = path.replace(part, replacement)
         headers = {"Cookie": f"staff_session={values['cookie_token']}"}
-        if values["bearer_token"]:
+        if values["bearer_token"] and not route.is_link:
             headers["Authorization"] = f"Bearer {values['bearer_token']}"
         return await self.client.request(
             method,

@@ -55,6 +55,7 @@ def test_table_lists_every_route(app):
 async def test_each_route_serves_only_its_audience(scenario, memorial_state, take_snapshot):
     snapshot = await take_snapshot()
     violations = []
+    returned_markers = set()
 
     for name, route in ROUTES.items():
         admitted_actors = route.audience[memorial_state]
@@ -66,6 +67,7 @@ async def test_each_route_serves_only_its_audience(scenario, memorial_state, tak
             violations.append(f"{name}: a refused request changed {table_names}")
         for actor in admitted_actors:
             response = await scenario.call_route(name, actor)
+            returned_markers.update(list_markers(response))
             for violation in find_admission_violations(route, response, actor, memorial_state):
                 violations.append(f"{name} as {actor}: {violation}")
             # Staff pages record each view in the audit log.
@@ -73,3 +75,5 @@ async def test_each_route_serves_only_its_audience(scenario, memorial_state, tak
                 await snapshot.restore_rows()
 
     assert not violations, "\n".join(violations)
+    # A marker that no response contains could not reveal a leak.
+    assert memorial_state == "deleted" or returned_markers == set(READERS_BY_MARKER)
