@@ -59,7 +59,7 @@ export default function SearchScreen(): ReactNode {
               onChangeText={(value) => setYears({ birth: value, death })}
             />
             <YearField
-              label="Passed away in"
+              label="Passed in"
               value={death}
               onChangeText={(value) => setYears({ birth, death: value })}
             />
