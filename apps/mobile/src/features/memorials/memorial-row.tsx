@@ -35,6 +35,6 @@ export function MemorialRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });
