@@ -100,6 +100,18 @@ async def test_accepted_invite_is_bound_to_user_id(
     assert await get_role(client, private_memorial, user) == "viewer"
 
 
+async def test_new_holder_of_the_address_cannot_decline_an_accepted_invite(
+    client, private_memorial, user, create_user, invite, execute_statement
+):
+    await accept_invite(client, invite["token"], user)
+    await execute_statement(build_email_update(user, "new@example.com"))
+    headers = (await create_user(email=user.email)).headers
+
+    await client.post("/invites/decline", json={"token": invite["token"]}, headers=headers)
+
+    assert await get_role(client, private_memorial, user) == "viewer"
+
+
 async def test_second_invite_of_member_replaces_the_first(
     client, private_memorial, user, invite, send_invite, execute_statement
 ):
