@@ -3,6 +3,8 @@ from datetime import datetime
 import pytest
 import time_machine
 
+from rosemary.exports.links import format_size
+
 
 @pytest.fixture
 def create_link(client, private_memorial, owner):
@@ -69,3 +71,11 @@ async def test_link_stays_cancelled_when_a_transfer_is_reversed(
         (await client.post(f"{path}/accept", headers=recipient.headers)).raise_for_status()
 
     assert (await client.get(link["url"])).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("byte_count", "expected_size"),
+    [(200_000, "1 MB"), (3_100_000, "3 MB"), (4_630_000_000, "4.6 GB")],
+)
+def test_mailed_size_is_rounded_to_the_nearest_unit(byte_count, expected_size):
+    assert format_size(byte_count) == expected_size

@@ -1,7 +1,6 @@
 """Expiring links that download an export without a bearer token."""
 
 import hashlib
-import math
 import secrets
 from datetime import timedelta
 
@@ -51,7 +50,7 @@ async def load_valid_link(session: AsyncSession, token: str) -> ExportLink:
 
 
 def format_size(byte_count: int) -> str:
-    megabytes = math.ceil(byte_count / 1_000_000)
+    megabytes = max(1, round(byte_count / 1_000_000))
     return f"{megabytes} MB" if megabytes < 1000 else f"{megabytes / 1000:.1f} GB"
 
 
