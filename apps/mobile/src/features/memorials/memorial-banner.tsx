@@ -38,5 +38,5 @@ export function BannerScreenSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { paddingVertical: spacing.lg, flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1 },
+  text: { flex: 1, alignItems: 'flex-start' },
 });
