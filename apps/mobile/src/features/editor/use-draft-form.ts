@@ -45,7 +45,7 @@ export function useDraftForm<Values extends FieldValues>(
   });
 
   // This can run after an unmount, when a newer form owns the draft, so it must not read `form`.
-  function updateBaseValues(values: Partial<Values>): void {
+  function updateBaseValues(values: object): void {
     setBaseValues((currentValues) => ({ ...currentValues, ...values }));
     rebaseDraft(draftKey, values);
   }
@@ -77,7 +77,7 @@ export function useDraftForm<Values extends FieldValues>(
       const value = form.getValues(name);
       if (isEqualValue(value, baseValues[name]) || isEqualValue(value, savedValues[name])) {
         form.setValue(name, savedValues[name]);
-        updateBaseValues({ [name]: savedValues[name] } as Partial<Values>);
+        updateBaseValues({ [name]: savedValues[name] });
       }
     }
   });
