@@ -4,6 +4,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select, update
 
+from rosemary.core.database import get_current_time
+from rosemary.memorials.models import Memorial
 from rosemary.orders.anonymization import anonymize_user_orders
 from rosemary.orders.models import Order, OrderItem
 from rosemary.payments.interface import RefundStatus
@@ -27,6 +29,12 @@ async def failed_refund_order(paid_order, execute_statement):
         )
     )
     return paid_order
+
+
+@pytest.fixture
+async def memorial_deleted_during_production(paid_order, transition_order, execute_statement):
+    await transition_order(paid_order, "in_production")
+    await execute_statement(update(Memorial).values(deleted_at=get_current_time()))
 
 
 async def list_row_links(staff, path, **params):
@@ -109,6 +117,16 @@ async def test_production_file_matches_its_hash(
 
 async def test_production_file_is_withheld_before_production(staff, file_url):
     assert (await staff.client.get(file_url)).status_code == 409
+
+
+@pytest.mark.usefixtures("memorial_deleted_during_production")
+async def test_production_file_of_deleted_memorial_is_withheld(staff, file_url):
+    assert (await staff.client.get(file_url)).status_code == 409
+
+
+@pytest.mark.usefixtures("memorial_deleted_during_production")
+async def test_detail_warns_of_memorial_deleted_during_production(staff, order_url):
+    assert "Do not engrave this order" in (await staff.get_page(order_url)).text
 
 
 async def test_failed_refund_is_listed(staff, failed_refund_order, order_url):

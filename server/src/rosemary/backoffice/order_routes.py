@@ -4,6 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
 from fastapi.responses import RedirectResponse
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.backoffice.audit_log import record_action
 from rosemary.backoffice.dependencies import CurrentStaff
@@ -31,14 +32,20 @@ ACTION_BY_STATUS = {
 
 
 async def render_order(
-    renderer: Renderer, order: Order, status_code: int = 200, /, **values: object
+    renderer: Renderer,
+    session: AsyncSession,
+    order: Order,
+    status_code: int = 200,
+    /,
+    **values: object,
 ) -> Response:
     return await renderer.render_page(
         "order.html",
         status_code,
         order=order,
         next_statuses=fulfilment.get_next_statuses(order),
-        has_production_files=fulfilment.has_production_files(order),
+        has_production_files=await fulfilment.has_production_files(session, order),
+        is_production_blocked=await fulfilment.is_production_blocked(session, order),
         max_tracking_number_length=fulfilment.MAX_TRACKING_NUMBER_LENGTH,
         **values,
     )
@@ -79,7 +86,7 @@ async def show_staff_order(
 ) -> Response:
     order = await get_order(session, order_id)
     record_action(session, account, StaffAction.VIEW, order)
-    return await render_order(renderer, order)
+    return await render_order(renderer, session, order)
 
 
 @router.post("/orders/{order_id}/status")
@@ -98,10 +105,12 @@ async def submit_order_status(
         )
     except ValidationFailedError:
         order = await get_order(session, order_id)
-        return await render_order(renderer, order, 422, refused_tracking_number=tracking_number)
+        return await render_order(
+            renderer, session, order, 422, refused_tracking_number=tracking_number
+        )
     except OrderStatusConflictError:
         order = await get_order(session, order_id)
-        return await render_order(renderer, order, 409, has_conflict=True)
+        return await render_order(renderer, session, order, 409, has_conflict=True)
     record_action(session, account, ACTION_BY_STATUS[order.status], order)
     return RedirectResponse(f"/staff/orders/{order_id}", 303)
 
@@ -121,9 +130,11 @@ async def submit_tracking_correction(
             session, context.settings, order, tracking_number
         )
     except ValidationFailedError:
-        return await render_order(renderer, order, 422, refused_tracking_number=tracking_number)
+        return await render_order(
+            renderer, session, order, 422, refused_tracking_number=tracking_number
+        )
     except OrderStatusConflictError:
-        return await render_order(renderer, order, 409, has_conflict=True)
+        return await render_order(renderer, session, order, 409, has_conflict=True)
     if has_changed:
         record_action(session, account, StaffAction.CORRECT_TRACKING_NUMBER, order)
     return RedirectResponse(f"/staff/orders/{order_id}", 303)

@@ -131,17 +131,28 @@ async def retry_refund(session: AsyncSession, order_id: UUID) -> Order:
     return order
 
 
-def has_production_files(order: Order) -> bool:
-    return order.status in PRODUCTION_FILE_STATUSES and order.address_snapshot is not None
+async def is_production_blocked(session: AsyncSession, order: Order) -> bool:
+    """Whether the buyer lost access to a memorial of `order` after production started."""
+    is_in_production = order.status is OrderStatus.IN_PRODUCTION
+    return is_in_production and not await can_buyer_view_memorials(session, order)
+
+
+async def has_production_files(session: AsyncSession, order: Order) -> bool:
+    return (
+        order.status in PRODUCTION_FILE_STATUSES
+        and order.address_snapshot is not None
+        and await can_buyer_view_memorials(session, order)
+    )
 
 
 async def get_production_file(
     session: AsyncSession, order_id: UUID, item_id: UUID
 ) -> ProductionFile:
     order = await get_order(session, order_id)
-    if not has_production_files(order):
+    if not await has_production_files(session, order):
         raise OrderStatusConflictError(
-            f"Order {order_id} is anonymized, or its status {order.status} releases no file."
+            f"Order {order_id} is anonymized, has an unavailable memorial, or its status "
+            f"{order.status} releases no file."
         )
     item = await session.scalar(
         select(OrderItem)

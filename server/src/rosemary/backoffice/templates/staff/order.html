@@ -8,6 +8,7 @@
 <span class="badge{{ ' danger' if order.status in ('cancelled', 'payment_failed') else '' }}">{{ order_status_labels[order.status] }}</span>
 {% endcall %}
 {% if has_conflict is defined %}<p class="error" role="alert">This order’s status had already changed, so nothing more was done. It is shown as it stands now.</p>{% endif %}
+{% if is_production_blocked %}<p class="error" role="alert">Do not engrave this order. A memorial in it was removed or is no longer shared with the buyer, so its code would not open. Cancel and refund the order, or wait in case the memorial is restored.</p>{% endif %}
 {% if order.cancellation_reason %}<p class="notice">{{ cancellation_messages[order.cancellation_reason] }} Do not make or send it.</p>{% endif %}
 <div class="columns">
   <div class="stack">
