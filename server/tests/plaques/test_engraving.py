@@ -13,6 +13,8 @@ from rosemary.plaques.errors import QrCodeTooLargeError
 from rosemary.plaques.shaping import PlaqueFont
 
 PIXELS_PER_MM = 6
+# Has joined letters, ligatures, contextual forms and accents that overlap their letters.
+COMPLEX_TEXT = "Françoise Øst\nThe first, forever\nQuietly loved"
 # These give QR versions 4 to 7. Version 7 has an alignment pattern at its centre.
 ORIGINS = [
     "http://localhost:8000",
@@ -48,6 +50,11 @@ def cover_symbol_center(image, barcode, brightness):
     inset = (symbol_size - size) // 2
     x, y = top_left.x + inset, top_left.y + inset
     return image.draw_rect(brightness, x, y, size, size, fill=True)
+
+
+def measure_max_pixel_difference(first_svg, second_svg):
+    first, second = (rasterize_svg(svg, width_mm=300) for svg in (first_svg, second_svg))
+    return (first - second).abs().max()
 
 
 def is_blank(image, x, y, width, height):
@@ -93,6 +100,34 @@ def test_proof_and_production_file_have_the_same_outlines(build_design, each_pro
 
     assert len(proof_paths) == 5
     assert proof_paths == production_paths
+
+
+@pytest.mark.parametrize("font", PlaqueFont)
+def test_production_file_is_the_same_under_the_even_odd_rule(build_design, font):
+    svg = engrave_plaque(build_design(font=font, text=COMPLEX_TEXT)).production_svg
+
+    even_odd_svg = svg.replace('id="engrave"', 'fill-rule="evenodd"')
+
+    assert measure_max_pixel_difference(svg, even_odd_svg) < 128
+
+
+@pytest.mark.parametrize("font", ["classic", "script"])
+def test_preview_glyphs_match_the_production_outlines(build_design, font):
+    engraving = engrave_plaque(build_design(font=font, text=COMPLEX_TEXT))
+    root = ElementTree.fromstring(engraving.production_svg)
+    group = root.find("*[@id='engrave']")
+
+    # The lines are between the artwork and code, and the slug.
+    group[2:-1] = [
+        ElementTree.Element(group[0].tag, d=glyph.path, transform=glyph.transform)
+        for line in engraving.layout.lines
+        for glyph in line.glyphs
+    ]
+
+    preview_svg = (
+        ElementTree.tostring(root, encoding="unicode").replace("ns0:", "").replace(":ns0", "")
+    )
+    assert measure_max_pixel_difference(engraving.production_svg, preview_svg) < 128
 
 
 def test_production_file_is_in_millimetres(build_design):

@@ -9,8 +9,14 @@ from rosemary.plaques.errors import QrCodeTooLargeError
 from rosemary.plaques.materials import MATERIAL_PROPERTIES, MaterialProperties
 from rosemary.plaques.models import PlaqueProduct
 from rosemary.plaques.qr_codes import outline_qr_code
-from rosemary.plaques.schemas import HoleLayout, PathLayout, PlaqueLayout, TextLayout
-from rosemary.plaques.shaping import PlaqueFont, ShapedLine, load_typeface, shape_line
+from rosemary.plaques.schemas import GlyphLayout, HoleLayout, PathLayout, PlaqueLayout, TextLayout
+from rosemary.plaques.shaping import (
+    PlaqueFont,
+    ShapedLine,
+    load_typeface,
+    outline_glyph,
+    shape_line,
+)
 from rosemary.plaques.text import find_notices, shape_engraving_text
 from rosemary.plaques.text_block import TextBlock
 
@@ -20,6 +26,8 @@ HOLE_INSET_MM = 6.5
 # Leaves 1 mm beside a screw head of 7 mm.
 MIN_MARGIN_WITH_HOLES_MM = 11
 SLUG_FONT = PlaqueFont.MODERN
+# react-native-svg on Android draws text one character at a time, without contextual forms.
+CONTEXTUAL_FONTS = (PlaqueFont.CLASSIC, PlaqueFont.SCRIPT)
 
 # Ratios to the plate's height.
 MARGIN_RATIO = 0.1
@@ -94,13 +102,39 @@ def position_path(path: str, scale: float, bounds: Area) -> PathLayout:
     )
 
 
+def position_glyphs(
+    line: ShapedLine, font: PlaqueFont, font_size: float, x: float, baseline: float
+) -> list[GlyphLayout]:
+    scale = font_size / load_typeface(font).units_per_em
+    scaling = f"scale({scale:.6f} {-scale:.6f})"
+    return [
+        GlyphLayout(
+            path=outline_glyph(font, glyph.glyph_id),
+            transform=(
+                f"translate({x + glyph.x * scale:.3f} {baseline - glyph.y * scale:.3f}) {scaling}"
+            ),
+        )
+        for glyph in line.glyphs
+        if glyph.has_outline
+    ]
+
+
 def position_line(
     line: ShapedLine, font: PlaqueFont, font_size: float, center_x: float, baseline: float
 ) -> TextLayout:
     width = line.advance * font_size
     x = center_x - width / 2
+    glyphs = (
+        position_glyphs(line, font, font_size, x, baseline) if font in CONTEXTUAL_FONTS else None
+    )
     return TextLayout(
-        text=line.text, font=font, font_size=font_size, x=x, baseline=baseline, width=width
+        text=line.text,
+        font=font,
+        font_size=font_size,
+        x=x,
+        baseline=baseline,
+        width=width,
+        glyphs=glyphs,
     )
 
 

@@ -31,6 +31,11 @@ class HoleLayout(ApiModel):
     radius: Millimetres
 
 
+class GlyphLayout(ApiModel):
+    path: str
+    transform: str
+
+
 class TextLayout(ApiModel):
     """One line. `x` is its start and `width` its advance, both including any outer spaces."""
 
@@ -40,6 +45,7 @@ class TextLayout(ApiModel):
     x: Millimetres
     baseline: Millimetres
     width: Millimetres
+    glyphs: list[GlyphLayout] | None = Field(description="If present, drawn instead of `text`.")
 
 
 class PathLayout(ApiModel):

@@ -1,11 +1,13 @@
 """Shapes and outlines text in the bundled fonts."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 from typing import NamedTuple
 
+import pathops
 import uharfbuzz as harfbuzz
 from fontTools.pens.svgPathPen import SVGPathPen
 from fontTools.pens.transformPen import TransformPen
@@ -118,16 +120,33 @@ def shape_line(font: PlaqueFont, text: str) -> ShapedLine:
     )
 
 
-def format_millimetres(value: float) -> str:
+def format_coordinate(value: float) -> str:
     return f"{round(value, 3):g}"
 
 
+@cache
+def outline_glyph(font: PlaqueFont, glyph_id: int) -> str:
+    """Return the SVG path data of a glyph in font units, whose y axis points up."""
+    pen = SVGPathPen(None, ntos=format_coordinate)
+    load_typeface(font).harfbuzz_font.draw_glyph_with_pen(glyph_id, pen)
+    return str(pen.getCommands())
+
+
+# Every request for a cart renders the same lines again.
+@lru_cache(maxsize=512)
 def outline_text(font: PlaqueFont, text: str, font_size: float, x: float, baseline: float) -> str:
-    """Return the SVG path data of `text`, starting at (`x`, `baseline`)."""
+    """Return the SVG path data of `text`, starting at (`x`, `baseline`), without overlaps."""
     typeface = load_typeface(font)
-    scale = font_size / typeface.units_per_em
-    pen = SVGPathPen(None, ntos=format_millimetres)
+    path = pathops.Path()
     for glyph in shape_line(font, text).glyphs:
-        matrix = (scale, 0, 0, -scale, x + glyph.x * scale, baseline - glyph.y * scale)
-        typeface.harfbuzz_font.draw_glyph_with_pen(glyph.glyph_id, TransformPen(pen, matrix))
+        glyph_pen = TransformPen(path.getPen(), (1, 0, 0, 1, glyph.x, glyph.y))
+        typeface.harfbuzz_font.draw_glyph_with_pen(glyph.glyph_id, glyph_pen)
+    # Engraving software that fills by the even-odd rule would leave each overlap blank. If Skia
+    # cannot merge `path`, it stays unchanged and is still correct under SVG's non-zero rule.
+    with suppress(pathops.PathOpsError):
+        path.simplify()
+
+    scale = font_size / typeface.units_per_em
+    pen = SVGPathPen(None, ntos=format_coordinate)
+    path.draw(TransformPen(pen, (scale, 0, 0, -scale, x, baseline)))
     return str(pen.getCommands())

@@ -29,7 +29,6 @@ export const PlaquePreview = memo(function PlaquePreview({
   layout: PlaqueLayout;
   label: string;
 }): ReactNode {
-  const areFontsLoaded = usePlaqueFonts();
   const { width, height, finish, artwork, qrCode, lines, slug } = layout;
   return (
     <PlaqueFrame label={label} aspectRatio={width / height}>
@@ -38,24 +37,35 @@ export const PlaquePreview = memo(function PlaquePreview({
         <G fill={finish.engravingColor}>
           {artwork && <Path d={artwork.path} transform={artwork.transform} />}
           <Path d={qrCode.path} transform={qrCode.transform} />
-          {areFontsLoaded &&
-            [...lines, slug].map((line, index) => (
-              <Text
-                key={index}
-                {...SHAPING_PROPS}
-                x={line.x}
-                y={line.baseline}
-                fontFamily={PLAQUE_FONTS[line.font].family}
-                fontSize={line.fontSize}
-              >
-                {line.text}
-              </Text>
-            ))}
+          {[...lines, slug].map((line, index) => (
+            <EngravedLine key={index} line={line} />
+          ))}
         </G>
       </Svg>
     </PlaqueFrame>
   );
 });
+
+function EngravedLine({ line }: { line: Schemas['TextLayout'] }): ReactNode {
+  const areFontsLoaded = usePlaqueFonts();
+  if (line.glyphs) {
+    return line.glyphs.map(({ path, transform }, index) => (
+      <Path key={index} d={path} transform={transform} />
+    ));
+  }
+  if (!areFontsLoaded) return null;
+  return (
+    <Text
+      {...SHAPING_PROPS}
+      x={line.x}
+      y={line.baseline}
+      fontFamily={PLAQUE_FONTS[line.font].family}
+      fontSize={line.fontSize}
+    >
+      {line.text}
+    </Text>
+  );
+}
 
 function Plate({ layout }: { layout: PlaqueLayout }): ReactNode {
   const gradientId = useId();
