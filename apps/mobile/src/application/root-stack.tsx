@@ -13,7 +13,7 @@ import { useActiveColorScheme, useColors } from '../shared/theme/theme';
 import { useSessionEffects } from './use-session-effects';
 
 /** Routes with a Close button. They are not native modals, which would cover `FeedbackHost`. */
-const MODAL_ROUTE = /(^|\/)(new|edit|share|player|scan|enter-code)$/;
+const MODAL_ROUTE = /(^|\/)(new|edit|share|player|proof|scan|enter-code)$/;
 
 export function RootStack(): ReactNode {
   const { background } = useColors();

@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { usePaymentStore } from '../features/checkout/payment-page';
 import { clearDrafts, restoreDrafts, useDraftStore } from '../features/editor/draft-store';
 import { clearMemorialCache, restoreMemorialCache } from '../features/offline/memorial-cache';
+import { hasUnsentEngravingText, useDesignStore } from '../features/shop/design-draft';
 import { clearUploads, hasUnsentUploads, useUploadStore } from '../features/uploads/upload-store';
 import { queryClient } from '../infrastructure/api/query-client';
 import { getServices } from '../infrastructure/services';
@@ -12,14 +13,20 @@ export async function restoreUserData(): Promise<void> {
   await usePaymentStore.persist.rehydrate();
   await useUploadStore.persist.rehydrate();
   await restoreDrafts();
+  await useDesignStore.persist.rehydrate();
   await restoreMemorialCache();
 }
 
 export function hasUnsentUserData(): boolean {
-  return Object.keys(useDraftStore.getState().drafts).length > 0 || hasUnsentUploads();
+  return (
+    Object.keys(useDraftStore.getState().drafts).length > 0 ||
+    hasUnsentEngravingText() ||
+    hasUnsentUploads()
+  );
 }
 
 export async function clearUserData(): Promise<void> {
+  useDesignStore.setState({ drafts: {} });
   usePaymentStore.setState({ unconfirmedOrderId: null });
   clearUploads();
   await Promise.all([

@@ -90,7 +90,7 @@ export function CheckoutForm({
         <AddressSection {...addressSelection} />
         <SectionTitle title="Check the engraving" />
         {cart.items.map((item) => (
-          <PlaqueSummary key={item.id} item={item} />
+          <PlaqueSummary key={item.id} item={item} hasFullWidthProof />
         ))}
         <Card
           onLayout={(event) => (confirmationOffset.current = event.nativeEvent.layout.y)}

@@ -24,7 +24,7 @@ const SKELETON = (
     <Skeleton height={28} width={120} />
     <Skeleton height={124} />
     <Skeleton height={28} width={220} marginTop={spacing.xxxl} />
-    <Skeleton height={224} />
+    <Skeleton height={400} />
   </>
 );
 

@@ -85,7 +85,7 @@ function OrderDetails({
       <RefundNotice status={order.refundStatus} />
       <OrderTimeline order={order} />
       {order.items.map((item) => (
-        <PlaqueSummary key={item.id} item={item} />
+        <PlaqueSummary key={item.id} item={item} orderId={order.id} />
       ))}
       <ListCard>
         <View style={styles.row}>

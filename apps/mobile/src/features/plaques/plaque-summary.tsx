@@ -1,9 +1,11 @@
 import { radii, spacing } from '@rosemary/tokens';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '../../infrastructure/api/types';
 import { Card } from '../../shared/components/card';
+import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatPrice } from '../../shared/formatting/prices';
@@ -12,9 +14,13 @@ import { PlaqueProof } from './plaque-proof';
 import { WhitespaceNotice } from './whitespace-notice';
 
 const THUMBNAIL_WIDTH = 108;
+const MIN_TITLE_WIDTH = 110;
 
 interface PlaqueSummaryProps {
   item: Schemas['CartItemResponse'] | Schemas['OrderItemResponse'];
+  /** Required for an order item. */
+  orderId?: string;
+  hasFullWidthProof?: boolean;
   /** Shown above the engraving text. */
   warning?: ReactNode;
 }
@@ -22,13 +28,18 @@ interface PlaqueSummaryProps {
 /** The card of a cart item or an order item. `children` follow its engraving text. */
 export function PlaqueSummary({
   item,
+  orderId,
+  hasFullWidthProof = false,
   warning,
   children,
 }: PropsWithChildren<PlaqueSummaryProps>): ReactNode {
   const styles = useStyles();
-  const [isEnlarged, setIsEnlarged] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const isCartItem = 'product' in item;
   const memorialName = isCartItem ? item.memorial?.fullName : item.memorialName;
+  const proofRoute = isCartItem
+    ? `/cart/${item.id}/proof`
+    : `/orders/${orderId}/proof?itemId=${item.id}`;
   const options = [
     item.fontName,
     item.artworkName ?? 'No artwork',
@@ -39,14 +50,17 @@ export function PlaqueSummary({
       <View style={styles.header}>
         {item.proofSvg !== null && (
           <Touchable
-            aria-label={isEnlarged ? 'Shrink the proof' : 'Enlarge the proof'}
-            onPress={() => setIsEnlarged(!isEnlarged)}
-            style={{ width: isEnlarged ? '100%' : THUMBNAIL_WIDTH }}
+            aria-label="Enlarge the proof"
+            onPress={() => router.navigate(proofRoute)}
+            style={{ width: hasFullWidthProof ? '100%' : THUMBNAIL_WIDTH }}
           >
             <PlaqueProof proofSvg={item.proofSvg} />
+            <View style={styles.zoomBadge}>
+              <Icon name="zoomIn" size={18} color="primary" />
+            </View>
           </Touchable>
         )}
-        <View style={styles.title}>
+        <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text role="heading" variant="heading">
             {isCartItem ? item.product.name : item.productName}
           </Text>
@@ -92,7 +106,17 @@ function EngravingText({ text }: { text: string }): ReactNode {
 const useStyles = createStyleHook((colors) => ({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  zoomBadge: {
+    position: 'absolute',
+    end: -spacing.sm,
+    bottom: -spacing.sm,
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   engraving: { gap: 6 },
   textBox: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.background },
   text: { fontSize: 15, lineHeight: 22 },

@@ -1,7 +1,7 @@
 /** A design is its defaults plus the buyer's changes, which are kept on the phone as a draft. */
 import { useShallow } from 'zustand/react/shallow';
 
-import { getDraft, setDraft, useDraftStore } from '../editor/draft-store';
+import { createPersistedStore } from '../../shared/persisted-store';
 import { formatLifeYears, type MemorialSummary } from '../memorials/memorial';
 import type { PlaqueFont } from '../plaques/plaque-fonts';
 import type { Product } from './product';
@@ -34,19 +34,45 @@ export interface DesignSource {
   savedValues?: DesignValues;
 }
 
-export function formatDefaultText(memorial: MemorialSummary | undefined): string {
+export const useDesignStore = createPersistedStore<{
+  drafts: Record<string, DesignValues | undefined>;
+}>({ drafts: {} }, { name: 'plaque-designs', version: 1 });
+
+function formatDefaultText(memorial: MemorialSummary | undefined): string {
   return memorial ? `${memorial.fullName}\n${formatLifeYears(memorial)}` : TEXT_WITHOUT_MEMORIAL;
 }
 
+export function getDesignDraft(draftKey: string): DesignValues | undefined {
+  return useDesignStore.getState().drafts[draftKey];
+}
+
+/** Stores `draft`, or deletes the draft when it is undefined. */
+export function setDesignDraft(draftKey: string, draft: DesignValues | undefined): void {
+  useDesignStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
+}
+
 export function changeDesign({ draftKey }: Design, values: DesignValues): void {
-  setDraft(draftKey, { changes: { ...getDraft(draftKey)?.changes, ...values }, previous: {} });
+  setDesignDraft(draftKey, { ...getDesignDraft(draftKey), ...values });
+}
+
+export function changeEngravingText(design: Design, text: string): void {
+  changeDesign(design, {
+    engravingText: text === design.defaultText ? undefined : text,
+    // The default memorial can change while the draft exists.
+    memorialId: design.options.memorialId,
+  });
+}
+
+/** A font or artwork is quickly chosen again, so only typed text counts as unsent. */
+export function hasUnsentEngravingText(): boolean {
+  return Object.values(useDesignStore.getState().drafts).some((draft) => draft?.engravingText);
 }
 
 function useChanges<Selection>(
   draftKey: string,
   select: (changes: DesignValues) => Selection,
 ): Selection {
-  return useDraftStore(useShallow(({ drafts }) => select(drafts[draftKey]?.changes ?? {})));
+  return useDesignStore(useShallow(({ drafts }) => select(drafts[draftKey] ?? {})));
 }
 
 /** A draft is shared between products, so a choice that `product` lacks gets its default. */
@@ -62,20 +88,28 @@ function resolveOptions({ product, memorials }: DesignSource, values: DesignValu
   };
 }
 
+/** Ignores text that was written for another memorial, such as one that has since been deleted. */
+function selectEngravingText(
+  values: DesignValues | undefined,
+  { memorialId }: PlaqueOptions,
+): string | undefined {
+  return (values?.memorialId ?? memorialId) === memorialId ? values?.engravingText : undefined;
+}
+
 export function useDesign(source: DesignSource): Design {
   const { draftKey, product, memorials, savedValues } = source;
   const options = useChanges(draftKey, (changes) =>
     resolveOptions(source, { ...savedValues, ...changes }),
   );
   const memorial = memorials.find(({ id }) => id === options.memorialId);
-  const defaultText = savedValues?.engravingText ?? formatDefaultText(memorial);
+  const defaultText = selectEngravingText(savedValues, options) ?? formatDefaultText(memorial);
   return { draftKey, product, memorial, options, defaultText };
 }
 
-export function useEngravingText({ draftKey, defaultText }: Design): string {
-  return useChanges(draftKey, (changes) => changes.engravingText) ?? defaultText;
+export function useEngravingText({ draftKey, options, defaultText }: Design): string {
+  return useChanges(draftKey, (changes) => selectEngravingText(changes, options)) ?? defaultText;
 }
 
-export function getEngravingText({ draftKey, defaultText }: Design): string {
-  return getDraft<DesignValues>(draftKey)?.changes.engravingText ?? defaultText;
+export function getEngravingText({ draftKey, options, defaultText }: Design): string {
+  return selectEngravingText(getDesignDraft(draftKey), options) ?? defaultText;
 }

@@ -6,7 +6,7 @@ import { describeError } from '../../infrastructure/api/error-messages';
 import { Notice } from '../../shared/components/notice';
 import { TextField } from '../../shared/components/text-field';
 import { WhitespaceNotice } from '../plaques/whitespace-notice';
-import { changeDesign, useEngravingText, type Design } from './design-draft';
+import { changeEngravingText, useEngravingText, type Design } from './design-draft';
 import { usePlaqueLayout } from './shop-queries';
 
 const GREEK_OR_CYRILLIC_LETTER = /[\u0370-\u052f]/;
@@ -26,10 +26,7 @@ export function EngravingField({ design }: { design: Design }): ReactNode {
     <TextField
       label="Engraving"
       value={text}
-      // `memorialId` is stored too, because the default memorial can change while the draft exists.
-      onChangeText={(engravingText) =>
-        changeDesign(design, { engravingText, memorialId: design.options.memorialId })
-      }
+      onChangeText={(newText) => changeEngravingText(design, newText)}
       error={isTextRefusal(error) ? describeError(error) : undefined}
       characterLimit={design.product.maxEngravingChars}
       multiline

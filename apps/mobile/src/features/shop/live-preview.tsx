@@ -9,6 +9,7 @@ import { usePlaqueLayout } from './shop-queries';
 export function LivePreview({ design }: { design: Design }): ReactNode {
   const result = usePlaqueLayout(design.options, useEngravingText(design));
   const layout = result.layout ?? { ...design.product.sampleLayout, artwork: null, lines: [] };
+  const label = ['Preview of the plaque', ...layout.lines.map(({ text }) => text)].join(', ');
   return (
     <View style={styles.container}>
       <View
@@ -18,7 +19,7 @@ export function LivePreview({ design }: { design: Design }): ReactNode {
           result.error && styles.outdated,
         ]}
       >
-        <PlaquePreview layout={layout} label="Preview of the plaque" />
+        <PlaquePreview layout={layout} label={label} />
       </View>
     </View>
   );

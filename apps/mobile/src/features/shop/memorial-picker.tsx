@@ -8,14 +8,14 @@ import { showActionSheet, showToast } from '../../shared/feedback/feedback';
 import { createStyleHook } from '../../shared/theme/theme';
 import { formatLifeYears, type MemorialSummary } from '../memorials/memorial';
 import { MemorialPortrait } from '../memorials/memorial-portrait';
-import { changeDesign, formatDefaultText, getEngravingText, type Design } from './design-draft';
+import { changeDesign, getDesignDraft, type Design } from './design-draft';
 
 /** Replaces the text too, so that one person's name is not engraved beside another's code. */
 function selectMemorial(design: Design, memorial: MemorialSummary): void {
   if (memorial.id === design.memorial?.id) return;
-  const previousText = getEngravingText(design);
-  changeDesign(design, { memorialId: memorial.id, engravingText: formatDefaultText(memorial) });
-  if (previousText === formatDefaultText(design.memorial)) return;
+  const previousText = getDesignDraft(design.draftKey)?.engravingText;
+  changeDesign(design, { memorialId: memorial.id, engravingText: undefined });
+  if (previousText === undefined) return;
   showToast('The engraving now has their name', {
     label: 'Undo',
     onPress: () => changeDesign(design, { engravingText: previousText }),

@@ -8,11 +8,18 @@ import { Button, type ButtonProps } from '../../shared/components/button';
 import { Notice } from '../../shared/components/notice';
 import { Text } from '../../shared/components/text';
 import { playSuccessHaptic } from '../../shared/haptics';
-import { getDraft, setDraft } from '../editor/draft-store';
+import { DraftNotice } from '../editor/draft-notice';
 import { PrivateMemorialNotice } from '../plaques/private-memorial-notice';
 import { runAction } from '../requests/run-action';
 import { ArtworkPicker } from './artwork-picker';
-import { getEngravingText, useDesign, type DesignSource, type PlaqueOptions } from './design-draft';
+import {
+  getDesignDraft,
+  getEngravingText,
+  setDesignDraft,
+  useDesign,
+  type DesignSource,
+  type PlaqueOptions,
+} from './design-draft';
 import { DesignerLayout } from './designer-layout';
 import { EngravingField, EngravingNotices } from './engraving-field';
 import { FontPicker } from './font-picker';
@@ -49,10 +56,14 @@ export function PlaqueDesigner({
   const design = useDesign(source);
   const { draftKey, product, memorial } = design;
   const isEditing = source.savedValues !== undefined;
-  const [isRestored, setIsRestored] = useState(isEditing && getDraft(draftKey) !== undefined);
+  const [isRestored, setIsRestored] = useState(
+    isEditing
+      ? getDesignDraft(draftKey) !== undefined
+      : getEngravingText(design) !== design.defaultText,
+  );
 
   function discardDraft(): void {
-    setDraft(draftKey, undefined);
+    setDesignDraft(draftKey, undefined);
     setIsRestored(false);
   }
 
@@ -76,14 +87,7 @@ export function PlaqueDesigner({
       caption={`${formatProductSize(product)} · ${memorial ? `for ${memorial.fullName}` : 'sample code'}`}
       introduction={
         <>
-          {isRestored && (
-            <Notice
-              tone="primary"
-              icon="edit"
-              message="We kept your earlier changes. They aren’t in your cart yet."
-              action={{ label: 'Discard changes', onPress: discardDraft }}
-            />
-          )}
+          {isRestored && <DraftNotice onDiscard={discardDraft} />}
           <MemorialPicker design={design} memorials={source.memorials} />
           {!memorial && (
             <Notice

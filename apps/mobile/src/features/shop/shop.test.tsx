@@ -8,6 +8,7 @@ import {
   renderApp,
   restartApp,
 } from '../../../dev/testing/render-app';
+import { hasUnsentUserData } from '../../application/user-data';
 import * as touchableModule from '../../shared/components/touchable';
 
 const PRODUCT_URL = '/products/brass-150x100';
@@ -38,9 +39,16 @@ async function openCart(itemFields = {}) {
   return item;
 }
 
+async function openProof() {
+  await openCart();
+  await pressButton('Enlarge the proof');
+  await screen.findByRole('button', { name: 'Look closer' });
+  return screen.getByRole('img', { name: 'Proof of the plaque' });
+}
+
 function getPreviewLines() {
   return screen
-    .getByRole('img', { name: 'Preview of the plaque' })
+    .getByRole('img', { name: /^Preview of the plaque/ })
     .queryAll((element) => element.type === 'RNSVGTSpan')
     .map((element) => element.props.content);
 }
@@ -147,6 +155,44 @@ describe('product', () => {
     expect(screen.getByRole('radio', { name: 'Dove' })).toBeChecked();
   });
 
+  test('discards restored text on request', async () => {
+    await openProduct();
+    await fillField('Engraving', VERBATIM_TEXT);
+    await restartApp(PRODUCT_URL);
+
+    await pressButton('Discard changes');
+    await pressButton('Discard');
+
+    await waitForPreviewLine('Ada Quill');
+  });
+
+  test('does not move the text for a deleted memorial to another memorial', async () => {
+    const { user, memorial } = await openProduct();
+    await fillField('Engraving', 'Our Ada');
+    memorial.deletedAt = new Date().toISOString();
+    fakeServer.memorials.createMemorial({ ownerId: user.id, fullName: 'Samuel Quill' });
+
+    await restartApp(PRODUCT_URL);
+
+    await waitForPreviewLine('Samuel Quill');
+  });
+
+  test('typed text counts as unsent', async () => {
+    await openProduct();
+
+    await fillField('Engraving', 'Our Ada');
+
+    expect(hasUnsentUserData()).toBe(true);
+  });
+
+  test('trying a font does not count as unsent', async () => {
+    await openProduct();
+
+    await fireEvent.press(screen.getByRole('radio', { name: 'Script' }));
+
+    expect(hasUnsentUserData()).toBe(false);
+  });
+
   test('keeps the design after signing in', async () => {
     const { user } = createOwner();
     await renderApp({ initialUrl: PRODUCT_URL });
@@ -206,6 +252,24 @@ describe('product', () => {
 });
 
 describe('cart', () => {
+  test('the enlarged proof passes every outline to the native views', async () => {
+    const proof = await openProof();
+
+    const paths = proof.queryAll(({ type }) => type === 'RNSVGPath').map(({ props }) => props.d);
+
+    const { proofSvg } = fakeServer.plaques.products[0];
+    expect(paths).toEqual([...proofSvg.matchAll(/ d="(.*?)"/g)].map((match) => match[1]));
+  });
+
+  test('the plate of a proof refers to its own gradient', async () => {
+    const proof = await openProof();
+
+    const [gradient] = proof.queryAll(({ type }) => type === 'RNSVGLinearGradient');
+    const plate = proof.queryAll(({ type }) => type === 'RNSVGRect').at(-1);
+
+    expect(plate.props.fill).toEqual({ type: 1, brushRef: gradient.props.name });
+  });
+
   test('stops the quantity at 10', async () => {
     await openCart({ quantity: 9 });
 

@@ -62,6 +62,8 @@ export const iconSymbols = {
   undo: ['arrow.uturn.backward', 'undo'],
   video: ['video', 'videocam'],
   write: ['square.and.pencil', 'edit_note'],
+  zoomIn: ['plus.magnifyingglass', 'zoom_in'],
+  zoomOut: ['minus.magnifyingglass', 'zoom_out'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof iconSymbols;
