@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { createMemorial, createVerifiedSession, PASSWORD, requestApi } from '../support/api';
+import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { apiOrigin } from '../support/environment';
 import {
   createAddress,
   createBuyerSession,
@@ -12,6 +11,7 @@ import {
   TEST_CARDS,
 } from '../support/orders';
 import { addPlaqueToCart } from '../support/shop';
+import { signInAsStaff } from '../support/staff';
 
 async function openCheckout(page, ...engravingTexts) {
   const session = await createBuyerSession(engravingTexts);
@@ -107,10 +107,7 @@ test('the buyer sees each step live as staff take an order to delivered', async 
   await buyPlaque(page);
   const orderTitle = await page.getByRole('heading', { name: /^Order \d+/ }).innerText();
   const staffPage = await browser.newPage();
-  await staffPage.goto(`${apiOrigin}/staff`);
-  await staffPage.getByLabel('Email').fill('staff@example.com');
-  await staffPage.getByLabel('Password').fill(PASSWORD);
-  await pressButton(staffPage, 'Sign in');
+  await signInAsStaff(staffPage);
   await staffPage.getByRole('link', { name: orderTitle.replace('Order ', '') }).click();
 
   await pressButton(staffPage, 'Start production');

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
 import { decodeQrImage, fillField, openApp } from '../support/app';
 import { apiOrigin } from '../support/environment';
-import { addPlaqueToCart, getPreview } from '../support/shop';
+import { addPlaqueToCart, getPreview, waitForPreviewText } from '../support/shop';
 
 test.use({ deviceScaleFactor: 3 });
 
@@ -26,7 +26,7 @@ test('the cart keeps the engraving text byte for byte', async ({ page }) => {
 
 test('the code in the preview opens the memorial', async ({ page }) => {
   const { memorial } = await openAsOwner(page, '/products/slate-150x100');
-  await expect(getPreview(page)).toContainText(memorial.fullName);
+  await waitForPreviewText(page, memorial.fullName);
 
   // The last path is the code, and on slate it includes the quiet zone.
   const link = decodeQrImage(await getPreview(page).locator('path').last().screenshot());

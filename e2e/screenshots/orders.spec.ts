@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createSeedSession, createVerifiedSession } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureRequestStates, captureScreen } from '../support/capture';
+import { captureMail, captureRequestStates, captureScreen } from '../support/capture';
 import { apiOrigin } from '../support/environment';
 import {
   createAddress,
@@ -86,6 +86,15 @@ test('checkout', async ({ page }) => {
   await page.getByText('Payment failed').click();
   await expect(page.getByText('Go to your cart')).toBeVisible();
   await captureScreen(page, 'order-failed');
+  await captureMail(page, 'mail-order-cancelled', session.user.email, /We have cancelled/);
+});
+
+test('request states of checkout and the orders list', async ({ page }) => {
+  await openApp(page, '/checkout', await createBuyerSession(['Edith Harker']));
+  await captureRequestStates(page, 'checkout', `${apiOrigin}/cart`);
+
+  await openApp(page, '/orders');
+  await captureRequestStates(page, 'orders', `${apiOrigin}/orders`);
 });
 
 test('pending order', async ({ page }) => {

@@ -8,7 +8,7 @@ import { createMemorial, createVerifiedSession, requestApi } from '../support/ap
 import { fillField, openApp, pressButton } from '../support/app';
 import { captureRequestStates, captureScreen, OUTPUT_DIRECTORY } from '../support/capture';
 import { apiOrigin } from '../support/environment';
-import { addPlaqueToCart, getPreview, selectOption } from '../support/shop';
+import { addPlaqueToCart, getPreview, selectOption, waitForPreviewText } from '../support/shop';
 
 async function createOwner(memorialFields = {}) {
   const session = await createVerifiedSession();
@@ -34,7 +34,7 @@ test('shop and product, signed out', async ({ page }) => {
   await captureRequestStates(page, 'shop', `${apiOrigin}/products`);
 
   await openApp(page, '/products/porcelain-150x100');
-  await expect(getPreview(page)).toContainText('In loving');
+  await waitForPreviewText(page, 'In loving');
   await captureScreen(page, 'product-signed-out');
 });
 
@@ -50,7 +50,7 @@ test('product for a memorial', async ({ page }) => {
 
   await page.getByRole('button', { name: /^Brushed brass/ }).click();
   await fillField(page, 'Engraving', 'Edith Harker\n1931 – 2020\nForever loved');
-  await expect(getPreview(page)).toContainText('Forever loved');
+  await waitForPreviewText(page, 'Forever loved');
   await captureScreen(page, 'product');
 
   await page.getByText('Make public').evaluate((element) => element.scrollIntoView(false));
@@ -76,6 +76,12 @@ test('cart', async ({ page }) => {
   await addPlaqueToCart(page, { text: 'Edith Harker\n1931 – 2020\nForever loved ' });
   await captureScreen(page, 'cart');
 
+  await pressButton(page, 'Enlarge the proof');
+  await captureScreen(page, 'proof');
+  await pressButton(page, 'Look closer');
+  await captureScreen(page, 'proof-zoomed');
+  await pressButton(page, 'Close');
+
   await pressButton(page, 'Back');
   await captureScreen(page, 'shop-with-cart');
 
@@ -87,7 +93,7 @@ test('cart', async ({ page }) => {
 });
 
 test.describe('preview beside proof', () => {
-  // At this size, the preview and the enlarged proof are equally wide.
+  // At this size, the preview and the proof at checkout are equally wide.
   test.use({ deviceScaleFactor: 2, viewport: { width: 392, height: 848 } });
 
   for (const fontName of ['Roman', 'Classic', 'Script', 'Modern']) {
@@ -95,12 +101,13 @@ test.describe('preview beside proof', () => {
       await openApp(page, '/products/brass-150x100', (await createOwner()).session);
       await selectOption(page, fontName);
       await fillField(page, 'Engraving', '    Zoë  O’Brien\n1931 – 2020 \nThe first, at rest');
-      await expect(getPreview(page)).toContainText('at rest');
+      await waitForPreviewText(page, 'at rest');
       const preview = await getPreview(page).screenshot();
 
       await pressButton(page, 'Add to cart');
-      await pressButton(page, 'Enlarge the proof');
-      const proof = await page.getByRole('button', { name: 'Shrink the proof' }).screenshot();
+      await pressButton(page, 'Checkout');
+      await page.getByText('Check the engraving').waitFor();
+      const proof = await page.getByRole('button', { name: 'Enlarge the proof' }).screenshot();
 
       saveSideBySide(`plaque-preview-and-proof-${fontName.toLowerCase()}`, [preview, proof]);
     });

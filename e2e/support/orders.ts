@@ -2,7 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession, requestApi } from './api';
-import { fillField } from './app';
+import { fillField, pressButton } from './app';
 
 export const TEST_CARDS = {
   approved: '4242 4242 4242 4242',
@@ -41,6 +41,20 @@ export async function createBuyerSession(engravingTexts, memorialFields = {}) {
   return session;
 }
 
+/** Orders the cart to a new address and returns the unpaid order. */
+export async function createOrder(session, addressFields = {}) {
+  const address = await createAddress(session, addressFields);
+  const body = { addressId: address.id, engravingConfirmed: true };
+  return requestApi('POST', '/orders', { session, body });
+}
+
+export async function enterCard(paymentPage: Page, cardNumber) {
+  await paymentPage.getByLabel('Card number').fill(cardNumber);
+  await pressButton(paymentPage, /^Pay/);
+  const isDeclined = cardNumber === TEST_CARDS.declined;
+  await paymentPage.getByText(isDeclined ? /card was declined/ : /Continue in the app/).waitFor();
+}
+
 export async function fillAddress(page: Page, postcode = 'le144qn') {
   await fillField(page, 'Recipient’s name', 'Ruth Quill');
   await fillField(page, 'Street address', '4 Harbour Row');
@@ -54,9 +68,7 @@ export async function submitCard(page: Page, cardNumber) {
   const payButton = page.getByRole('button', { name: /^Pay/ });
   await expect(payButton).not.toHaveAttribute('aria-busy', 'true');
   const [paymentPage] = await Promise.all([page.waitForEvent('popup'), payButton.click()]);
-  await paymentPage.getByLabel('Card number').fill(cardNumber);
-  await paymentPage.getByRole('button', { name: /^Pay/ }).click();
-  await paymentPage.getByText(/Continue in the app|card was declined/).waitFor();
+  await enterCard(paymentPage, cardNumber);
   return paymentPage;
 }
 

@@ -7,6 +7,10 @@ export function getPreview(page: Page) {
   return page.getByRole('img', { name: 'Preview of the plaque' });
 }
 
+export function waitForPreviewText(page: Page, text) {
+  return expect(getPreview(page)).toHaveAccessibleName(new RegExp(text));
+}
+
 export function selectOption(page: Page, name) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
