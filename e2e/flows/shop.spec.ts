@@ -28,8 +28,8 @@ test('the code in the preview opens the memorial', async ({ page }) => {
   const { memorial } = await openAsOwner(page, '/products/slate-150x100');
   await waitForPreviewText(page, memorial.fullName);
 
-  // The last path is the code, and on slate it includes the quiet zone.
-  const link = decodeQrImage(await getPreview(page).locator('path').last().screenshot());
+  // The second path is the code, and on slate it includes the quiet zone.
+  const link = decodeQrImage(await getPreview(page).locator('path').nth(1).screenshot());
 
   expect(link).toBe(`${apiOrigin}/m/${memorial.qrSlug}`);
 });

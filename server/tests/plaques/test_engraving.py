@@ -10,7 +10,7 @@ from rosemary.memorials.slugs import CROCKFORD_ALPHABET, SLUG_LENGTH
 from rosemary.plaques.artwork import ARTWORKS
 from rosemary.plaques.engraving import engrave_plaque
 from rosemary.plaques.errors import QrCodeTooLargeError
-from rosemary.plaques.shaping import PlaqueFont
+from rosemary.plaques.shaping import PlaqueFont, outline_text
 
 PIXELS_PER_MM = 6
 # Has joined letters, ligatures, contextual forms and accents that overlap their letters.
@@ -128,6 +128,13 @@ def test_preview_glyphs_match_the_production_outlines(build_design, font):
         ElementTree.tostring(root, encoding="unicode").replace("ns0:", "").replace(":ns0", "")
     )
     assert measure_max_pixel_difference(engraving.production_svg, preview_svg) < 128
+
+
+def test_script_words_do_not_touch():
+    def count_contours(text):
+        return outline_text(PlaqueFont.SCRIPT, text, 10, 0, 0).count("M")
+
+    assert count_contours("The first") == count_contours("The") + count_contours("first")
 
 
 def test_production_file_is_in_millimetres(build_design):

@@ -34,6 +34,8 @@ FONT_PATHS = {
     PlaqueFont.SCRIPT: FONT_DIRECTORY / "GreatVibes-Regular.ttf",
     PlaqueFont.MODERN: FONT_DIRECTORY / "Lato-Regular.ttf",
 }
+# The entry and exit strokes of Great Vibes bridge its narrow space, which joins separate words.
+EXTRA_WORD_SPACING_EM = {PlaqueFont.SCRIPT: 0.1}
 
 
 @dataclass(frozen=True)
@@ -97,6 +99,7 @@ def shape_line(font: PlaqueFont, text: str) -> ShapedLine:
     buffer.cluster_level = harfbuzz.BufferClusterLevel.CHARACTERS
     harfbuzz.shape(typeface.harfbuzz_font, buffer)
 
+    word_spacing = round(EXTRA_WORD_SPACING_EM.get(font, 0) * typeface.units_per_em)
     glyphs = []
     advance = 0
     # The bounding box edges of every glyph, and the origin of the line.
@@ -107,7 +110,7 @@ def shape_line(font: PlaqueFont, text: str) -> ShapedLine:
         glyphs.append(ShapedGlyph(info.codepoint, info.cluster, x, y, left != right))
         x_edges += (x + left, x + right)
         y_edges += (y + top, y + bottom)
-        advance += position.x_advance
+        advance += position.x_advance + (word_spacing if text[info.cluster].isspace() else 0)
 
     overhang = max(-min(x_edges), max(x_edges) - advance)
     return ShapedLine(
