@@ -101,6 +101,12 @@ async def test_checkout_without_key_includes_new_cart_item(
     assert len((await buyer.place_order())["items"]) == 2
 
 
+async def test_unpaid_order_is_not_resumed_at_an_unexpected_total(buyer, unpaid_order):
+    response = await buyer.post_order(expectedTotalCents=unpaid_order["totalCents"] - 1)
+
+    assert response.json().get("code") == "cart_changed"
+
+
 async def test_new_checkout_returns_earlier_order_that_was_paid(buyer, payments, unpaid_order):
     await payments.submit_card(unpaid_order["paymentId"], APPROVED_CARD)
 
