@@ -7,6 +7,9 @@ import { goBack } from '../navigation';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
+// The title has one line between the buttons.
+const MAX_BAR_TITLE_SCALE = 1.3;
+
 interface StackHeaderProps {
   title?: string;
   leadingIcon?: 'back' | 'close';
@@ -30,7 +33,14 @@ export function StackHeader({
         onPress={() => onLeadingPress()}
       />
       {title !== undefined && (
-        <Text role="heading" variant="heading" isCentered numberOfLines={1} style={styles.barTitle}>
+        <Text
+          role="heading"
+          variant="heading"
+          isCentered
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
+          style={styles.barTitle}
+        >
           {title}
         </Text>
       )}
