@@ -62,3 +62,5 @@ async def download_image(client, url):
 
 
 PHOTO = encode_image(create_marked_image())
+# Its structure is whole, so only the worker finds that the pixel data is invalid.
+CORRUPT_PHOTO = encode_image(create_marked_image(), "PNG").replace(b"IDATx", b"IDAT\0")

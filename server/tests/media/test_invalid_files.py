@@ -5,7 +5,14 @@ import pytest
 from PIL import Image
 
 from rosemary.media.limits import MEGABYTE
-from tests.media.samples import PHOTO, VIDEO_INPUT, encode_amr, encode_image, encode_media
+from tests.media.samples import (
+    CORRUPT_PHOTO,
+    PHOTO,
+    VIDEO_INPUT,
+    encode_amr,
+    encode_image,
+    encode_media,
+)
 
 NOISE_INPUT = "-f lavfi -i anoisesrc=duration=4"
 
@@ -59,6 +66,41 @@ async def test_truncated_photo_is_damaged(get_failure_code, list_stored_files, i
     assert list_stored_files() == []
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "GIF", "WEBP"])
+async def test_truncated_photo_is_never_stored(
+    public_memorial, upload_file, list_stored_files, image_format
+):
+    content = encode_image(Image.radial_gradient("L"), image_format)
+
+    response = await upload_file(public_memorial, content[: len(content) // 2])
+
+    assert response.status_code == 422
+    assert list_stored_files() == []
+
+
+async def test_embedded_thumbnail_does_not_hide_truncation(public_memorial, upload_file):
+    content = encode_image(Image.radial_gradient("L"), comment=PHOTO)
+
+    assert (await upload_file(public_memorial, content[:-200])).status_code == 422
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        PHOTO + bytes(100_000),
+        PHOTO[:-2] + bytes(100) + b"SEFT",
+        encode_image(Image.radial_gradient("L"), "GIF") + bytes(100_000),
+    ],
+    ids=["motion_photo", "samsung_panorama", "padded_gif"],
+)
+async def test_photo_with_appended_data_is_accepted(public_memorial, upload_file, content):
+    assert (await upload_file(public_memorial, content)).status_code == 201
+
+
+async def test_photo_with_corrupt_pixels_is_damaged(process_file):
+    assert (await process_file(CORRUPT_PHOTO))["failureCode"] == "media_damaged"
+
+
 @pytest.mark.parametrize(
     ("extension", "arguments"),
     [
@@ -67,6 +109,8 @@ async def test_truncated_photo_is_damaged(get_failure_code, list_stored_files, i
         ("webm", f"{VIDEO_INPUT} -c:v libvpx"),
         ("m4a", NOISE_INPUT),
         ("mp3", NOISE_INPUT),
+        ("mp3", f"{NOISE_INPUT} -write_xing 0"),
+        ("mp3", f"{NOISE_INPUT} -write_xing 0 -ar 22050"),
         ("wav", NOISE_INPUT),
         ("flac", NOISE_INPUT),
         ("opus", NOISE_INPUT),
@@ -79,6 +123,38 @@ async def test_truncated_video_or_audio_is_damaged(
 
     assert await get_failure_code(content[: len(content) // 2]) == "media_damaged"
     assert list_stored_files() == []
+
+
+async def test_truncated_amr_is_damaged(get_failure_code, list_stored_files):
+    assert await get_failure_code(encode_amr(2)[:-5]) == "media_damaged"
+    assert list_stored_files() == []
+
+
+async def test_truncated_mp3_with_leading_padding_is_damaged(get_failure_code):
+    content = encode_media("mp3", f"{NOISE_INPUT} -write_xing 0 -id3v2_version 0")
+
+    assert await get_failure_code(bytes(10) + content[:-50]) == "media_damaged"
+
+
+@pytest.mark.parametrize("sample_rate", [8000, 22050, 44100])
+async def test_mp3_without_a_stated_length_is_accepted(process_file, sample_rate):
+    content = encode_media("mp3", f"{NOISE_INPUT} -write_xing 0 -ar {sample_rate}")
+
+    assert (await process_file(content))["status"] == "ready"
+
+
+async def test_tagged_mp3_with_a_short_last_frame_is_accepted(process_file):
+    content = encode_media("mp3", f"{NOISE_INPUT} -write_xing 0")[:-150] + b"TAG".ljust(128)
+
+    assert (await process_file(content))["status"] == "ready"
+
+
+async def test_recording_that_a_crash_interrupted_is_accepted(process_file):
+    content = encode_media("aac", NOISE_INPUT)
+
+    item = await process_file(content[: len(content) // 2])
+
+    assert (item["status"], item["durationSec"]) == ("ready", 2)
 
 
 async def test_video_with_corrupt_frames_is_damaged(get_failure_code, list_stored_files):

@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from rosemary.core.job_runner import run_job
 from rosemary.core.models import Job
-from tests.media.samples import PHOTO, encode_amr
+from tests.media.samples import CORRUPT_PHOTO, PHOTO, encode_amr
 
 ROUTE = "profile-photo"
 
@@ -45,7 +45,7 @@ async def test_replacement_deletes_the_earlier_files(process_file, list_stored_f
 async def test_failed_replacement_keeps_the_earlier_photo(process_file, get_memorial):
     item = await process_file(PHOTO, route=ROUTE)
 
-    await process_file(PHOTO[:-60], route=ROUTE)
+    await process_file(CORRUPT_PHOTO, route=ROUTE)
 
     assert (await get_memorial())["photoMediaId"] == item["id"]
 

@@ -12,7 +12,7 @@ from rosemary.media.limits import MEGABYTE
 from rosemary.media.models import MediaItem
 from rosemary.media.uploads import UPLOADED_MEGABYTES_PER_USER
 from rosemary.memorials.models import MemberRole
-from tests.media.samples import PHOTO
+from tests.media.samples import CORRUPT_PHOTO, PHOTO
 
 PART_HEADER = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
 CLOSING_BOUNDARY = b"\r\n--boundary--\r\n"
@@ -78,6 +78,16 @@ async def test_file_name_is_sanitized(
     await upload_file(public_memorial, PHOTO, name=name)
 
     assert (await execute_statement(select(MediaItem.original_name))).scalar_one() == expected_name
+
+
+async def test_header_replaces_the_file_name(client, owner, public_memorial, execute_statement):
+    await client.post(
+        f"/memorials/{public_memorial.id}/media",
+        files={"file": ("local-copy", PHOTO)},
+        headers=owner.headers | {"File-Name": "Zo%C3%AB%201.jpg"},
+    )
+
+    assert (await execute_statement(select(MediaItem.original_name))).scalar_one() == "Zoë 1.jpg"
 
 
 async def test_editor_can_upload(public_memorial, create_member, upload_file):
@@ -179,7 +189,7 @@ async def test_concurrent_retries_create_one_item(public_memorial, upload_file, 
 
 
 async def test_retry_replaces_a_failed_item(process_file):
-    failed_item = await process_file(PHOTO[:-60], key="a")
+    failed_item = await process_file(CORRUPT_PHOTO, key="a")
 
     item = await process_file(PHOTO, key="a")
 

@@ -5,7 +5,9 @@ import struct
 from pathlib import Path
 from typing import BinaryIO
 
+from rosemary.media.audio_frames import has_truncated_amr_frame, has_truncated_mp3_frame
 from rosemary.media.errors import MediaDamagedError, MediaEmptyError, MediaUnsupportedError
+from rosemary.media.image_trailers import TRAILER_CHECK_BY_EXTENSION, has_image_trailer
 
 HEADER_BYTE_COUNT = 4096
 # The first match wins.
@@ -80,10 +82,19 @@ def detect_extension(path: Path) -> str:
         extension = match_signature(header)
         if extension in ISO_MEDIA_EXTENSIONS:
             is_truncated = has_truncated_box(file, file_size)
+        elif extension in TRAILER_CHECK_BY_EXTENSION:
+            is_truncated = not has_image_trailer(file, extension)
+        elif extension in ("wav", "webp"):
+            is_truncated = has_truncated_riff_chunk(header, file_size)
         elif extension == "ogg":
             is_truncated = has_truncated_ogg_page(file, file_size)
+        elif extension == "amr":
+            is_truncated = has_truncated_amr_frame(file, header, file_size)
+        elif extension == "mp3":
+            is_truncated = has_truncated_mp3_frame(file, header, file_size)
         else:
-            is_truncated = extension == "wav" and has_truncated_riff_chunk(header, file_size)
+            # Probing checks the others, except raw AAC, which a crash of the recorder cuts short.
+            is_truncated = False
     if is_truncated:
         raise MediaDamagedError(f"The {extension} file is truncated at {file_size} bytes.")
     return extension
