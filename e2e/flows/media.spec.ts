@@ -4,6 +4,7 @@ import { createSeedSession, findSeedMemorial, getSeedPhotoPath, requestApi } fro
 import { fillField, pressButton } from '../support/app';
 import { apiOrigin } from '../support/environment';
 import { chooseFiles, mockMicrophone, openGallery, openMediaStep } from '../support/media';
+import { disconnectApi } from '../support/network';
 
 const DRAG_STEP_COUNT = 20;
 const UPLOAD_URL = /\/media\?kind=/;
@@ -40,6 +41,30 @@ async function dragPointer(page, [startX, startY], [endX, endY], holdDurationMs 
   }
   await page.mouse.move(endX, endY);
   await page.mouse.up();
+}
+
+async function spreadFingers(page, [x, y]) {
+  const devTools = await page.context().newCDPSession(page);
+  for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
+    const offset = 30 + 5 * step;
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { id: 1, x: x - offset, y },
+        { id: 2, x: x + offset, y },
+      ],
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Opens the seed memorial's first photo in the player, and returns its large rendition. */
+async function openFirstPhoto(page) {
+  await openGallery(page, await findSeedMemorialId());
+  await page.getByRole('button', { name: /^Photo 1,/ }).click();
+  const image = page.locator('img[src*="large.webp"]').first();
+  await expect(image).toBeVisible();
+  return image;
 }
 
 test('acceptance 3: a free memorial with 30 photos refuses another and offers Upgrade', async ({
@@ -134,16 +159,46 @@ test('a video plays only after Play, and stops on leaving it', async ({ page }) 
   await expect(video).toHaveCount(0);
 });
 
-test('a horizontal swipe changes the photo and a vertical one closes it', async ({ page }) => {
-  await openGallery(page, await findSeedMemorialId());
-  await page.getByRole('button', { name: /^Photo 1,/ }).click();
-  await expect(page.locator('img[src*="large.webp"]').first()).toBeVisible();
+test('a horizontal swipe shows the next photo, also after a resting finger', async ({ page }) => {
+  await openFirstPhoto(page);
 
-  await dragPointer(page, [360, 420], [30, 420]);
+  await dragPointer(page, [360, 420], [30, 420], 1000);
+
   await expect(page.getByText(/^2 of \d+$/)).toBeVisible();
+});
+
+test('a vertical swipe closes only the player', async ({ page }) => {
+  await openFirstPhoto(page);
+
   await dragPointer(page, [195, 350], [195, 650]);
 
+  await expect(page).not.toHaveURL(/player/);
   await expect(page.getByRole('tab', { name: 'Gallery' })).toBeVisible();
+});
+
+test('a pinch enlarges the photo', async ({ page }) => {
+  const image = await openFirstPhoto(page);
+  const getWidth = async () => (await image.boundingBox()).width;
+  const initialWidth = await getWidth();
+
+  await spreadFingers(page, [195, 420]);
+
+  await expect.poll(getWidth).toBeGreaterThan(2 * initialWidth);
+});
+
+test('offline, the player shows the thumbnail that the gallery loaded', async ({ page }) => {
+  await openGallery(page, await findSeedMemorialId());
+  const name = /^Photo 1,/;
+  const thumbnailSelector = 'img[src*="small.webp"]';
+  const tile = page.getByRole('button', { name });
+  await expect(tile.locator(thumbnailSelector)).not.toHaveJSProperty('naturalWidth', 0);
+  await disconnectApi(page);
+
+  await tile.click();
+
+  const thumbnail = page.getByRole('img', { name }).locator(thumbnailSelector).first();
+  await expect(thumbnail).toBeInViewport();
+  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('a gallery of 500 photos mounts only the visible tiles and loads only thumbnails', async ({

@@ -16,6 +16,8 @@ import { goBack } from '../../shared/navigation';
 import { getAspectRatio, type MediaItem } from '../media/media-item';
 
 const DISMISS_DISTANCE = 110;
+/** `Gallery` cannot disable its long press, which blocks a swipe or pinch after a resting finger. */
+const LONG_PRESS_DURATION_MS = 600_000;
 const SNAP_TIMING = { duration: motion.standard };
 
 /** The small rendition lies under the large one: the gallery has cached it, so it shows offline. */
@@ -76,6 +78,7 @@ export const PhotoPager = memo(function PhotoPager({ items, ...props }: PhotoPag
       keyExtractor={({ id }) => id}
       windowSize={3}
       gap={spacing.lg}
+      longPressDuration={LONG_PRESS_DURATION_MS}
       tapOnEdgeToItem={false}
       snapTimingConfig={SNAP_TIMING}
       onVerticalPull={handleVerticalPull}
