@@ -33,19 +33,21 @@ import { createEvent, updateEvent } from './timeline-queries';
 
 interface EventFormProps {
   memorial: MemorialDetail;
-  /** Undefined for a new event. It may have been deleted from `memorial` since the form opened. */
+  /** Undefined for a new event. */
+  eventId: string | undefined;
+  /** The last known state of the event, which another device may have deleted from `memorial`. */
   event: TimelineEvent | undefined;
 }
 
-export function EventForm({ memorial, event }: EventFormProps): ReactNode {
+export function EventForm({ memorial, eventId, event }: EventFormProps): ReactNode {
   const navigation = useNavigation();
   const getIdempotencyHeader = useIdempotencyKey();
   const { form, baseValues, isRestored, discardDraft, markSaved } = useDraftForm(
-    getEventDraftKey(memorial.id, event?.id),
+    getEventDraftKey(memorial.id, eventId),
     getEventValues(event),
     zodResolver(eventSchema),
   );
-  const currentEvent = memorial.timelineEvents.find(({ id }) => id === event?.id);
+  const currentEvent = memorial.timelineEvents.find(({ id }) => id === eventId);
 
   const submission = useSubmit(form, async (values) => {
     const fields = convertToEventFields(values);
@@ -64,7 +66,7 @@ export function EventForm({ memorial, event }: EventFormProps): ReactNode {
   return (
     <FormLayout footer={<SubmitButton label="Save event" submission={submission} />}>
       {isRestored && <DraftNotice onDiscard={discardDraft} />}
-      {event && !currentEvent && (
+      {eventId !== undefined && !currentEvent && (
         <Notice message="This event was deleted on another device. Saving adds it again." />
       )}
       <FormTextField

@@ -8,9 +8,11 @@ import { Screen } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { goBack } from '../../shared/navigation';
 import { AccountGate } from '../accounts/account-gate';
+import { getDraft } from '../editor/draft-store';
 import { canEditMemorial, type MemorialDetail } from '../memorials/memorial';
 import { MemorialQueryView } from '../memorials/memorial-query-view';
 import { EventForm } from './event-form';
+import { getEventDraftKey } from './timeline-event';
 
 export default function TimelineEventScreen(): ReactNode {
   const { id, eventId } = useLocalSearchParams<{ id: string; eventId?: string }>();
@@ -44,6 +46,9 @@ function EventEditor({ memorial, eventId }: EventEditorProps): ReactNode {
   const currentEvent = memorial.timelineEvents.find(({ id }) => id === eventId);
   // Keeps the form and its text on screen when another device deletes the event.
   const [initialEvent] = useState(currentEvent);
+  const [hasInitialDraft] = useState(() =>
+    Boolean(getDraft(getEventDraftKey(memorial.id, eventId))),
+  );
   const event = currentEvent ?? initialEvent;
   const backButton = <Button label="Go back" variant="secondary" onPress={goBack} />;
 
@@ -54,8 +59,8 @@ function EventEditor({ memorial, eventId }: EventEditorProps): ReactNode {
       </MessageState>
     );
   }
-  if (eventId && !event) {
+  if (eventId && !event && !hasInitialDraft) {
     return <MessageState title="This event has been deleted">{backButton}</MessageState>;
   }
-  return <EventForm memorial={memorial} event={event} />;
+  return <EventForm memorial={memorial} eventId={eventId} event={event} />;
 }

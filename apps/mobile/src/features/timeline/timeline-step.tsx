@@ -10,6 +10,7 @@ import { TimelineRow } from '../../shared/components/timeline-row';
 import { StepButtons, type EditorStepProps } from '../editor/editor-step';
 import { AddEventButton } from './add-event-button';
 import { EventCard } from './event-card';
+import { OrphanedDraftNotices } from './orphaned-draft-notices';
 import { useEventOrder } from './timeline-queries';
 
 const PROMPTS = [
@@ -49,6 +50,7 @@ export function TimelineStep({
         ListHeaderComponent={
           <View style={styles.header}>
             {heading}
+            <OrphanedDraftNotices memorial={memorial} />
             <AddEventButton memorialId={memorial.id} />
             {events.length === 0 && <PromptCard />}
           </View>

@@ -186,3 +186,15 @@ test('an event that another device deleted during the edit can be saved again', 
 
   await waitFor(() => expect(listStoredTitles(memorial)).toEqual(['Married Samuel']));
 });
+
+test('the draft of an event that another device deleted can be reopened', async () => {
+  const memorial = await openTimelineStep(['Married']);
+  await pressButton('Edit Married');
+  await fillField('Title', 'Married Samuel');
+  memorial.timelineEvents = [];
+  await restartApp(`/memorials/${memorial.id}/edit?step=timeline`);
+
+  await pressButton('See your changes');
+
+  expect(await screen.findByDisplayValue('Married Samuel')).toBeVisible();
+});
