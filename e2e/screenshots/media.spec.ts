@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { createSeedSession, findSeedMemorial, getSeedPhotoPath } from '../support/api';
+import { createSeedSession, findSeedMemorial, getSeedPhotoPath, requestApi } from '../support/api';
 import { openApp, pressButton } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { captureScreen, captureScreenWithText } from '../support/capture';
 import { chooseFiles, mockMicrophone, openGallery, openMediaStep } from '../support/media';
 
 test('gallery and player', async ({ page }) => {
@@ -58,6 +58,52 @@ test('upload states', async ({ page }) => {
   await chooseFiles(page, 'Library', Array(28).fill(getSeedPhotoPath('portrait-1')));
   await expect(page.getByText('Adding 25 of 28 photos')).toBeVisible();
   await captureScreen(page, 'editor-media-over-quota');
+});
+
+test('unsent files', async ({ page }) => {
+  await mockMicrophone(page);
+  const { session, memorial } = await openMediaStep(page);
+  await page.route(/\/media\?kind=/, (route) =>
+    route.fulfill({
+      status: 403,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'forbidden' },
+    }),
+  );
+  const photoNames = ['cottage-garden', 'harbour-evening', 'poppy-field'];
+  await chooseFiles(page, 'Library', photoNames.map(getSeedPhotoPath));
+  await expect(page.getByText(/^3 photos couldn’t be added/)).toBeVisible();
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer')).not.toHaveText('0:00');
+  await pressButton(page, 'Finish');
+  await expect(page.getByText('Listen back', { exact: true })).toBeVisible();
+  await openApp(page, '/');
+  await captureScreenWithText(page, 'home-unsent-files', /still to add/);
+
+  await requestApi('DELETE', `/memorials/${memorial.id}`, { session });
+  await pressButton(page, 'Save or remove');
+  await captureScreenWithText(page, 'unsent-files', 'Only copy');
+
+  await pressButton(page, 'Recording upload, Only copy');
+  await captureScreen(page, 'unsent-files-dialog');
+
+  await pressButton(page, 'Remove all 4');
+  await pressButton(page, 'Delete');
+  await captureScreenWithText(page, 'unsent-files-empty', /Nothing left/);
+});
+
+test('offline queue and denied microphone', async ({ page, context }) => {
+  await openMediaStep(page, ['lighthouse']);
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Start recording');
+  await captureScreenWithText(page, 'recorder-denied', /microphone is turned off/);
+
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Close');
+  await context.setOffline(true);
+  await chooseFiles(page, 'Library', getSeedPhotoPath('poppy-field'));
+  await captureScreenWithText(page, 'editor-media-offline', /back online/);
 });
 
 test('empty states and recorder', async ({ page }) => {

@@ -24,6 +24,7 @@ class MockPlayer extends MockEmitter {
 
 class MockRecorder extends MockEmitter {
   isRecording = false;
+  uri = 'file:///recording.aac';
   prepareToRecordAsync = jest.fn(async () => undefined);
   record = jest.fn(() => void (this.isRecording = true));
   pause = jest.fn(() => void (this.isRecording = false));
@@ -34,7 +35,7 @@ class MockRecorder extends MockEmitter {
 
   async stop() {
     this.isRecording = false;
-    this.emitStatus({ isFinished: true, url: 'file:///recording.m4a' });
+    this.emitStatus({ isFinished: true, url: this.uri });
   }
 }
 

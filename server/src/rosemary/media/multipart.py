@@ -18,6 +18,8 @@ from rosemary.media.limits import check_byte_count
 from rosemary.media.models import MediaKind
 
 FILE_FIELD_NAME = "file"
+# The native uploaders of the app name the field after its local copy, not after the original.
+FILE_NAME_HEADER = "File-Name"
 MAX_FILE_NAME_LENGTH = 255
 # The part of a body that may consist of boundaries, headers and other fields.
 MAX_OVERHEAD_BYTES = 64 * 1024
@@ -130,4 +132,5 @@ async def receive_file(request: Request, kind: MediaKind | None, path: Path) -> 
         )
     if not parser.is_complete:
         raise UploadInterruptedError("The body ended before its closing boundary.")
-    return ReceivedFile(path, parser.file_name, byte_count, digest.hexdigest())
+    name = sanitize_file_name(request.headers.get(FILE_NAME_HEADER, "").encode("latin-1"))
+    return ReceivedFile(path, name or parser.file_name, byte_count, digest.hexdigest())

@@ -8,6 +8,7 @@ import WelcomeScreen from '../../features/accounts/welcome-screen';
 import { CartButton } from '../../features/cart/cart-button';
 import { refreshReceivedInvites } from '../../features/invites/invite-queries';
 import { ReceivedInvites } from '../../features/invites/received-invites';
+import { UnsentUploadNotices } from '../../features/media-editor/unsent-upload-notices';
 import { useMemorialList } from '../../features/memorials/memorial-queries';
 import { useRecentMemorials } from '../../features/offline/memorial-cache';
 import { OfflineNotice } from '../../features/offline/offline-banner';
@@ -84,6 +85,7 @@ export default function HomeScreen(): ReactNode {
             <VerificationNotice />
             <TransferNotices />
             <ReceivedInvites />
+            {memorials && <UnsentUploadNotices memorials={memorials} />}
             {/* The first-memorial card is tall enough to hide a list below it. */}
             {memorials && ownedMemorials.length === 0 && <InvitedMemorials />}
             {isSignedIn && !memorials && <ListPlaceholder query={listQuery} />}

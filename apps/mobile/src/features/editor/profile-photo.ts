@@ -50,7 +50,7 @@ export async function applyPhotoChange(memorialId: string, change: PhotoChange):
     await callApi((api) => api.DELETE('/memorials/{memorial_id}/profile-photo', { params }));
   } else {
     const path = `/memorials/${memorialId}/profile-photo`;
-    await waitForRenditions(await uploadMediaFile(path, change.fileKey));
+    await waitForRenditions(await uploadMediaFile(path, change.fileKey, 'portrait'));
   }
   void refreshMemorial(memorialId);
 }

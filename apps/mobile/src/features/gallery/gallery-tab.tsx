@@ -1,6 +1,5 @@
 import { spacing } from '@rosemary/tokens';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { formatCount } from '../../shared/formatting/text';
 import { useColors } from '../../shared/theme/theme';
 import { countGalleryItems, describeMediaItem } from '../media/media-item';
 import { useGalleryItems } from '../media/media-queries';
+import { openMediaStep } from '../media-editor/media-navigation';
 import { canEditMemorial, type MemorialDetail } from '../memorials/memorial';
 import { refreshMemorial } from '../memorials/memorial-queries';
 import { useAudioLifecycle } from '../player/audio-playback';
@@ -23,10 +23,6 @@ import { RecordingCard } from '../player/recording-card';
 import { isUploadActive, useMemorialUploads } from '../uploads/upload-store';
 import { buildGalleryRows, type GalleryRow } from './gallery-rows';
 import { MosaicRow } from './mosaic-row';
-
-function openMediaStep(memorialId: string): void {
-  router.navigate(`/memorials/${memorialId}/edit?step=media`);
-}
 
 function renderRow({ item: row }: { item: GalleryRow }): ReactElement {
   if (row.type !== 'title' && row.type !== 'recording') return <MosaicRow row={row} />;

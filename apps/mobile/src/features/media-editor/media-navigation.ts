@@ -6,6 +6,10 @@ export function openPlan(): void {
   router.navigate('/plan');
 }
 
+export function openMediaStep(memorialId: string): void {
+  router.navigate(`/memorials/${memorialId}/edit?step=media`);
+}
+
 export function openRecorder(memorialId: string): void {
   router.navigate(`/memorials/${memorialId}/recordings/new`);
 }

@@ -22,9 +22,11 @@ import { QuotaMeter } from '../media/quota-meter';
 import { refreshMemorial } from '../memorials/memorial-queries';
 import { isUploadActive, useMemorialUploads, type Upload } from '../uploads/upload-store';
 import { ItemTile } from './item-tile';
+import { openRecorder } from './media-navigation';
 import { formatFileCount } from './quota-messages';
 import { SourceButtons } from './source-buttons';
 import { COLUMN_COUNT, DragPreview, useTileDrag } from './tile-drag';
+import { showUploadDialog } from './upload-dialogs';
 import { UploadNotices } from './upload-notices';
 import { UploadTile } from './upload-tile';
 
@@ -64,6 +66,11 @@ export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorSte
   const refreshStep = (): Promise<void> => refreshMemorial(memorial.id);
   // A locked screen would suspend the queue while the user waits for it.
   useWakeLock(useIsOnline() && uploads.some(({ status }) => status === 'queued'));
+
+  async function openUpload(upload: Upload): Promise<void> {
+    if (upload.status === 'draft') openRecorder(memorial.id);
+    else await showUploadDialog(memorial, upload);
+  }
 
   function finishStep(destination: StepDestination): void {
     const activeUploads = uploads.filter(isUploadActive);
@@ -117,7 +124,7 @@ export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorSte
         renderItem={({ item: tile }) => (
           <View style={styles.cell}>
             {'upload' in tile ? (
-              <UploadTile memorial={memorial} {...tile} />
+              <UploadTile upload={tile.upload} onPress={() => openUpload(tile.upload)} />
             ) : (
               <ItemTile drag={drag} {...tile} />
             )}

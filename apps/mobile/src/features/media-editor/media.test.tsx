@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { setAudioModeAsync } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { Refusal } from '../../../dev/fake-server/handlers';
 import { audioMock, resetAudioMock } from '../../../dev/testing/expo-audio-mock';
@@ -165,6 +165,29 @@ describe('media step', () => {
     expect(await screen.findByText(/from your library instead/)).toBeVisible();
   });
 
+  test('a denied microphone stops a silent video on iOS', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+    audioMock.isMicrophoneGranted = false;
+    await openMediaStep();
+
+    await pressButton('Camera');
+    await pressButton('Film a video');
+
+    expect(await screen.findByText('The video would have no sound')).toBeVisible();
+    platform.restore();
+  });
+
+  test('Home leads to a failed upload', async () => {
+    fakeServer.nextRefusals.set('upload_media_item', new Refusal(422, 'media_damaged'));
+    await pickPhotos(1);
+    await screen.findByText(/damaged or incomplete/);
+    await restartApp('/');
+
+    await pressButton('Review');
+
+    expect(await screen.findByRole('button', { name: 'Photo upload, Not added' })).toBeVisible();
+  });
+
   test('uploads a capture that finished after the process was killed', async () => {
     ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
     ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [PHOTO_ASSET] });
@@ -266,6 +289,42 @@ describe('recorder', () => {
     await act(() => AppState.addEventListener.mock.lastCall[1]('background'));
 
     expect(await screen.findByRole('button', { name: 'Play Your recording' })).toBeVisible();
+  });
+
+  test('a recording survives the end of the process', async () => {
+    await startRecording();
+    await screen.findByText('0:42');
+
+    await restartApp(stepUrl);
+    await pressButton('Recording upload, Review');
+
+    expect(await screen.findByText('0:42')).toBeVisible();
+    expect(services.pendingFiles.addFile.mock.calls).toEqual([['file:///recording.aac']]);
+  });
+
+  test('an error of the recorder keeps what was recorded', async () => {
+    await startRecording();
+    await screen.findByText('0:42');
+
+    await act(() => audioMock.recorders[0].emitStatus({ isFinished: true, url: null }));
+
+    expect(await screen.findByRole('button', { name: 'Play Your recording' })).toBeVisible();
+  });
+
+  test('a recording can be saved after its memorial is deleted', async () => {
+    await startRecording();
+    await pressButton('Finish');
+    await screen.findByText('Listen back');
+    memorial.deletedAt = memorial.createdAt;
+    await restartApp('/');
+
+    await pressButton('Save or remove');
+    await pressButton('Recording upload, Only copy');
+    await pressButton('Save a copy');
+
+    await waitFor(() =>
+      expect(services.fileSharing.shareFile).toHaveBeenCalledWith('file:///file-1', 'audio/*'),
+    );
   });
 
   test('a denied microphone points to Files', async () => {

@@ -48,7 +48,7 @@ async function shareLocalCopy({ fileKey, kind }: Upload): Promise<void> {
   await fileSharing.shareFile(await pendingFiles.getFileUri(fileKey), MIME_TYPE_BY_KIND[kind]);
 }
 
-function createDiscardChoice(label: string, memorialId: string, uploads: Upload[]): Choice {
+function createDiscardChoice(label: string, uploads: Upload[]): Choice {
   async function confirmDiscard(): Promise<void> {
     const isConfirmed =
       !uploads.some(({ isCaptured }) => isCaptured) ||
@@ -60,12 +60,40 @@ function createDiscardChoice(label: string, memorialId: string, uploads: Upload[
         isDestructive: true,
       }));
     if (!isConfirmed) return;
-    await discardUploads(
-      memorialId,
-      uploads.map(({ fileKey }) => fileKey),
-    );
+    await discardUploads(uploads.map(({ fileKey }) => fileKey));
   }
   return { label, variant: 'danger', value: confirmDiscard };
+}
+
+/** Shows `request` with choices to save `upload`, and to discard it or all `similarUploads`. */
+async function showFileDialog(
+  request: DialogRequest<() => unknown>,
+  upload: Upload,
+  similarUploads: Upload[],
+): Promise<void> {
+  const choices = [...request.choices];
+  if (upload.isCaptured) {
+    choices.push({
+      label: 'Save a copy',
+      variant: 'secondary',
+      value: () => shareLocalCopy(upload),
+    });
+  }
+  const verb = isUploadActive(upload) ? 'Cancel' : 'Remove';
+  choices.push(createDiscardChoice(`${verb} this upload`, [upload]));
+  if (similarUploads.length > 1) {
+    choices.push(createDiscardChoice(`${verb} all ${similarUploads.length}`, similarUploads));
+  }
+  const runChoice = await showDialog({ ...request, choices, cancelLabel: 'Close' });
+  await runChoice?.();
+}
+
+export function showOrphanedUploadDialog(upload: Upload, orphanedUploads: Upload[]): Promise<void> {
+  const title = `This ${getMediaNoun(upload.kind)} wasn’t added`;
+  const message = upload.isCaptured
+    ? 'You made it in Rosemary, so save a copy if you’d like to keep it.'
+    : 'Removing it here leaves the original where you chose it from.';
+  return showFileDialog({ title, message, choices: [] }, upload, orphanedUploads);
 }
 
 export async function showUploadDialog(memorial: MemorialDetail, upload: Upload): Promise<void> {
@@ -89,21 +117,7 @@ export async function showUploadDialog(memorial: MemorialDetail, upload: Upload)
     if (block.canUpgrade) choices.push({ label: 'Upgrade', value: openPlan });
   }
 
-  if (upload.isCaptured) {
-    choices.push({
-      label: 'Save a copy',
-      variant: 'secondary',
-      value: () => shareLocalCopy(upload),
-    });
-  }
-  const verb = isUploadActive(upload) ? 'Cancel' : 'Remove';
-  choices.push(createDiscardChoice(`${verb} this upload`, memorial.id, [upload]));
-  if (similarUploads.length > 1) {
-    const label = `${verb} all ${similarUploads.length}`;
-    choices.push(createDiscardChoice(label, memorial.id, similarUploads));
-  }
-  const runChoice = await showDialog({ title, message, choices, cancelLabel: 'Close' });
-  await runChoice?.();
+  await showFileDialog({ title, message, choices }, upload, similarUploads);
 }
 
 /** For an item that failed on the server and has no copy on this phone. */

@@ -8,12 +8,10 @@ import { Touchable } from '../../shared/components/touchable';
 import { createStyleHook } from '../../shared/theme/theme';
 import { TITLE_BY_KIND } from '../media/media-item';
 import { TILE_RADIUS } from '../media/media-thumbnail';
-import type { MemorialDetail } from '../memorials/memorial';
 import { runAction } from '../requests/run-action';
 import { useProgressStore, type Upload } from '../uploads/upload-store';
-import { openRecorder } from './media-navigation';
 import { TILE_STATUSES, TileStatus, type TileStatusProps } from './tile-status';
-import { canRetryUpload, showUploadDialog } from './upload-dialogs';
+import { canRetryUpload } from './upload-dialogs';
 
 function selectTileStatus(upload: Upload, percentage: number | undefined): TileStatusProps {
   if (percentage !== undefined) return { label: `${percentage}%`, percentage };
@@ -21,25 +19,22 @@ function selectTileStatus(upload: Upload, percentage: number | undefined): TileS
 }
 
 interface UploadTileProps {
-  memorial: MemorialDetail;
   upload: Upload;
+  /** Replaces the status that follows from `upload`. */
+  fixedStatus?: TileStatusProps;
+  onPress: () => Promise<void>;
 }
 
-export function UploadTile({ memorial, upload }: UploadTileProps): ReactNode {
+export function UploadTile({ upload, fixedStatus, onPress }: UploadTileProps): ReactNode {
   const styles = useStyles();
   const { fileKey, kind } = upload;
   const photoUri = usePendingFileUri(kind === 'photo' ? fileKey : undefined);
   const percentage = useProgressStore((percentages) => percentages[fileKey]);
-  const status = selectTileStatus(upload, percentage);
-  const isDraft = upload.status === 'draft';
+  const status = fixedStatus ?? selectTileStatus(upload, percentage);
   return (
     <Touchable
       aria-label={`${TITLE_BY_KIND[kind]} upload, ${status.label}`}
-      onPress={() =>
-        isDraft
-          ? openRecorder(memorial.id)
-          : void runAction(() => showUploadDialog(memorial, upload))
-      }
+      onPress={() => void runAction(onPress)}
       style={styles.tile}
     >
       {photoUri !== undefined && (
@@ -54,7 +49,7 @@ export function UploadTile({ memorial, upload }: UploadTileProps): ReactNode {
         />
       )}
       <TileStatus {...status} />
-      {kind !== 'photo' && !isDraft && (
+      {kind !== 'photo' && status !== TILE_STATUSES.draft && (
         <View style={styles.kindIcon}>
           <Icon name={kind === 'video' ? 'video' : 'microphone'} size={18} color="heroAccent" />
         </View>

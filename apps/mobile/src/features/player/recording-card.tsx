@@ -18,10 +18,16 @@ interface RecordingCardProps {
   uri: string;
   title: string;
   durationSec: number;
+  isSeekable?: boolean;
 }
 
 /** Play, pause and seek for one recording. Its screen must call `useAudioLifecycle`. */
-export function RecordingCard({ uri, title, durationSec }: RecordingCardProps): ReactNode {
+export function RecordingCard({
+  uri,
+  title,
+  durationSec,
+  isSeekable = true,
+}: RecordingCardProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { status, positionSec } = useAudioPlayback(uri);
@@ -58,7 +64,7 @@ export function RecordingCard({ uri, title, durationSec }: RecordingCardProps): 
           aria-valuemax={Math.ceil(durationSec)}
           aria-valuenow={Math.floor(positionSec)}
           aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={isSeekable ? ACCESSIBILITY_ACTIONS : []}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
             seekBy(actionName === 'increment' ? ACCESSIBILITY_STEP_SEC : -ACCESSIBILITY_STEP_SEC)
           }
@@ -67,6 +73,7 @@ export function RecordingCard({ uri, title, durationSec }: RecordingCardProps): 
           <View aria-hidden style={styles.content}>
             <Slider
               tapToSeek
+              disabled={!isSeekable}
               thumbSize={16}
               value={drag?.startSec ?? positionSec}
               maximumValue={Math.max(durationSec, 1)}

@@ -1,5 +1,5 @@
 import { radii, spacing } from '@rosemary/tokens';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../shared/components/button';
@@ -14,7 +14,12 @@ import { playSuccessHaptic } from '../../shared/haptics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { runAction } from '../requests/run-action';
 import { FILE_ERROR_MESSAGE } from '../uploads/enqueue-files';
-import { addUpload, type SourceFile } from '../uploads/upload-store';
+import {
+  addRecordingDraft,
+  recoverRecording,
+  setActiveRecording,
+} from '../uploads/recording-drafts';
+import type { SourceFile } from '../uploads/upload-store';
 import { MAX_RECORDING_SEC, useVoiceRecorder } from './use-voice-recorder';
 
 const LABEL_BY_STATUS = { idle: 'Ready', recording: 'Recording', paused: 'Paused' };
@@ -26,10 +31,15 @@ const WARNING_THRESHOLD_SEC = MAX_RECORDING_SEC - 60;
 export function RecorderPanel({ memorialId }: { memorialId: string }): ReactNode {
   const styles = useStyles();
   const [unsavedFile, setUnsavedFile] = useState<SourceFile>();
-  const { status, durationSec, levels, ...recorder } = useVoiceRecorder(saveDraft);
+  const { status, durationSec, levels, ...recorder } = useVoiceRecorder({
+    onProgress: (file) => setActiveRecording(memorialId, file),
+    onFinish: saveDraft,
+  });
+  // A new recording would replace one that an earlier instance of this screen left behind.
+  useEffect(() => void runAction(recoverRecording), []);
 
   function saveDraft(file: SourceFile): Promise<void> {
-    return addUpload(memorialId, file, 'draft').then(playSuccessHaptic, () => setUnsavedFile(file));
+    return addRecordingDraft(memorialId, file).then(playSuccessHaptic, () => setUnsavedFile(file));
   }
 
   return (

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { usePendingFileUri } from '../../infrastructure/use-pending-file-uri';
 import { Button } from '../../shared/components/button';
@@ -54,7 +55,13 @@ export function RecordingReview({ draft }: { draft: Upload }): ReactNode {
         description="Take your time. Your recording is kept on this phone, even if you leave."
       />
       {uri !== undefined && (
-        <RecordingCard uri={uri} title="Your recording" durationSec={draft.durationSec ?? 0} />
+        <RecordingCard
+          uri={uri}
+          title="Your recording"
+          durationSec={draft.durationSec ?? 0}
+          // Android's player cannot seek in an ADTS stream.
+          isSeekable={Platform.OS !== 'android'}
+        />
       )}
       <FormTextField
         control={form.control}

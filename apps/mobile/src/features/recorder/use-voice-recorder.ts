@@ -4,10 +4,11 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   useAudioRecorder,
+  type RecordingOptions,
 } from 'expo-audio';
 import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { showToast } from '../../shared/feedback/feedback';
@@ -21,7 +22,14 @@ const LEVEL_COUNT = 30;
 const STOP_MARGIN_SEC = 1;
 const SAMPLE_INTERVAL_MS = 120;
 const SILENCE_DB = -50;
-const OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, isMeteringEnabled: true };
+const OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  // An ADTS stream is playable wherever it ends, whereas M4A needs an index that `stop` writes.
+  extension: '.aac',
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
+  numberOfChannels: 1,
+  isMeteringEnabled: true,
+};
 
 interface RecorderProgress {
   status: 'idle' | 'recording' | 'paused';
@@ -42,27 +50,49 @@ const IDLE_PROGRESS: RecorderProgress = {
   levels: Array<number>(LEVEL_COUNT).fill(0),
 };
 
-/** Calls `onFinish` however the recording ends: Stop, the duration limit, or leaving. */
-export function useVoiceRecorder(onFinish: (file: SourceFile) => void): VoiceRecorder {
+interface RecorderCallbacks {
+  /** Called after each recorded second. */
+  onProgress: (file: SourceFile) => void;
+  /** Called however the recording ends: Finish, the duration limit, leaving, or an error. */
+  onFinish: (file: SourceFile) => void;
+}
+
+export function useVoiceRecorder({ onProgress, onFinish }: RecorderCallbacks): VoiceRecorder {
   const recorder = useAudioRecorder(OPTIONS);
   const [progress, setProgress] = useState(IDLE_PROGRESS);
+  // After a reset of the media services, `recorder.uri` already names the next file.
+  const [recordingUri, setRecordingUri] = useState<string | null>(null);
   const isActive = progress.status !== 'idle';
   const isFocused = useIsFocused();
   useWakeLock(isActive);
   usePreventRemove(isActive, () => void recorder.stop());
 
+  function describeFile(uri: string): SourceFile {
+    return { uri, kind: 'audio', isCaptured: true, durationSec: progress.durationSec };
+  }
+
+  const wholeSeconds = Math.floor(progress.durationSec);
+  const reportProgress = useEffectEvent(() => {
+    if (recordingUri) onProgress(describeFile(recordingUri));
+  });
+  useEffect(() => {
+    if (wholeSeconds > 0) reportProgress();
+  }, [wholeSeconds]);
+
   useEventListener(recorder, 'recordingStatusUpdate', ({ isFinished, url }) => {
-    if (!isFinished) return;
+    // Android reports each call of `stop`, also for a recording that has already finished.
+    if (!isFinished || !isActive) return;
     setProgress(IDLE_PROGRESS);
-    if (url)
-      onFinish({ uri: url, kind: 'audio', isCaptured: true, durationSec: progress.durationSec });
+    // After an error `url` is null, but the file holds what was recorded until then.
+    const uri = url ?? (wholeSeconds > 0 ? recordingUri : null);
+    if (uri) onFinish(describeFile(uri));
     else showToast('The phone couldn’t make this recording. Please try again.');
   });
 
   useEffect(() => {
     if (!isActive) return;
     if (!isFocused) void recorder.stop();
-    // The file is unreadable until it is stopped, and the system may kill a background process.
+    // The system pauses a background recording, and would resume it without the user's request.
     const appStateListener = AppState.addEventListener('change', (state) => {
       if (state === 'background') void recorder.stop();
     });
@@ -100,6 +130,7 @@ export function useVoiceRecorder(onFinish: (file: SourceFile) => void): VoiceRec
     });
     if (!recorder.getStatus().canRecord) await recorder.prepareToRecordAsync();
     recorder.record({ forDuration: MAX_RECORDING_SEC - STOP_MARGIN_SEC });
+    setRecordingUri(recorder.uri);
     setProgress({ ...IDLE_PROGRESS, status: 'recording' });
   }
 

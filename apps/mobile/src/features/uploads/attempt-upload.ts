@@ -13,7 +13,7 @@ import { updateUpload, useProgressStore, type Upload } from './upload-store';
 export const RETRY_DELAYS_MS = [2000, 5000, 15_000];
 
 async function sendFile(upload: Upload, signal: AbortSignal): Promise<void> {
-  const { fileKey, memorialId, kind, caption } = upload;
+  const { fileKey, memorialId, kind, caption, name = kind } = upload;
   function setProgress(fraction: number): void {
     useProgressStore.setState({ [fileKey]: Math.floor(fraction * 100) });
   }
@@ -21,7 +21,7 @@ async function sendFile(upload: Upload, signal: AbortSignal): Promise<void> {
   setProgress(0);
   try {
     const path = `/memorials/${memorialId}/media?kind=${kind}`;
-    const item = await uploadMediaFile(path, fileKey, { signal, onProgress: setProgress });
+    const item = await uploadMediaFile(path, fileKey, name, { signal, onProgress: setProgress });
     updateUpload(fileKey, { mediaId: item.id });
     cacheMediaItem(item);
     if (caption && !item.caption) await updateMediaItem(item.id, { caption });

@@ -1,17 +1,21 @@
 import { queryClient } from '../../infrastructure/api/query-client';
 import { deleteMediaItem } from '../media/media-queries';
 import { getUploadSyncKey } from './sync-uploads';
-import { getUploads, removeUpload } from './upload-store';
+import { getUploads, isEditRefusal, removeUpload, type Upload } from './upload-store';
+
+async function discardUpload(upload: Upload): Promise<void> {
+  try {
+    if (upload.mediaId) await deleteMediaItem(upload.memorialId, upload.mediaId);
+  } catch (error) {
+    if (!isEditRefusal(error)) throw error;
+  }
+  await removeUpload(upload);
+  // A blocked upload may fit now.
+  void queryClient.invalidateQueries({ queryKey: getUploadSyncKey(upload.memorialId) });
+}
 
 /** Cancels the uploads that are still in the queue, and deletes what the server has of them. */
-export async function discardUploads(memorialId: string, fileKeys: string[]): Promise<void> {
+export async function discardUploads(fileKeys: string[]): Promise<void> {
   const uploads = getUploads().filter(({ fileKey }) => fileKeys.includes(fileKey));
-  await Promise.all(
-    uploads.map(async (upload) => {
-      if (upload.mediaId) await deleteMediaItem(memorialId, upload.mediaId);
-      await removeUpload(upload);
-    }),
-  );
-  // A blocked upload may fit now.
-  void queryClient.invalidateQueries({ queryKey: getUploadSyncKey(memorialId) });
+  await Promise.all(uploads.map(discardUpload));
 }

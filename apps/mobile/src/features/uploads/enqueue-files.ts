@@ -8,6 +8,7 @@ import {
   updateUpload,
   type SourceFile,
   type Upload,
+  type UploadFailure,
 } from './upload-store';
 
 export const FILE_ERROR_MESSAGE = 'This file couldn’t be kept. The phone may be out of space.';
@@ -34,16 +35,28 @@ export function calculateCapacity(
   };
 }
 
-function findLimitViolation(file: SourceFile, quota: Quota): string | undefined {
+function findLimitViolation(file: SourceFile, quota: Quota): UploadFailure | undefined {
   const { maxBytes, maxDurationSec: limitSec } = quota[file.kind];
   const durationSec = Math.round(file.durationSec ?? 0);
   if (limitSec !== null && durationSec > limitSec) {
-    return describeErrorCode('media_too_long', { kind: file.kind, durationSec, limitSec });
+    return { code: 'media_too_long', details: { kind: file.kind, durationSec, limitSec } };
   }
   if ((file.byteCount ?? 0) > maxBytes) {
-    return describeErrorCode('media_too_large', { limitBytes: maxBytes });
+    return { code: 'media_too_large', details: { limitBytes: maxBytes } };
   }
   return undefined;
+}
+
+/** Returns the message for `failure`. A capture has no other copy, so it is kept as `failed`. */
+async function rejectFile(
+  memorialId: string,
+  file: SourceFile,
+  failure: UploadFailure,
+): Promise<string> {
+  const cause = describeErrorCode(failure.code, failure.details);
+  if (!file.isCaptured) return cause;
+  await addUpload(memorialId, file, 'failed', failure);
+  return `${cause} It is kept on this phone: tap it to save a copy.`;
 }
 
 /**
@@ -59,12 +72,12 @@ export async function enqueueFiles(
   const result: EnqueueResult = { queuedFiles: [], blockedFiles: [], rejections: [] };
   for (const file of files) {
     const violation = quota && findLimitViolation(file, quota);
-    if (violation) {
-      result.rejections.push({ file, message: violation });
-      continue;
-    }
     const hasCapacity = capacity[file.kind] > 0;
     try {
+      if (violation) {
+        result.rejections.push({ file, message: await rejectFile(memorialId, file, violation) });
+        continue;
+      }
       await addUpload(memorialId, file, hasCapacity ? 'queued' : 'blocked');
       capacity[file.kind]--;
       (hasCapacity ? result.queuedFiles : result.blockedFiles).push(file);

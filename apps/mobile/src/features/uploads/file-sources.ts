@@ -1,6 +1,8 @@
 /** The system pickers and the camera. Each returns no files when the user cancels. */
+import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { obtainPermission } from '../../shared/permissions';
 import { readAudioDuration } from '../player/audio-duration';
@@ -15,7 +17,8 @@ function convertAssets(
     uri: asset.uri,
     kind: asset.type === 'video' ? 'video' : 'photo',
     isCaptured,
-    name: asset.fileName ?? undefined,
+    // Android names a capture with a random id.
+    name: isCaptured ? undefined : (asset.fileName ?? undefined),
     byteCount: asset.fileSize,
     durationSec: asset.duration ? asset.duration / 1000 : undefined,
   }));
@@ -32,6 +35,16 @@ export async function pickFromLibrary(): Promise<SourceFile[]> {
   return convertAssets(result, false);
 }
 
+/** Without it, the iOS camera films silently. Android's camera app has its own permission. */
+async function obtainVideoSoundPermission(): Promise<boolean> {
+  if (Platform.OS !== 'ios') return true;
+  return obtainPermission(requestRecordingPermissionsAsync, {
+    title: 'The video would have no sound',
+    message:
+      'Allow the microphone in Settings, or film with the Camera app and choose the video from your library.',
+  });
+}
+
 export async function captureWithCamera(
   memorialId: string,
   mediaType: 'images' | 'videos',
@@ -42,6 +55,7 @@ export async function captureWithCamera(
     message: 'Allow it in Settings, or choose photos and videos from your library instead.',
   });
   if (!isGranted) return [];
+  if (mediaType === 'videos' && !(await obtainVideoSoundPermission())) return [];
   useUploadStore.setState({ cameraMemorialId: memorialId });
   try {
     const options = { mediaTypes: [mediaType], videoMaxDuration: maxDurationSec };

@@ -7,6 +7,7 @@ import {
   getItemFailure,
   getMemorialUploads,
   getUploads,
+  isEditRefusal,
   isUploadActive,
   removeUpload,
   requeueUpload,
@@ -50,9 +51,15 @@ async function checkProcessing(upload: Upload): Promise<void> {
     if (item.status === 'ready') await completeUpload(upload);
     else updateUpload(upload.fileKey, { status: 'failed', failure: getItemFailure(item) });
   } catch (error) {
-    // `not_found` means that an editor deleted the item.
-    if (!hasErrorCode(error, 'not_found')) throw error;
-    await removeUpload(upload);
+    if (hasErrorCode(error, 'not_found')) {
+      // An editor deleted the item.
+      await removeUpload(upload);
+    } else if (isEditRefusal(error)) {
+      const failure = { code: error.code, details: error.details };
+      updateUpload(upload.fileKey, { status: 'failed', failure });
+    } else {
+      throw error;
+    }
   }
 }
 

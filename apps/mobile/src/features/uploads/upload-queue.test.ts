@@ -144,7 +144,7 @@ test('cancelling aborts the transfer and starts the next one', async () => {
   stallNextUpload();
   await enqueueAndRun(PHOTO, PHOTO);
 
-  await discardUploads(memorial.id, ['file-1']);
+  await discardUploads(['file-1']);
   await runQueue();
 
   expect(getUploads()).toMatchObject([{ fileKey: 'file-2', status: 'processing' }]);
@@ -158,6 +158,37 @@ test.each([
 
   expect(rejections).toEqual([{ file, message }]);
   expect(uploadFile).not.toHaveBeenCalled();
+});
+
+test('keeps a capture that exceeds a limit, without sending it', async () => {
+  await enqueueAndRun({ ...VIDEO, isCaptured: true, byteCount: 600 * 2 ** 20 });
+
+  expect(getUploads()).toMatchObject([{ status: 'failed', failure: { code: 'media_too_large' } }]);
+  expect(uploadFile).not.toHaveBeenCalled();
+});
+
+test('sends the original file name', async () => {
+  await enqueueAndRun({ ...PHOTO, name: 'Zoë 1.jpg' });
+
+  expect(uploadFile.mock.lastCall[1].headers['File-Name']).toBe('Zo%C3%AB%201.jpg');
+});
+
+test('a processing upload fails when its memorial is deleted', async () => {
+  await enqueueAndRun(PHOTO);
+  fakeServer.nextRefusals.set('get_media_item', new Refusal(404, 'memorial_removed'));
+
+  await syncUploads(memorial.id);
+
+  expect(getUploads()).toMatchObject([{ status: 'failed', failure: { code: 'memorial_removed' } }]);
+});
+
+test('discards an upload whose item the user may no longer delete', async () => {
+  await enqueueAndRun(PHOTO);
+  fakeServer.nextRefusals.set('delete_media_item', new Refusal(403, 'forbidden'));
+
+  await discardUploads(['file-1']);
+
+  expect(getUploads()).toEqual([]);
 });
 
 test('a file that cannot be copied does not affect the others', async () => {

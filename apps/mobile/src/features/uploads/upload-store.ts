@@ -2,7 +2,12 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ErrorCode, ErrorDetails } from '../../infrastructure/api/api-error';
+import {
+  hasErrorCode,
+  type ApiError,
+  type ErrorCode,
+  type ErrorDetails,
+} from '../../infrastructure/api/api-error';
 import { getServices } from '../../infrastructure/services';
 import { useSessionStore } from '../../infrastructure/session/session-store';
 import { createPersistedStore } from '../../shared/persisted-store';
@@ -24,10 +29,7 @@ export interface SourceFile {
   caption?: string;
 }
 
-export interface Upload extends Pick<
-  SourceFile,
-  'kind' | 'isCaptured' | 'durationSec' | 'caption'
-> {
+export interface Upload extends Omit<SourceFile, 'uri'> {
   /** The key of the pending file, which is also the request's `Idempotency-Key`. */
   fileKey: string;
   memorialId: string;
@@ -48,10 +50,12 @@ interface UploadState {
   uploads: Upload[];
   /** Set while the system camera is open, because Android may then kill the app's process. */
   cameraMemorialId: string | null;
+  /** The file that the recorder is writing, so that it survives the end of the process. */
+  activeRecording: { memorialId: string; file: SourceFile } | null;
 }
 
 export const useUploadStore = createPersistedStore<UploadState>(
-  { uploads: [], cameraMemorialId: null },
+  { uploads: [], cameraMemorialId: null, activeRecording: null },
   { name: 'uploads', version: 1 },
 );
 
@@ -80,18 +84,17 @@ export function getItemFailure({ failureCode, failureDetails }: MediaItem): Uplo
 
 export async function addUpload(
   memorialId: string,
-  { uri, kind, isCaptured, durationSec, caption }: SourceFile,
+  { uri, ...fileFields }: SourceFile,
   status: Upload['status'],
+  failure?: UploadFailure,
 ): Promise<void> {
   const upload: Upload = {
+    ...fileFields,
     userId: useSessionStore.getState().dataOwnerId,
     fileKey: await getServices().pendingFiles.addFile(uri),
     memorialId,
-    kind,
-    isCaptured,
-    durationSec,
-    caption,
     status,
+    failure,
     retryCount: 0,
   };
   useUploadStore.setState({ uploads: [...getUploads(), upload] });
@@ -107,6 +110,17 @@ export function updateUpload(fileKey: string, changes: Partial<Upload>): void {
 
 export function requeueUpload({ fileKey }: Upload): void {
   updateUpload(fileKey, { status: 'queued', retryCount: 0, failure: undefined });
+}
+
+/** Returns whether `error` means that the memorial is deleted or the user may no longer edit it. */
+export function isEditRefusal(error: unknown): error is ApiError {
+  return hasErrorCode(
+    error,
+    'forbidden',
+    'memorial_private',
+    'memorial_removed',
+    'memorial_not_found',
+  );
 }
 
 /** Removes the entry, which aborts its transfer, and deletes its pending file. */

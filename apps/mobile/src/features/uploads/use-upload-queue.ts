@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useCurrentUser } from '../../infrastructure/session/session-store';
 import { runAction } from '../requests/run-action';
 import { recoverCameraCapture } from './file-sources';
+import { recoverRecording } from './recording-drafts';
 import { getUploadSyncKey, syncUploads } from './sync-uploads';
 import { startUploadScheduler } from './upload-scheduler';
 import { getMemorialUploads, isUploadActive, useUploadStore } from './upload-store';
@@ -26,6 +27,7 @@ export function useUploadQueue(): void {
 
   useEffect(() => startUploadScheduler(), []);
   useEffect(() => void runAction(recoverCameraCapture), []);
+  useEffect(() => void runAction(recoverRecording), []);
 
   // As queries under `['memorial', id]`, these rerun on a live event, a purchase and reconnection.
   useQueries({

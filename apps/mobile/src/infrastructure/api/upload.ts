@@ -6,12 +6,17 @@ import type { Schemas } from './types';
 export async function uploadMediaFile(
   path: string,
   fileKey: string,
+  fileName: string,
   options: Pick<UploadRequest, 'onProgress' | 'signal'> = {},
 ): Promise<Schemas['MediaItemResponse']> {
   const item = await sendWithSession(async (headers) => {
     const { status, body } = await getServices().pendingFiles.uploadFile(fileKey, {
       url: resolveUrl(path),
-      headers: { ...headers, 'Idempotency-Key': fileKey },
+      headers: {
+        ...headers,
+        'Idempotency-Key': fileKey,
+        'File-Name': encodeURIComponent(fileName),
+      },
       ...options,
     });
     const isProxyError = status >= 300 && !body.startsWith('{');

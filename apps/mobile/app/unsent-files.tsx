@@ -1,0 +1,1 @@
+export { default } from '../src/features/media-editor/orphaned-uploads-screen';
