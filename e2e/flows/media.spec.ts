@@ -4,7 +4,6 @@ import { createSeedSession, findSeedMemorial, getSeedPhotoPath, requestApi } fro
 import { fillField, pressButton } from '../support/app';
 import { apiOrigin } from '../support/environment';
 import { chooseFiles, mockMicrophone, openGallery, openMediaStep } from '../support/media';
-import { disconnectApi } from '../support/network';
 
 const DRAG_STEP_COUNT = 20;
 const UPLOAD_URL = /\/media\?kind=/;
@@ -186,13 +185,14 @@ test('a pinch enlarges the photo', async ({ page }) => {
   await expect.poll(getWidth).toBeGreaterThan(2 * initialWidth);
 });
 
-test('offline, the player shows the thumbnail that the gallery loaded', async ({ page }) => {
+test('the player shows the thumbnail when the large rendition fails', async ({ page }) => {
   await openGallery(page, await findSeedMemorialId());
   const name = /^Photo 1,/;
   const thumbnailSelector = 'img[src*="small.webp"]';
   const tile = page.getByRole('button', { name });
   await expect(tile.locator(thumbnailSelector)).not.toHaveJSProperty('naturalWidth', 0);
-  await disconnectApi(page);
+  // Offline, a phone has the thumbnail in its disk cache, which the browser preview lacks.
+  await page.route(/large\.webp/, (route) => route.abort());
 
   await tile.click();
 
