@@ -64,7 +64,7 @@ function OrphanedUploadGrid({ memorials }: { memorials: MemorialListItem[] }): R
         <PageTitle
           overline="Not added"
           title="Still on this phone"
-          description="Their memorial was deleted, or you can no longer add to it. If that changes, you can add them then. Tap one to save or remove it."
+          description="Their memorial was deleted, or you can no longer add to it. Tap one to save or remove it."
         />
       }
       ListHeaderComponentStyle={styles.header}

@@ -159,5 +159,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: fixedColors.scrim,
   },
-  caption: { maxHeight: 126 },
+  // Cuts through a line at normal and double text size, which shows that the caption scrolls.
+  caption: { maxHeight: 154 },
 });
