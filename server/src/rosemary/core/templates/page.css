@@ -25,7 +25,7 @@ main { flex: 1 }
 .site-footer nav { display: flex; flex-wrap: wrap; justify-content: center }
 .site-footer nav a { padding: 13px 10px; color: var(--textSecondary); font-size: .875rem }
 
-.hero-card { border-radius: var(--heroRadius) var(--smallRadius) }
+.hero-card { border-radius: var(--smallRadius) var(--heroRadius) }
 .hero a { color: inherit; outline-color: var(--heroAccent) }
 .card { padding: 16px; border: 1px solid var(--border); border-radius: var(--cardRadius); background: var(--surface) }
 .badge { display: inline-block; padding: 4px 10px; border-radius: var(--pillRadius); background: var(--primaryMuted); color: var(--primary); font-size: .875rem; font-weight: 500 }
