@@ -1,14 +1,14 @@
 import asyncio
 from datetime import datetime, timedelta
 
-from sqlalchemy import text
+from sqlalchemy import text, update
 
 from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
 from rosemary.core.events import build_memorial_topic, build_user_topic
 from rosemary.deletion.memorials import restore_memorial
 from rosemary.deletion.tasks import purge_expired_deletions
-from rosemary.memorials.models import MemberRole
+from rosemary.memorials.models import MemberRole, Memorial
 
 BLOCKED_CONNECTIONS_QUERY = text(
     "SELECT pid FROM pg_stat_activity "
@@ -112,6 +112,17 @@ async def test_owner_is_warned_once_a_week_before_the_purge(
         mail_counts.append(len(inbox.list_mail(owner.email)))
 
     assert mail_counts == [0, 1, 1]
+
+
+async def test_owner_is_not_asked_to_restore_a_taken_down_memorial(
+    owner, public_memorial, delete_memorial, execute_statement, run_deletion_jobs, inbox
+):
+    await delete_memorial(public_memorial)
+    await execute_statement(update(Memorial).values(taken_down_at=get_current_time()))
+
+    await run_deletion_jobs(after_days=24)
+
+    assert inbox.list_mail(owner.email) == []
 
 
 async def test_second_deletion_has_its_own_warning(

@@ -40,11 +40,11 @@ async def claim_due_warnings(
 
 async def enqueue_memorial_warnings(session: AsyncSession) -> None:
     for memorial, purge_at in await claim_due_warnings(session, Memorial):
-        if not memorial.deleted_with_account:
+        if memorial.deleted_with_account:
+            await enqueue_transfer_notices(session, memorial, purge_at)
+        elif memorial.taken_down_at is None:
             owner = await session.get_one(User, memorial.owner_id)
             enqueue_mail(session, build_memorial_purge_warning(owner, memorial, purge_at))
-        else:
-            await enqueue_transfer_notices(session, memorial, purge_at)
 
 
 async def enqueue_account_warnings(session: AsyncSession) -> None:
