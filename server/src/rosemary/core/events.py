@@ -40,7 +40,9 @@ def enqueue_event(session: AsyncSession, topic: str, event: LiveEvent) -> None:
 async def publish_events(context: AppContext, events: set[tuple[str, str]]) -> None:
     """Publish `events`. Without Redis they are dropped; clients refetch when they reconnect."""
     try:
-        for topic, message in events:
-            await context.redis.publish(context.settings.redis_key_prefix + topic, message)
+        async with context.redis.pipeline(transaction=False) as pipeline:
+            for topic, message in events:
+                pipeline.publish(context.settings.redis_key_prefix + topic, message)
+            await pipeline.execute()
     except RedisError as error:
         logger.warning("Dropped %d live events: %s", len(events), type(error).__name__)

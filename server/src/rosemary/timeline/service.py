@@ -20,6 +20,7 @@ from rosemary.timeline.schemas import (
 )
 
 MAX_EVENT_COUNT = 500
+DATE_FIELDS = {"date", "date_precision", "approximate"}
 
 
 async def load_events(session: AsyncSession, memorial_id: UUID) -> list[TimelineEvent]:
@@ -70,7 +71,7 @@ async def update_event(
     changes = collect_changes(event, request, request.previous)
     if not changes:
         return
-    events = await load_events(session, event.memorial_id)
+    events = await load_events(session, event.memorial_id) if changes.keys() & DATE_FIELDS else []
     was_in_date_order = is_in_date_order(events)
     for name, value in changes.items():
         setattr(event, name, value)
