@@ -1,11 +1,8 @@
 """One consistent reading of a memorial, and the files of its standalone page."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
-
-from sqlalchemy import ColumnElement
 
 from rosemary.core.context import AppContext
 from rosemary.core.settings import Settings
@@ -71,7 +68,6 @@ async def load_snapshot(
     user_id: UUID | None,
     permission: Permission,
     root_url: str,
-    comment_conditions: Sequence[ColumnElement[bool]] = (),
 ) -> MemorialSnapshot:
     """Require `permission` and read the memorial in a transaction of its own."""
     async with context.session_factory() as session:
@@ -80,9 +76,7 @@ async def load_snapshot(
         memorial = await session.get_one(Memorial, memorial_id)
         urls = FileUrlBuilder(query_string="", root_url=root_url)
         return MemorialSnapshot(
-            await load_whole_memorial(
-                session, context.settings, memorial, urls, *comment_conditions
-            ),
+            await load_whole_memorial(session, context.settings, memorial, urls),
             await load_media_items(session, memorial_id, MediaItem.status != MediaStatus.FAILED),
             root_url,
         )

@@ -5,10 +5,8 @@ import shutil
 from dataclasses import dataclass, field
 from pathlib import Path
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
-from rosemary.accounts.models import User
-from rosemary.comments.models import Comment
 from rosemary.core.context import AppContext
 from rosemary.core.pages import create_page_environment, render_message_page, render_page
 from rosemary.core.settings import Settings
@@ -16,9 +14,6 @@ from rosemary.exports.snapshot import STATIC_CONTENT_BY_PATH, MemorialSnapshot, 
 from rosemary.memorials.access import Permission
 from rosemary.memorials.errors import MemorialPrivateError, MemorialRemovedError
 from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial, Visibility
-
-# The purge of a closed account deletes its comments, but cannot reach a static site.
-AUTHOR_ACCOUNT_IS_OPEN = exists().where(User.id == Comment.author_id, User.deleted_at.is_(None))
 
 
 @dataclass
@@ -64,7 +59,7 @@ def write_memorial(
 
 
 async def write_static_site(context: AppContext, output_directory: Path) -> StaticSiteReport:
-    """Write only what an anonymous visitor can see."""
+    """Write exactly what an anonymous visitor can see."""
     settings, report = context.settings, StaticSiteReport()
     async with context.session_factory() as session:
         is_public = Memorial.visibility == Visibility.PUBLIC
@@ -73,9 +68,7 @@ async def write_static_site(context: AppContext, output_directory: Path) -> Stat
     await asyncio.to_thread(write_shared_files, settings, output_directory)
     for memorial_id in memorial_ids:
         try:
-            snapshot = await load_snapshot(
-                context, memorial_id, None, Permission.VIEW, "/", [AUTHOR_ACCOUNT_IS_OPEN]
-            )
+            snapshot = await load_snapshot(context, memorial_id, None, Permission.VIEW, "/")
         except (MemorialPrivateError, MemorialRemovedError):
             # The memorial stopped being public during the export.
             continue

@@ -1,6 +1,6 @@
 """Loads a memorial without paging, for a page that is opened from disk."""
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.comments.models import Comment, CommentStatus
@@ -19,16 +19,9 @@ from rosemary.timeline.service import list_events
 
 
 async def load_whole_memorial(
-    session: AsyncSession,
-    settings: Settings,
-    memorial: Memorial,
-    urls: MediaUrlBuilder,
-    *comment_conditions: ColumnElement[bool],
+    session: AsyncSession, settings: Settings, memorial: Memorial, urls: MediaUrlBuilder
 ) -> MemorialDetail:
-    """Load every listed media item, and every approved comment that meets `comment_conditions`.
-
-    All media URLs come from `urls`.
-    """
+    """Load every listed media item and approved comment. All media URLs come from `urls`."""
     response = await build_memorial_response(session, settings, memorial, viewer_id=None)
     if memorial.photo_media_id is not None:
         response.photo = urls.build_image(memorial.photo_media_id, memorial.photo_placeholder)
@@ -36,7 +29,7 @@ async def load_whole_memorial(
     items = [build_media_response(row, urls) for row in media_rows]
     comment_rows = await session.scalars(
         select(Comment)
-        .where(build_status_filter(memorial.id, CommentStatus.APPROVED), *comment_conditions)
+        .where(build_status_filter(memorial.id, CommentStatus.APPROVED))
         .order_by(Comment.created_at.desc(), Comment.id.desc())
     )
     comments = [CommentResponse.model_validate(row) for row in comment_rows]
