@@ -196,10 +196,13 @@ describe('purchase', () => {
 
   test('is granted and finished at the next launch after an outage', async () => {
     await purchaseDuringOutage();
+    const finishPurchase = jest.spyOn(services.billing, 'finishPurchase');
 
     await restartApp();
 
-    await waitFor(async () => expect(await services.billing.listUnfinishedPurchases()).toEqual([]));
+    // With an async callback, `waitFor` can resolve inside its own `act`, which breaks later tests.
+    await waitFor(() => expect(finishPurchase).toHaveBeenCalled());
+    expect(await services.billing.listUnfinishedPurchases()).toEqual([]);
     expect(user.plusStatus).toBe('active');
   });
 
