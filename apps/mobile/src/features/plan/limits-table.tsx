@@ -50,5 +50,5 @@ export function LimitsTable(): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  value: { minWidth: 52, textAlign: 'right' },
+  value: { minWidth: '24%', textAlign: 'right' },
 });
