@@ -29,7 +29,7 @@ export function AccountDeletionReview({
           <InfoRow
             icon="hide"
             label="Your account closes at once"
-            detail="Any memorial you own goes offline with it."
+            detail="Your memorials and the tributes you wrote go offline with it."
           />
           <InfoRow
             icon="undo"
