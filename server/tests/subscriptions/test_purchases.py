@@ -6,6 +6,8 @@ from sqlalchemy import update
 from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
 from rosemary.core.events import build_user_topic
+from rosemary.subscriptions.service import record_purchase
+from rosemary.subscriptions.verifier import Store
 
 
 async def test_new_account_has_no_plan(client, user):
@@ -120,6 +122,21 @@ async def test_expired_purchase_does_not_replace_an_active_one(
     response = await submit_purchase(user, expired_subscription.transaction_id)
 
     assert response.json()["status"] == "active"
+
+
+async def test_delayed_reply_does_not_overwrite_a_newer_one(
+    context, app_store, user, submit_purchase, get_plan_status
+):
+    subscription = app_store.create_subscription(user.id, status=2)
+    requested_at = get_current_time()
+    expired_purchase = await app_store.verifier.fetch_purchase(subscription.transaction_id)
+    subscription.status = 1
+    await submit_purchase(user, subscription.transaction_id)
+
+    async with context.session_factory.begin() as session:
+        await record_purchase(session, Store.APP_STORE, expired_purchase, requested_at, None)
+
+    assert await get_plan_status(user) == "active"
 
 
 async def test_no_connection_is_held_while_the_store_answers(
