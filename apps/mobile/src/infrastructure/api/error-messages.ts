@@ -15,7 +15,7 @@ export function getMediaNoun(kind: unknown): string {
   return kind === 'audio' ? 'recording' : String(kind);
 }
 
-const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetails) => string)>> = {
+const MESSAGE_BY_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
   // General
   network_error: 'This needs a connection, and we can’t reach Rosemary. Please try again.',
   internal_error: 'Something went wrong on our side. Please try again.',
@@ -102,6 +102,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string | ((details: ErrorDetail
   cart_item_not_found: 'This plaque is no longer in your cart.',
 
   // Addresses and orders
+  order_status_conflict: 'This order has just changed. Please look at it again.',
   address_not_found: 'That address has been deleted.',
   address_limit_reached: 'Your address list is full. Delete one to make room.',
   shipping_unavailable: 'We can’t deliver to this country yet. Please choose another address.',
