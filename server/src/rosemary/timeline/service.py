@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.errors import NotFoundError
@@ -12,7 +12,12 @@ from rosemary.memorials.dates import truncate_date
 from rosemary.memorials.versions import increment_content_version
 from rosemary.timeline.errors import TimelineFullError
 from rosemary.timeline.models import TimelineEvent
-from rosemary.timeline.ordering import insert_event, insert_event_by_date, is_in_date_order
+from rosemary.timeline.ordering import (
+    find_insertion_index,
+    insert_event,
+    insert_event_by_date,
+    is_in_date_order,
+)
 from rosemary.timeline.schemas import (
     TimelineEventCreate,
     TimelineEventResponse,
@@ -58,7 +63,14 @@ async def create_event(
         )
     event = TimelineEvent(id=event_id, memorial_id=memorial_id, **dict(request))
     event.date = truncate_date(event.date, event.date_precision)
-    insert_event_by_date(events, event)
+    index = find_insertion_index(events, event.partial_date)
+    event.sort_order = events[index - 1].sort_order + 1 if index else 0
+    await session.execute(
+        update(TimelineEvent)
+        .filter_by(memorial_id=memorial_id)
+        .where(TimelineEvent.sort_order >= event.sort_order)
+        .values(sort_order=TimelineEvent.sort_order + 1)
+    )
     session.add(event)
     await increment_content_version(session, memorial_id)
     return event
