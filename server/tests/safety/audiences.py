@@ -29,6 +29,7 @@ NOBODY = build_fixed_audience(set())
 
 ANYONE_IF_PUBLIC = build_audience(ALL_ACTORS, set())
 ANYONE_UNLESS_DELETED = build_audience(ALL_ACTORS, ALL_ACTORS)
+STAFF_UNLESS_DELETED = build_audience({"staff"}, {"staff"})
 VIEWERS = build_audience(ALL_ACTORS, MEMBER_ACTORS)
 SIGNED_IN_VIEWERS = build_audience(SIGNED_IN_ACTORS, MEMBER_ACTORS)
 VERIFIED_VIEWERS = build_audience(VERIFIED_ACTORS, MEMBER_ACTORS)
@@ -56,3 +57,7 @@ class Route:
     # The error status that an admitted actor gets, where the scenario cannot satisfy the request.
     admitted_status: int | None = None
     refusal_statuses: tuple = (401, 403, 404)
+
+    @property
+    def is_staff_only(self):
+        return self.audience["public"] == {"staff"}

@@ -15,6 +15,7 @@ from tests.safety.audiences import (
     SIGNED_IN,
     SIGNED_IN_VIEWERS,
     STAFF,
+    STAFF_UNLESS_DELETED,
     VERIFIED,
     VERIFIED_VIEWERS,
     VERIFIED_VIEWERS_EXCEPT_OWNER,
@@ -214,7 +215,9 @@ ROUTES = {
     "GET /staff/orders": Route(STAFF),
     "GET /staff/refunds": Route(STAFF),
     "GET /staff/orders/{order_id}": Route(STAFF),
-    "GET /staff/orders/{order_id}/items/{item_id}/production-file": Route(STAFF),
+    "GET /staff/orders/{order_id}/items/{item_id}/production-file": Route(
+        STAFF_UNLESS_DELETED, refusal_statuses=(409,)
+    ),
     "POST /staff/orders/{order_id}/status": Route(
         STAFF, form=CSRF | {"status": "shipped", "tracking_number": "{markup}"}
     ),

@@ -1,7 +1,7 @@
 import pytest
 from fastapi.routing import iter_route_contexts
 
-from tests.safety.audiences import ALL_ACTORS, EDITORS, MEMORIAL_STATES, OWNER, STAFF, VIEWERS
+from tests.safety.audiences import ALL_ACTORS, EDITORS, MEMORIAL_STATES, OWNER, VIEWERS
 from tests.safety.route_table import ROUTES
 from tests.safety.scenario import EDITOR_MARKER, OWNER_MARKER, VIEWER_MARKER
 
@@ -30,7 +30,7 @@ def find_admission_violations(route, response, actor, memorial_state):
     is_error = response.is_error and response.status_code != route.admitted_status
     if is_error or is_login_redirect(response):
         yield f"expected admission, got {response.status_code}"
-    if actor != "owner" and route.audience is not STAFF:
+    if actor != "owner" and not route.is_staff_only:
         for marker in list_markers(response):
             if actor not in READERS_BY_MARKER[marker][memorial_state]:
                 yield f"the response contains {marker!r}"
@@ -71,7 +71,7 @@ async def test_each_route_serves_only_its_audience(scenario, memorial_state, tak
             for violation in find_admission_violations(route, response, actor, memorial_state):
                 violations.append(f"{name} as {actor}: {violation}")
             # Staff pages record each view in the audit log.
-            if not name.startswith("GET") or route.audience is STAFF:
+            if not name.startswith("GET") or route.is_staff_only:
                 await snapshot.restore_rows()
 
     assert not violations, "\n".join(violations)

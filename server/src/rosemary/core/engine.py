@@ -14,17 +14,17 @@ from rosemary.core.pool import FairPool
 from rosemary.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 20
-# Connection exception, insufficient resources (such as a full disk), operator intervention.
-OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+# Connection exception, deadlock, insufficient resources (a full disk), operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
 
 class DatabaseConnectionError(Exception):
     pass
 
 
-def is_database_outage(error: DBAPIError) -> bool:
+def is_transient_database_error(error: DBAPIError) -> bool:
     sqlstate = str(getattr(error.orig, "sqlstate", None))
-    return error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES)
+    return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
 
 
 def open_connection(

@@ -10,7 +10,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from structlog.contextvars import get_contextvars
 
-from rosemary.core.engine import DatabaseConnectionError, is_database_outage
+from rosemary.core.engine import DatabaseConnectionError, is_transient_database_error
 from rosemary.core.errors import (
     FIELD_ERROR_CODES,
     ApiError,
@@ -50,7 +50,7 @@ def convert_validation_error(error: RequestValidationError) -> ValidationFailedE
 
 async def handle_database_error(connection: HTTPConnection, error: Exception) -> Response | None:
     """Answer an outage or an exhausted pool with 503. Any other `error` is a defect."""
-    if isinstance(error, DBAPIError) and not is_database_outage(error):
+    if isinstance(error, DBAPIError) and not is_transient_database_error(error):
         raise error
     logger.error("The database is unavailable", exc_info=error)
     if isinstance(connection, WebSocket):
