@@ -42,7 +42,7 @@ async function dragPointer(page, [startX, startY], [endX, endY], holdDurationMs 
   await page.mouse.up();
 }
 
-async function spreadFingers(page, [x, y]) {
+async function performPinchZoom(page, [x, y]) {
   const devTools = await page.context().newCDPSession(page);
   for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
     const offset = 30 + 5 * step;
@@ -180,7 +180,7 @@ test('a pinch enlarges the photo', async ({ page }) => {
   const getWidth = async () => (await image.boundingBox()).width;
   const initialWidth = await getWidth();
 
-  await spreadFingers(page, [195, 420]);
+  await performPinchZoom(page, [195, 420]);
 
   await expect.poll(getWidth).toBeGreaterThan(2 * initialWidth);
 });

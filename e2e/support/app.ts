@@ -39,7 +39,7 @@ export function createQrImage(content) {
 }
 
 /** Makes the camera of every later page load show `png`. */
-export function showToCamera(page: Page, png: Buffer) {
+function showToCamera(page: Page, png: Buffer) {
   return page.addInitScript(
     (source) => {
       navigator.mediaDevices.getUserMedia = async () => {

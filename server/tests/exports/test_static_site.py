@@ -110,11 +110,11 @@ async def test_lost_rendition_is_reported_after_the_rest_is_written(
     settings, public_memorial, create_media_item, export_site, tmp_path
 ):
     item = await create_media_item(public_memorial)
-    lost_path = get_rendition_path(settings, item, Rendition.SMALL)
-    lost_path.unlink()
+    missing_path = get_rendition_path(settings, item, Rendition.SMALL)
+    missing_path.unlink()
 
     result = await export_site()
 
     assert result.exit_code == 1
-    assert str(lost_path) in result.output
+    assert str(missing_path) in result.output
     assert tmp_path / "media" / str(item.id) / "large.webp" in read_files(tmp_path)

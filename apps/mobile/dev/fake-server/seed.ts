@@ -15,7 +15,7 @@ const CAPTION_BY_PHOTO_NAME = {
   'mountain-lake': '',
 };
 
-export function readSeedPhoto(name: string): Blob {
+function readSeedPhoto(name: string): Blob {
   const content = readFileSync(path.join(SEED_MEDIA_DIRECTORY, `${name}.jpg`));
   return new Blob([content], { type: 'image/jpeg' });
 }

@@ -89,7 +89,7 @@ test('the form is empty again after a save', async () => {
 
 test('edits an address', async () => {
   await openAddresses('1 Mill Lane');
-  await pressButton(/^Margaret Quill/);
+  await pressButton(/Margaret Quill/);
   await fillField('Street address', '2 Mill Lane');
 
   await pressButton('Save address');

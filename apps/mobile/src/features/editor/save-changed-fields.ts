@@ -41,7 +41,7 @@ export async function saveChangedFields<Fields, Resource extends Fields>(
     const group = target.groups.find(({ names }) => names.some((name) => isConflict(error, name)));
     if (!group) throw error;
     const current = await target.fetchResource();
-    const version = await askWhichVersionToKeep(group.label, group.formatValue(current));
+    const version = await promptConflictResolution(group.label, group.formatValue(current));
     if (!version) throw error;
     const currentFields = pickFields<Fields>(current, group.names);
     const chosenFields = version === 'local' ? fields : { ...fields, ...currentFields };
@@ -55,7 +55,7 @@ function isConflict(error: unknown, fieldName: PropertyKey): boolean {
   );
 }
 
-function askWhichVersionToKeep(
+function promptConflictResolution(
   label: string,
   currentValue: string,
 ): Promise<'local' | 'remote' | undefined> {

@@ -28,7 +28,7 @@ export function useRecentMemorials(): MemorialDetail[] {
   return useCacheStore(({ entries }) => entries).map(({ memorial }) => memorial);
 }
 
-export function listEntries(): CacheEntry[] {
+function listEntries(): CacheEntry[] {
   return useCacheStore.getState().entries;
 }
 

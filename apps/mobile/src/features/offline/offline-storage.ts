@@ -8,7 +8,7 @@ import type { MemorialDetail, MemorialListItem } from '../memorials/memorial';
 export const FORMAT_VERSION = 1;
 
 // Android cannot read a row over 2 MB, and its 6 MB in all also hold drafts and the upload queue.
-export const MAX_MEMORIAL_ROW_BYTES = 1_500_000;
+const MAX_MEMORIAL_ROW_BYTES = 1_500_000;
 export const MAX_TOTAL_MEMORIAL_BYTES = 2_500_000;
 const MAX_LIST_ROW_BYTES = 250_000;
 

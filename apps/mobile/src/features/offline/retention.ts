@@ -3,7 +3,7 @@ import type { MemorialDetail } from '../memorials/memorial';
 import { MAX_TOTAL_MEMORIAL_BYTES, type CacheEntry } from './offline-storage';
 
 export const MAX_ENTRY_COUNT = 20;
-export const PRIVATE_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+const PRIVATE_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 export function isExpired(
   { visibility, role }: Pick<MemorialDetail, 'visibility' | 'role'>,

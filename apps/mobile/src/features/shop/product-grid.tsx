@@ -19,7 +19,7 @@ import { useProducts } from './shop-queries';
 
 const MIN_CARD_WIDTH = 130;
 // A narrower plaque is drawn smaller in proportion.
-const FULL_PICTURE_WIDTH_MM = 140;
+const FULL_PREVIEW_WIDTH_MM = 140;
 const SKELETON_CARD_COUNT = 4;
 
 /** Returns the width of one of two columns, or the full width when large text needs it. */
@@ -81,7 +81,7 @@ function ProductCard({ product, memorialId, width }: ProductCardProps): ReactNod
   const styles = useStyles();
   const size = formatProductSize(product);
   const price = formatProductPrice(product);
-  const scale = Math.min(1, product.widthMm / FULL_PICTURE_WIDTH_MM);
+  const scale = Math.min(1, product.widthMm / FULL_PREVIEW_WIDTH_MM);
   const params = memorialId ? { memorialId } : {};
   return (
     <Touchable

@@ -9,7 +9,7 @@ import {
 } from './protocol';
 
 export const FIRST_RECONNECT_DELAY_MS = 1000;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 export const HEARTBEAT_INTERVAL_MS = 60_000;
 export const RESPONSE_TIMEOUT_MS = 20_000;
 
