@@ -10,6 +10,9 @@ export const appPort = String(Number(apiPort) + APP_PORT_OFFSET);
 // Every interface by default, so that a phone can connect.
 export const apiHost = process.env.API_HOST ?? '0.0.0.0';
 
+const polyfillPath = JSON.stringify(require.resolve('./node-20-polyfill.js'));
+const expoNodeOptions = `${process.env.NODE_OPTIONS ?? ''} --require ${polyfillPath}`;
+
 /** Runs `commands`, and Expo unless `--no-app` is given. When one process ends, all are stopped. */
 export function startProcesses(commands: ConcurrentlyCommandInput[]): void {
   const group = concurrently(commands, {
@@ -22,7 +25,12 @@ export function startProcesses(commands: ConcurrentlyCommandInput[]): void {
     : spawn('expo', ['start', '--port', appPort, '--dev-client', '--scheme', 'rosemary'], {
         cwd: devAppDirectory,
         stdio: 'inherit',
-        env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...process.env },
+        env: {
+          EXPO_NO_TELEMETRY: '1',
+          EXPO_OFFLINE: '1',
+          ...process.env,
+          NODE_OPTIONS: expoNodeOptions,
+        },
       });
   expo?.on('exit', () => group.commands.forEach((command) => command.kill()));
   group.result
