@@ -67,7 +67,7 @@ def build_video_arguments(video: Stream, bit_rate: int | None) -> list[str]:
     size = calculate_video_size(video)
     filters = ["yadif"] if video.field_order in INTERLACED_FIELD_ORDERS else []
     # Scaling comes first, so that tone mapping processes fewer pixels.
-    filters += [f"scale={size.width}:{size.height}:out_range=tv", "setsar=1"]
+    filters += [f"scale={size.width}:{size.height}:flags=area:out_range=tv", "setsar=1"]
     if video.color_transfer in HDR_TRANSFERS:
         filters += TONE_MAPPING_FILTERS
     return ["-vf", ",".join([*filters, "format=yuv420p"]), *H264_ARGUMENTS]
