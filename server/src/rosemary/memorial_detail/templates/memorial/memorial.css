@@ -71,7 +71,7 @@ body:has(.viewer:target) { visibility: hidden; overflow: hidden }
 .comment h3 { font: 600 1rem/1.4 var(--sans) }
 .comment > p { margin-top: 10px }
 .initial { display: grid; place-items: center; width: 40px; height: 40px; padding-top: 3px; border-radius: 50%; color: {{ tokens.colors.light.onHero }}; font: 20px/1 var(--serif) }
-.comment-prompt { margin-top: 12px; padding: 28px 20px 20px; border-radius: var(--heroRadius) var(--smallRadius); background: var(--primaryMuted); text-align: center; scroll-margin-top: 20px }
+.comment-prompt { margin-top: 12px; padding: 28px 20px 20px; border-radius: var(--smallRadius) var(--heroRadius); background: var(--primaryMuted); text-align: center; scroll-margin-top: 20px }
 .comment-prompt .sprig { height: 44px }
 .comment-prompt :is(h3, p) { max-width: 24rem; margin: 8px auto 0; text-wrap: balance }
 .comment-prompt .actions { max-width: 24rem; margin-inline: auto }
