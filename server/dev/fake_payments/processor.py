@@ -5,6 +5,7 @@ import hmac
 import json
 import time
 from collections.abc import Callable, Mapping
+from dataclasses import replace
 from typing import TypeVar
 
 from dev.fake_payments.store import PaymentRecord, RefundRecord, Store, Switches, Transaction
@@ -26,6 +27,8 @@ ResultT = TypeVar("ResultT")
 APPROVED_CARD = "4242424242424242"
 DECLINED_CARD = "4000000000000002"
 SLOW_CARD = "4000000000000077"
+WRONG_AMOUNT_CARD = "4000000000000101"
+UNREFUNDABLE_CARD = "4000000000005126"
 SLOW_CARD_DELAY_SECONDS = 15
 REFUND_DELAY_SECONDS = 3
 SIGNATURE_HEADER = "fake-payments-signature"
@@ -86,6 +89,7 @@ class FakePayments(Payments):
                 will_succeed = (
                     record.get_status() is PaymentStatus.SUCCEEDED
                     and all(item.outcome is RefundStatus.FAILED for item in record.refunds.values())
+                    and record.card_last_digits != UNREFUNDABLE_CARD[-4:]
                     and not transaction.get_switches().refunds_fail
                 )
                 outcome = RefundStatus.SUCCEEDED if will_succeed else RefundStatus.FAILED
@@ -109,11 +113,14 @@ class FakePayments(Payments):
         def charge_card(transaction: Transaction) -> PaymentRecord:
             record = transaction.get_payment(payment_id)
             if record.get_status() in PAYABLE_STATUSES:
-                is_approved = card_number in (APPROVED_CARD, SLOW_CARD)
+                is_approved = card_number != DECLINED_CARD
                 delay_seconds = SLOW_CARD_DELAY_SECONDS if card_number == SLOW_CARD else 0
                 record.outcome = PaymentStatus.SUCCEEDED if is_approved else PaymentStatus.DECLINED
                 record.settles_at = time.time() + delay_seconds if delay_seconds else 0
                 record.card_last_digits = card_number[-4:]
+                if card_number == WRONG_AMOUNT_CARD:
+                    amount_cents = record.request.amount_cents - 1
+                    record.request = replace(record.request, amount_cents=amount_cents)
                 record_event(transaction, record, f"payment.{record.outcome}", delay_seconds)
             return record
 

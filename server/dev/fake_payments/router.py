@@ -5,7 +5,14 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Form, Response
 from fastapi.responses import RedirectResponse
 
-from dev.fake_payments.processor import APPROVED_CARD, DECLINED_CARD, SLOW_CARD, FakePayments
+from dev.fake_payments.processor import (
+    APPROVED_CARD,
+    DECLINED_CARD,
+    SLOW_CARD,
+    UNREFUNDABLE_CARD,
+    WRONG_AMOUNT_CARD,
+    FakePayments,
+)
 from dev.fake_payments.store import PaymentRecord, Switches, Transaction
 from dev.fake_payments.webhooks import run_webhook_delivery
 from rosemary.core.context import Context
@@ -17,7 +24,13 @@ from rosemary.payments.interface import PAYABLE_STATUSES, PaymentStatus
 router = APIRouter(prefix="/dev/payments", include_in_schema=False, lifespan=run_webhook_delivery)
 
 PAYMENT_TEMPLATE = create_page_environment("dev.fake_payments").get_template("payment.html")
-RESULT_BY_TEST_CARD = {APPROVED_CARD: "Approves", DECLINED_CARD: "Declines", SLOW_CARD: "Slow bank"}
+RESULT_BY_TEST_CARD = {
+    APPROVED_CARD: "Approves",
+    DECLINED_CARD: "Declines",
+    SLOW_CARD: "Slow bank",
+    WRONG_AMOUNT_CARD: "Wrong sum",
+    UNREFUNDABLE_CARD: "No refund",
+}
 
 
 async def get_fake_payments(context: Context) -> FakePayments:

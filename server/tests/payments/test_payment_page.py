@@ -58,3 +58,18 @@ async def test_timeout_switch_is_set_over_http(browser, buyer):
     await browser.put("/dev/payments/switches", json={"timeout": "request"})
 
     assert (await buyer.post_order()).json()["code"] == "payment_status_unknown"
+
+
+async def test_wrong_amount_card_fails_the_order(browser, buyer, unpaid_order):
+    await submit_form(browser, unpaid_order, "4000 0000 0000 0101")
+
+    assert (await buyer.confirm_payment(unpaid_order))["paymentFailureReason"] == "amount_mismatch"
+
+
+async def test_refund_to_unrefundable_card_fails(browser, buyer, unpaid_order, settle_refunds):
+    await submit_form(browser, unpaid_order, "4000 0000 0000 5126")
+    await buyer.post_cancellation(await buyer.confirm_payment(unpaid_order))
+
+    await settle_refunds()
+
+    assert (await buyer.get_order(unpaid_order))["refundStatus"] == "failed"
