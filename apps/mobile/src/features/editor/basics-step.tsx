@@ -5,9 +5,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { hasErrorCode } from '../../infrastructure/api/api-error';
-import { callApi } from '../../infrastructure/api/client';
 import { describeError } from '../../infrastructure/api/error-messages';
-import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { showDialog } from '../../shared/feedback/feedback';
@@ -21,6 +19,7 @@ import {
   getBasicsValues,
   type BasicsValues,
 } from './basics-values';
+import { createMemorial } from './create-memorial';
 import { DraftNotice } from './draft-notice';
 import { diffValues, rebaseDraft, setDraft } from './draft-store';
 import { StepButtons, useStepSubmit, type EditorStepProps } from './editor-step';
@@ -49,8 +48,7 @@ export function BasicsStep({
   leaveStep,
 }: EditorStepProps<MemorialDetail | undefined>): ReactNode {
   const navigation = useNavigation();
-  const getIdempotencyHeader = useIdempotencyKey();
-  const { form, baseValues, isRestored, discardDraft, markSaved } = useDraftForm(
+  const { form, baseValues, isRestored, discardDraft, markSaved, createOnce } = useDraftForm(
     getDraftKey(memorial?.id),
     getBasicsValues(memorial),
     zodResolver(basicsSchema),
@@ -64,8 +62,7 @@ export function BasicsStep({
       markSaved({ ...values, photoChange: 'none' });
       return memorial.id;
     }
-    const params = { header: getIdempotencyHeader(body) };
-    const { id } = await callApi((api) => api.POST('/memorials', { params, body }));
+    const id = await createMemorial(body, createOnce);
     setDraft(getDraftKey(id), diffValues(values, { ...values, photoChange: 'none' }));
     markSaved(form.getValues());
     playSuccessHaptic();

@@ -9,6 +9,8 @@ import { showToast } from '../../shared/feedback/feedback';
 export interface Draft<Values = Record<string, unknown>> {
   changes: Partial<Values>;
   previous: Partial<Values>;
+  /** The `Idempotency-Key` of a creating request whose outcome is unknown. */
+  idempotencyKey?: string;
 }
 
 interface DraftState {
@@ -19,7 +21,11 @@ interface DraftState {
 
 const KEY_PREFIX = 'drafts/1/';
 const fieldsSchema = z.record(z.string(), z.unknown());
-const draftSchema = z.object({ changes: fieldsSchema, previous: fieldsSchema });
+const draftSchema = z.object({
+  changes: fieldsSchema,
+  previous: fieldsSchema,
+  idempotencyKey: z.string().optional(),
+});
 
 export const useDraftStore = create<DraftState>(() => ({ drafts: {}, clearCount: 0 }));
 
@@ -65,7 +71,14 @@ export function setDraft(draftKey: string, draft: Draft | undefined): void {
 /** Removes the changes that equal `savedValues`, and makes those the base of the other changes. */
 export function rebaseDraft(draftKey: string, savedValues: object): void {
   const draft = getDraft<object>(draftKey);
-  if (draft) setDraft(draftKey, diffValues(draft.changes, { ...draft.previous, ...savedValues }));
+  if (!draft) return;
+  const baseValues = { ...draft.previous, ...savedValues };
+  setDraft(draftKey, { ...draft, ...diffValues(draft.changes, baseValues) });
+}
+
+export function setDraftIdempotencyKey(draftKey: string, idempotencyKey: string | undefined): void {
+  const draft = getDraft<object>(draftKey);
+  if (draft) setDraft(draftKey, { ...draft, idempotencyKey });
 }
 
 export function isEqualValue(first: unknown, second: unknown): boolean {

@@ -8,12 +8,14 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
+import { useCreateOnce, type CreateOnce } from '../../infrastructure/api/use-create-once';
 import {
   diffValues,
   getDraft,
   isEqualValue,
   rebaseDraft,
   setDraft,
+  setDraftIdempotencyKey,
   useDraftStore,
 } from './draft-store';
 
@@ -26,6 +28,8 @@ export interface DraftForm<Values extends FieldValues> {
   discardDraft: () => void;
   /** Records that the server now has `values`. Text typed during the request stays a draft. */
   markSaved: (values: Partial<Values>) => void;
+  /** For a form that creates a resource. The `Idempotency-Key` is stored with the draft. */
+  createOnce: CreateOnce;
 }
 
 /**
@@ -43,6 +47,10 @@ export function useDraftForm<Values extends FieldValues>(
     resolver,
     defaultValues: { ...savedValues, ...restoredDraft?.changes } as DefaultValues<Values>,
   });
+  const { createOnce, getPendingKey, clearPendingKey } = useCreateOnce(
+    restoredDraft?.idempotencyKey,
+    (key) => setDraftIdempotencyKey(draftKey, key),
+  );
 
   // This can run after an unmount, when a newer form owns the draft, so it must not read `form`.
   function updateBaseValues(values: object): void {
@@ -58,11 +66,12 @@ export function useDraftForm<Values extends FieldValues>(
   function discardDraft(): void {
     form.reset(savedValues);
     setDraft(draftKey, undefined);
+    clearPendingKey();
     markSaved(savedValues);
   }
 
   const storeDraft = useEffectEvent((values: Values) =>
-    setDraft(draftKey, diffValues(values, baseValues)),
+    setDraft(draftKey, { ...diffValues(values, baseValues), idempotencyKey: getPendingKey() }),
   );
   const { subscribe } = form;
   useEffect(
@@ -96,5 +105,5 @@ export function useDraftForm<Values extends FieldValues>(
   );
 
   const isRestored = !isEqualValue({ ...savedValues, ...restoredDraft?.changes }, savedValues);
-  return { form, baseValues, isRestored, discardDraft, markSaved };
+  return { form, baseValues, isRestored, discardDraft, markSaved, createOnce };
 }

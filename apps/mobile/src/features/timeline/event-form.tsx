@@ -5,7 +5,6 @@ import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '../../infrastructure/api/api-error';
-import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { Notice } from '../../shared/components/notice';
@@ -41,8 +40,7 @@ interface EventFormProps {
 
 export function EventForm({ memorial, eventId, event }: EventFormProps): ReactNode {
   const navigation = useNavigation();
-  const getIdempotencyHeader = useIdempotencyKey();
-  const { form, baseValues, isRestored, discardDraft, markSaved } = useDraftForm(
+  const { form, baseValues, isRestored, discardDraft, markSaved, createOnce } = useDraftForm(
     getEventDraftKey(memorial.id, eventId),
     getEventValues(event),
     zodResolver(eventSchema),
@@ -53,7 +51,7 @@ export function EventForm({ memorial, eventId, event }: EventFormProps): ReactNo
     const fields = convertToEventFields(values);
     try {
       if (currentEvent) await updateEvent(currentEvent, fields, convertToEventFields(baseValues));
-      else await createEvent(memorial.id, fields, getIdempotencyHeader(fields));
+      else await createEvent(memorial.id, fields, createOnce);
     } catch (error) {
       if (hasErrorCode(error, 'not_found')) await refreshMemorial(memorial.id);
       throw error;

@@ -4,6 +4,8 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { ApiError, hasErrorCode } from '../../infrastructure/api/api-error';
 import { callApi } from '../../infrastructure/api/client';
 import { queryClient } from '../../infrastructure/api/query-client';
+import type { CreateOnce } from '../../infrastructure/api/use-create-once';
+import { confirmReuse } from '../editor/confirm-reuse';
 import { saveChangedFields, type FieldGroup } from '../editor/save-changed-fields';
 import type { MemorialDetail } from '../memorials/memorial';
 import { fetchMemorial, getMemorialDetailKey } from '../memorials/memorial-queries';
@@ -38,11 +40,11 @@ function updateCachedEvents(
   refreshTimeline(memorialId);
 }
 
-export async function createEvent(
+async function postEvent(
   memorialId: string,
   body: EventFields,
   header: { 'Idempotency-Key': string },
-): Promise<void> {
+): Promise<TimelineEvent> {
   const params = { path: { memorial_id: memorialId }, header };
   const saved = await callApi((api) =>
     api.POST('/memorials/{memorial_id}/timeline-events', { params, body }),
@@ -51,6 +53,22 @@ export async function createEvent(
   updateCachedEvents(memorialId, (events) =>
     events.some(({ id }) => id === saved.id) ? events : [...events, saved],
   );
+  return saved;
+}
+
+export async function createEvent(
+  memorialId: string,
+  fields: EventFields,
+  createOnce: CreateOnce,
+): Promise<void> {
+  await createOnce({
+    postResource: (header) => postEvent(memorialId, fields, header),
+    async reuseResource(event, isRestored) {
+      if (isRestored && !(await confirmReuse('event', event.title, fields.title))) return false;
+      await updateEvent(event, fields, event);
+      return true;
+    },
+  });
 }
 
 export function updateEvent(
