@@ -3,7 +3,7 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { CommentsTab } from '../../features/comments/comments-tab';
 import { GalleryTab } from '../../features/gallery/gallery-tab';
 import type { MemorialDetail } from '../../features/memorials/memorial';
-import { isAccessRefusal } from '../../features/memorials/memorial-error-state';
+import { isAccessRefusal } from '../../features/memorials/memorial-errors';
 import { useMemorial } from '../../features/memorials/memorial-queries';
 import { MemorialTopBar } from '../../features/memorials/memorial-top-bar';
 import { OfflineBanner } from '../../features/offline/offline-banner';

@@ -9,11 +9,6 @@ import { MessageState } from '../../shared/components/message-state';
 import { goBack } from '../../shared/navigation';
 import { ErrorState } from '../requests/query-view';
 
-/** Whether `error` means that the memorial's content, cached or not, must not be shown. */
-export function isAccessRefusal(error: unknown): boolean {
-  return hasErrorCode(error, 'memorial_private', 'memorial_removed', 'memorial_not_found');
-}
-
 interface MemorialErrorStateProps {
   error: unknown;
   onRetry: () => Promise<unknown>;

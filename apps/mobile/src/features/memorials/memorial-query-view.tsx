@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { QueryView } from '../requests/query-view';
 import type { MemorialDetail } from './memorial';
-import { isAccessRefusal, MemorialErrorState } from './memorial-error-state';
+import { MemorialErrorState } from './memorial-error-state';
+import { isAccessRefusal } from './memorial-errors';
 import { useMemorial } from './memorial-queries';
 
 interface MemorialQueryViewProps {

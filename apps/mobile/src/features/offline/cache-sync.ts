@@ -2,7 +2,7 @@
 import { focusManager, hashKey, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import { queryClient } from '../../infrastructure/api/query-client';
-import { isAccessRefusal } from '../memorials/memorial-error-state';
+import { isAccessRefusal } from '../memorials/memorial-errors';
 import { MEMORIAL_LIST_KEY } from '../memorials/memorial-queries';
 import {
   evictExpiredMemorials,

@@ -10,7 +10,7 @@ import { goBack } from '../../shared/navigation';
 import { countGalleryItems } from '../media/media-item';
 import { useGalleryItems } from '../media/media-queries';
 import type { MemorialDetail } from '../memorials/memorial';
-import { isAccessRefusal } from '../memorials/memorial-error-state';
+import { isAccessRefusal } from '../memorials/memorial-errors';
 import { useMemorial } from '../memorials/memorial-queries';
 import { MemorialQueryView } from '../memorials/memorial-query-view';
 import { QueryView } from '../requests/query-view';

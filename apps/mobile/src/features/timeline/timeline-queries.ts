@@ -40,6 +40,13 @@ function updateCachedEvents(
   refreshTimeline(memorialId);
 }
 
+export async function fetchEvent(memorialId: string, eventId: string): Promise<TimelineEvent> {
+  const { timelineEvents } = await fetchMemorial(memorialId);
+  const event = timelineEvents.find(({ id }) => id === eventId);
+  if (!event) throw new ApiError(404, 'not_found');
+  return event;
+}
+
 async function postEvent(
   memorialId: string,
   body: EventFields,
@@ -86,15 +93,11 @@ export function updateEvent(
     );
   }
 
-  async function fetchResource(): Promise<TimelineEvent> {
-    const { timelineEvents } = await fetchMemorial(memorialId);
-    const event = timelineEvents.find(({ id }) => id === eventId);
-    if (!event) throw new ApiError(404, 'not_found');
-    return event;
-  }
-
-  const target = { groups: FIELD_GROUPS, patchResource, fetchResource };
-  return saveChangedFields(target, fields, baseFields);
+  return saveChangedFields(
+    { groups: FIELD_GROUPS, patchResource, fetchResource: () => fetchEvent(memorialId, eventId) },
+    fields,
+    baseFields,
+  );
 }
 
 export async function deleteEvent({ id: eventId, memorialId }: TimelineEvent): Promise<void> {

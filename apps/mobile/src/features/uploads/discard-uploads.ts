@@ -1,7 +1,8 @@
 import { queryClient } from '../../infrastructure/api/query-client';
 import { deleteMediaItem } from '../media/media-queries';
+import { isEditRefusal } from '../memorials/memorial-errors';
 import { getUploadSyncKey } from './sync-uploads';
-import { getUploads, isEditRefusal, removeUpload, type Upload } from './upload-store';
+import { getUploads, removeUpload, type Upload } from './upload-store';
 
 async function discardUpload(upload: Upload): Promise<void> {
   try {

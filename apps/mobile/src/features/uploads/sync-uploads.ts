@@ -1,13 +1,13 @@
 /** Updates the `blocked` and `processing` uploads of a memorial from the server's state. */
 import { hasErrorCode } from '../../infrastructure/api/api-error';
 import { cacheMediaItem, fetchMediaItem, fetchQuota } from '../media/media-queries';
+import { isEditRefusal } from '../memorials/memorial-errors';
 import { refreshMemorial } from '../memorials/memorial-queries';
 import { calculateCapacity } from './enqueue-files';
 import {
   getItemFailure,
   getMemorialUploads,
   getUploads,
-  isEditRefusal,
   isUploadActive,
   removeUpload,
   requeueUpload,

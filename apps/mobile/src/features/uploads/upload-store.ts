@@ -2,12 +2,7 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import {
-  hasErrorCode,
-  type ApiError,
-  type ErrorCode,
-  type ErrorDetails,
-} from '../../infrastructure/api/api-error';
+import type { ErrorCode, ErrorDetails } from '../../infrastructure/api/api-error';
 import { getServices } from '../../infrastructure/services';
 import { useSessionStore } from '../../infrastructure/session/session-store';
 import { createPersistedStore } from '../../shared/persisted-store';
@@ -110,17 +105,6 @@ export function updateUpload(fileKey: string, changes: Partial<Upload>): void {
 
 export function requeueUpload({ fileKey }: Upload): void {
   updateUpload(fileKey, { status: 'queued', retryCount: 0, failure: undefined });
-}
-
-/** Returns whether `error` means that the memorial is deleted or the user may no longer edit it. */
-export function isEditRefusal(error: unknown): error is ApiError {
-  return hasErrorCode(
-    error,
-    'forbidden',
-    'memorial_private',
-    'memorial_removed',
-    'memorial_not_found',
-  );
 }
 
 /** Removes the entry, which aborts its transfer, and deletes its pending file. */
