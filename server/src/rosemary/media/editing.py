@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.core.errors import NotFoundError
 from rosemary.core.storage import enqueue_file_deletion
 from rosemary.media.models import MediaItem
+from rosemary.media.ordering import allocate_sort_order
 from rosemary.media.schemas import MediaItemUpdate
 from rosemary.memorials.access import Permission, lock_memorial
 from rosemary.memorials.conflicts import collect_changes
@@ -42,24 +43,12 @@ async def move_item(session: AsyncSession, item: MediaItem, after_id: UUID | Non
 
     Unlike an index or a full list, a neighbour stays valid while other items are added.
     """
-    anchor_order = 0
     if after_id is not None:
         anchor = await session.get(MediaItem, after_id)
         if anchor is None or anchor.memorial_id != item.memorial_id:
             raise NotFoundError(f"afterId {after_id} is not in this memorial.", field="afterId")
-        anchor_order = anchor.sort_order
-    if anchor_order < item.sort_order:
-        new_order, shift = anchor_order + 1, 1
-        is_displaced = MediaItem.sort_order.between(new_order, item.sort_order - 1)
-    else:
-        new_order, shift = anchor_order, -1
-        is_displaced = MediaItem.sort_order.between(item.sort_order + 1, new_order)
-    await session.execute(
-        update(MediaItem)
-        .where(MediaItem.memorial_id == item.memorial_id, is_displaced)
-        .values(sort_order=MediaItem.sort_order + shift)
-    )
-    item.sort_order = new_order
+    sort_order = await allocate_sort_order(session, item.memorial_id, after_id)
+    await session.execute(update(MediaItem).filter_by(id=item.id).values(sort_order=sort_order))
     await increment_content_version(session, item.memorial_id)
 
 
