@@ -1,21 +1,22 @@
 """Serves renditions. No route serves an original."""
 
+import asyncio
+from pathlib import Path
 from uuid import UUID
 
 import aiofiles.os
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import FileResponse
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from rosemary.accounts.dependencies import OptionalToken
 from rosemary.accounts.models import User
-from rosemary.accounts.tokens import identify_viewer
-from rosemary.core.connections import open_autocommit_connection
+from rosemary.core.batched_queries import build_batched_query, load_batched_row
 from rosemary.core.context import AppContext, Context
 from rosemary.core.errors import NotFoundError
 from rosemary.media.models import MediaItem, MediaStatus
 from rosemary.media.paths import Rendition, get_rendition_path
-from rosemary.memorials.access import Permission, require_permission
+from rosemary.memorials.batched_access import identify_token_user, require_view_permission
 from rosemary.memorials.media_urls import verify_viewer_signature
 
 router = APIRouter(include_in_schema=False)
@@ -27,26 +28,46 @@ MEDIA_TYPE_BY_RENDITION: dict[str, str] = {
     Rendition.VIDEO: "video/mp4",
     Rendition.AUDIO: "audio/mp4",
 }
-ITEM_QUERY = select(MediaItem.memorial_id, MediaItem.storage_id, MediaItem.status).where(
-    MediaItem.id == bindparam("id")
+# `FileResponse` switches to a thread at least four times, which outweighs reading a small file.
+MAX_BUFFERED_FILE_BYTES = 256 * 1024
+ITEM_QUERY = build_batched_query(
+    select(MediaItem.memorial_id, MediaItem.storage_id, MediaItem.status), MediaItem.id
 )
-OPEN_ACCOUNT_QUERY = select(User.id).where(User.id == bindparam("id"), User.deleted_at.is_(None))
+OPEN_ACCOUNT_QUERY = build_batched_query(select().where(User.deleted_at.is_(None)), User.id)
 
 
 async def load_viewable_item(
     context: AppContext, media_id: UUID, token: str | None, viewer_id: UUID | None, signature: str
 ) -> MediaItem:
     """Check access, and return a transient item with only the columns of `ITEM_QUERY`."""
-    settings = context.settings
-    async with open_autocommit_connection(context) as connection:
-        user_id = await identify_viewer(connection, settings, token)
-        row = (await connection.execute(ITEM_QUERY, {"id": media_id})).one_or_none()
-        if row is None:
-            raise NotFoundError(f"Media item {media_id} does not exist.")
-        if viewer_id and verify_viewer_signature(settings, row.memorial_id, viewer_id, signature):
-            user_id = await connection.scalar(OPEN_ACCOUNT_QUERY, {"id": viewer_id})
-        await require_permission(connection, row.memorial_id, user_id, Permission.VIEW)
-    return MediaItem(**row._asdict())
+    user_id = await identify_token_user(context, token)
+    row = await load_batched_row(context, ITEM_QUERY, media_id)
+    if row is None:
+        raise NotFoundError(f"Media item {media_id} does not exist.")
+    if viewer_id and verify_viewer_signature(
+        context.settings, row.memorial_id, viewer_id, signature
+    ):
+        is_open = await load_batched_row(context, OPEN_ACCOUNT_QUERY, viewer_id) is not None
+        user_id = viewer_id if is_open else None
+    await require_view_permission(context, row.memorial_id, user_id)
+    return MediaItem(memorial_id=row.memorial_id, storage_id=row.storage_id, status=row.status)
+
+
+async def build_file_response(request: Request, path: Path, storage_id: UUID) -> Response:
+    stat_result = await aiofiles.os.stat(path)
+    headers = {
+        "Accept-Ranges": "bytes",
+        "Cache-Control": "private, no-cache",
+        "ETag": f'"{storage_id}-{path.name}-{stat_result.st_size}"',
+        "X-Content-Type-Options": "nosniff",
+    }
+    if headers["ETag"] in request.headers.get("if-none-match", ""):
+        return Response(status_code=304, headers=headers)
+    media_type = MEDIA_TYPE_BY_RENDITION[path.name]
+    if stat_result.st_size <= MAX_BUFFERED_FILE_BYTES and "range" not in request.headers:
+        content = await asyncio.to_thread(path.read_bytes)
+        return Response(content, headers=headers, media_type=media_type)
+    return FileResponse(path, headers=headers, media_type=media_type, stat_result=stat_result)
 
 
 @router.api_route("/media/{media_id}/{rendition_name}", methods=["GET", "HEAD"])
@@ -65,15 +86,6 @@ async def get_rendition(
         raise not_found_error
     path = get_rendition_path(context.settings, item, Rendition(rendition_name))
     try:
-        stat_result = await aiofiles.os.stat(path)
+        return await build_file_response(request, path, item.storage_id)
     except FileNotFoundError as error:
         raise not_found_error from error
-    headers = {
-        "Cache-Control": "private, no-cache",
-        "ETag": f'"{item.storage_id}-{rendition_name}-{stat_result.st_size}"',
-        "X-Content-Type-Options": "nosniff",
-    }
-    if headers["ETag"] in request.headers.get("if-none-match", ""):
-        return Response(status_code=304, headers=headers)
-    media_type = MEDIA_TYPE_BY_RENDITION[rendition_name]
-    return FileResponse(path, headers=headers, media_type=media_type, stat_result=stat_result)
