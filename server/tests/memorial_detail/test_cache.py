@@ -8,7 +8,7 @@ from sqlalchemy import update
 from dev.query_log import record_queries
 from rosemary.accounts.models import PlusStatus, User
 from rosemary.core.database import get_current_time
-from rosemary.memorial_detail import service
+from rosemary.memorial_detail import cache
 from rosemary.memorial_detail.cache import body_cache
 
 
@@ -27,18 +27,16 @@ def patch_memorial(client, public_memorial, owner):
 
 
 @pytest.fixture
-async def patch_during_load(monkeypatch, patch_memorial, client, public_memorial, owner):
+def patch_during_load(monkeypatch, patch_memorial):
     """Return a function that makes an edit commit after the access check of the next load."""
-    url = f"/memorials/{public_memorial.id}/timeline-events"
-    await client.post(url, json={"date": "1960-01-01", "title": "Married"}, headers=owner.headers)
-    list_events = service.list_events
+    render_body = cache.render_body
 
     def patch_during_load(**fields):
-        async def patch_and_list_events(*arguments):
+        async def patch_and_render_body(*arguments):
             await patch_memorial(**fields)
-            return await list_events(*arguments)
+            return await render_body(*arguments)
 
-        monkeypatch.setattr(service, "list_events", patch_and_list_events)
+        monkeypatch.setattr(cache, "render_body", patch_and_render_body)
 
     return patch_during_load
 

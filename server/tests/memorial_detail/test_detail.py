@@ -1,3 +1,7 @@
+from datetime import UTC, datetime
+
+from sqlalchemy import text
+
 from dev.query_log import record_queries
 from rosemary.comments.models import CommentStatus
 from rosemary.comments.queries import PAGE_SIZE
@@ -50,3 +54,17 @@ async def test_query_count_does_not_grow_with_content(
     expected_count = await add_content_and_count_queries(1, 1)
 
     assert await add_content_and_count_queries(GALLERY_PAGE_SIZE, PAGE_SIZE) == expected_count
+
+
+async def test_timestamps_ignore_the_time_zone_of_the_database(
+    client, context, public_memorial, create_comment, execute_statement
+):
+    await create_comment(public_memorial, created_at=datetime(2025, 3, 1, 23, 30, tzinfo=UTC))
+    alter_database = f'ALTER DATABASE "{context.engine.url.database}"'
+    await execute_statement(text(f"{alter_database} SET TimeZone = 'Asia/Tokyo'"))
+    await context.engine.dispose()
+
+    detail = (await client.get(f"/memorials/{public_memorial.id}")).json()
+
+    await execute_statement(text(f"{alter_database} RESET TimeZone"))
+    assert detail["comments"]["items"][0]["createdAt"] == "2025-03-01T23:30:00Z"

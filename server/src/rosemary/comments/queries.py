@@ -7,12 +7,15 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import ColumnElement, and_, func, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.accounts.models import User
 from rosemary.comments.models import Comment, CommentStatus
 from rosemary.comments.schemas import CommentResponse
+from rosemary.core.database import AnySelect
+from rosemary.core.json_rows import JsonRow, list_response_columns, load_json_rows
 from rosemary.core.pagination import Page, decode_cursor, encode_cursor
+from rosemary.memorials.models import MemorialIdParameter
 
 PAGE_SIZE = 20
 # Converting a time near year 1 or 9999 to UTC overflows in the database driver.
@@ -20,10 +23,14 @@ CursorTime = Annotated[
     AwareDatetime, Field(gt=datetime(2, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
 ]
 SORT_KEY_TYPE = TypeAdapter(tuple[CursorTime, UUID])
+CommentPage = Page[CommentResponse]
+RESPONSE_COLUMNS = list_response_columns(Comment, CommentResponse)
 AUTHOR_IS_OPEN = Comment.author_id.not_in(select(User.id).where(User.deleted_at.is_not(None)))
 
 
-def build_status_filter(memorial_id: UUID, status: CommentStatus) -> ColumnElement[bool]:
+def build_status_filter(
+    memorial_id: MemorialIdParameter, status: CommentStatus
+) -> ColumnElement[bool]:
     """Match the memorial's comments in `status`, except taken-down ones and closed accounts'."""
     condition = and_(Comment.memorial_id == memorial_id, Comment.status == status, AUTHOR_IS_OPEN)
     if status is CommentStatus.REJECTED:
@@ -31,25 +38,36 @@ def build_status_filter(memorial_id: UUID, status: CommentStatus) -> ColumnEleme
     return condition
 
 
-async def list_comments(
-    session: AsyncSession, condition: ColumnElement[bool], cursor: str | None
-) -> Page[CommentResponse]:
-    """Return the page after `cursor` of the comments that match `condition`, newest first."""
-    query = select(Comment).where(condition).order_by(Comment.created_at.desc(), Comment.id.desc())
+def build_comment_page_query(
+    condition: ColumnElement[bool], cursor: str | None = None
+) -> AnySelect:
+    """Select the page after `cursor`, newest first, and the first comment of the next page."""
+    query = select(*RESPONSE_COLUMNS).where(condition)
     if cursor:
         query = query.where(
             tuple_(Comment.created_at, Comment.id) < decode_cursor(cursor, SORT_KEY_TYPE)
         )
-    comments = (await session.scalars(query.limit(PAGE_SIZE + 1))).all()
-    items = [CommentResponse.model_validate(comment) for comment in comments[:PAGE_SIZE]]
-    has_next_page = len(comments) > PAGE_SIZE
-    next_cursor = encode_cursor((items[-1].created_at, items[-1].id)) if has_next_page else None
-    return Page[CommentResponse](items=items, next_cursor=next_cursor)
+    return query.order_by(Comment.created_at.desc(), Comment.id.desc()).limit(PAGE_SIZE + 1)
+
+
+def build_comment_page(rows: list[JsonRow]) -> CommentPage:
+    page = CommentPage.model_validate({"items": rows[:PAGE_SIZE], "next_cursor": None})
+    if len(rows) > PAGE_SIZE:
+        page.next_cursor = encode_cursor((page.items[-1].created_at, page.items[-1].id))
+    return page
+
+
+async def list_comments(
+    session: AsyncSession | AsyncConnection, condition: ColumnElement[bool], cursor: str | None
+) -> CommentPage:
+    return build_comment_page(
+        await load_json_rows(session, build_comment_page_query(condition, cursor))
+    )
 
 
 async def list_approved_comments(
-    session: AsyncSession, memorial_id: UUID, cursor: str | None = None
-) -> Page[CommentResponse]:
+    session: AsyncSession | AsyncConnection, memorial_id: UUID, cursor: str | None = None
+) -> CommentPage:
     condition = build_status_filter(memorial_id, CommentStatus.APPROVED)
     return await list_comments(session, condition, cursor)
 

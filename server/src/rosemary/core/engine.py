@@ -3,6 +3,7 @@
 from typing import Any
 
 from asyncpg import PostgresError
+from pydantic_core import from_json
 from sqlalchemy import Dialect, NullPool, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError, DisconnectionError
@@ -54,7 +55,9 @@ def create_database_engine(settings: Settings, *, is_pooled: bool) -> AsyncEngin
     engine = create_async_engine(
         build_asyncpg_url(settings.database_url.get_secret_value()),
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        json_deserializer=from_json,
+        # PostgreSQL writes the timestamps in JSON with the offset of the connection's time zone.
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"TimeZone": "UTC"}},
         **(pool_options if is_pooled else {"poolclass": NullPool}),
     )
     event.listen(engine.sync_engine, "do_connect", open_connection)

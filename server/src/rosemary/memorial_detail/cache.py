@@ -5,11 +5,11 @@ from collections.abc import Awaitable, Callable
 from dataclasses import replace
 
 from cachetools import LRUCache
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext
 from rosemary.core.encoded_bodies import EncodedBody, encode_body
-from rosemary.core.transactions import open_autocommit_session
 from rosemary.memorials.access import MemorialAccess
 from rosemary.memorials.batched_access import require_view_permission
 from rosemary.memorials.models import Visibility
@@ -21,7 +21,7 @@ ENTRY_OVERHEAD_BYTES = 1024
 MIN_THREADED_TEXT_LENGTH = 4096
 
 CacheKey = tuple[str | None, MemorialAccess]
-TextRenderer = Callable[[AsyncSession], Awaitable[str]]
+TextRenderer = Callable[[AsyncConnection], Awaitable[str]]
 
 
 def measure_entry(body: EncodedBody) -> int:
@@ -34,8 +34,8 @@ pending_renderings: dict[CacheKey, asyncio.Task[EncodedBody]] = {}
 
 
 async def render_body(context: AppContext, render_text: TextRenderer) -> EncodedBody:
-    async with open_autocommit_session(context) as session:
-        text = await render_text(session)
+    async with open_autocommit_connection(context) as connection:
+        text = await render_text(connection)
     is_short = len(text) < MIN_THREADED_TEXT_LENGTH
     return encode_body(text) if is_short else await asyncio.to_thread(encode_body, text)
 

@@ -2,18 +2,17 @@ from typing import Any
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rosemary.accounts.dependencies import CurrentUser, OptionalToken
-from rosemary.accounts.tokens import identify_viewer
-from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext, Context
 from rosemary.core.pagination import Page
 from rosemary.core.transactions import DatabaseSession
 from rosemary.memorial_detail import service
 from rosemary.memorial_detail.cache import load_body
+from rosemary.memorial_detail.member_list import list_member_memorials
 from rosemary.memorial_detail.schemas import MemorialDetail, MemorialListItem
-from rosemary.memorials.batched_access import require_view_permission
+from rosemary.memorials.batched_access import identify_token_user, require_view_permission
 
 router = APIRouter(tags=["memorials"])
 
@@ -26,14 +25,11 @@ DETAIL_RESPONSES: dict[int | str, dict[str, Any]] = {
 async def build_detail_response(
     request: Request, context: AppContext, token: str | None, id_or_slug: UUID | str
 ) -> Response:
-    user_id = None
-    if token:
-        async with open_autocommit_connection(context) as connection:
-            user_id = await identify_viewer(connection, context.settings, token)
+    user_id = await identify_token_user(context, token)
     access = await require_view_permission(context, id_or_slug, user_id)
 
-    async def render_json(session: AsyncSession) -> str:
-        detail = await service.load_memorial_detail(session, context.settings, access)
+    async def render_json(connection: AsyncConnection) -> str:
+        detail = await service.load_memorial_detail(connection, context.settings, access)
         return detail.model_dump_json()
 
     body = await load_body(context, access, "json", render_json)
@@ -45,7 +41,7 @@ async def list_memorials(
     user: CurrentUser, session: DatabaseSession, context: Context
 ) -> Page[MemorialListItem]:
     """List the memorials that the caller owns or was invited to, newest first."""
-    items = await service.list_member_memorials(session, context.settings, user.id)
+    items = await list_member_memorials(session, context.settings, user.id)
     return Page(items=items, next_cursor=None)
 
 

@@ -1,5 +1,6 @@
 """Calendar dates whose day, or day and month, may be unknown."""
 
+import calendar
 import re
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta, timezone
@@ -12,6 +13,8 @@ from rosemary.memorials.errors import DateInFutureError
 
 # The first time zone to start each day.
 EARLIEST_TIME_ZONE = timezone(timedelta(hours=14))
+# `month_name` calls strftime on every lookup.
+MONTH_NAMES = tuple(calendar.month_name)
 ISO_DATE = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 
 
@@ -55,11 +58,11 @@ class PartialDate:
 
     def format_date(self) -> str:
         """Return the date as in "14 March 1938", "March 1938" or "c. 1938"."""
-        text = {
-            DatePrecision.DAY: f"{self.value.day} {self.value:%B} {self.value.year}",
-            DatePrecision.MONTH: f"{self.value:%B} {self.value.year}",
-            DatePrecision.YEAR: str(self.value.year),
-        }[self.precision]
+        text = str(self.value.year)
+        if self.precision is not DatePrecision.YEAR:
+            text = f"{MONTH_NAMES[self.value.month]} {text}"
+        if self.precision is DatePrecision.DAY:
+            text = f"{self.value.day} {text}"
         return f"c. {text}" if self.approximate else text
 
 

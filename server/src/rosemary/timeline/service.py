@@ -5,10 +5,13 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.core.database import AnySelect
 from rosemary.core.errors import NotFoundError
+from rosemary.core.json_rows import list_response_columns, load_json_rows
 from rosemary.memorials.access import Permission, lock_memorial
 from rosemary.memorials.conflicts import collect_changes
 from rosemary.memorials.dates import truncate_date
+from rosemary.memorials.models import MemorialIdParameter
 from rosemary.memorials.versions import increment_content_version
 from rosemary.timeline.errors import TimelineFullError
 from rosemary.timeline.models import TimelineEvent
@@ -25,6 +28,7 @@ from rosemary.timeline.schemas import (
 )
 
 MAX_EVENT_COUNT = 500
+RESPONSE_COLUMNS = list_response_columns(TimelineEvent, TimelineEventResponse)
 DATE_FIELDS = {"date", "date_precision", "approximate"}
 
 
@@ -33,9 +37,14 @@ async def load_events(session: AsyncSession, memorial_id: UUID) -> list[Timeline
     return list(await session.scalars(query.order_by(TimelineEvent.sort_order)))
 
 
+def build_timeline_query(memorial_id: MemorialIdParameter) -> AnySelect:
+    query = select(*RESPONSE_COLUMNS).where(TimelineEvent.memorial_id == memorial_id)
+    return query.order_by(TimelineEvent.sort_order)
+
+
 async def list_events(session: AsyncSession, memorial_id: UUID) -> list[TimelineEventResponse]:
-    events = await load_events(session, memorial_id)
-    return [TimelineEventResponse.model_validate(event) for event in events]
+    rows = await load_json_rows(session, build_timeline_query(memorial_id))
+    return [TimelineEventResponse.model_validate(row) for row in rows]
 
 
 async def load_event(session: AsyncSession, event_id: UUID) -> TimelineEvent:

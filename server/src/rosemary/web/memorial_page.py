@@ -4,7 +4,7 @@ from urllib.parse import urlencode
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rosemary.core.context import AppContext, Context
 from rosemary.core.encoded_bodies import EncodedBody
@@ -59,9 +59,9 @@ async def load_page_body(
 
     access = await require_view_permission(context, qr_slug, None)
 
-    async def render_html(session: AsyncSession) -> str:
+    async def render_html(connection: AsyncConnection) -> str:
         memorial = await load_memorial_detail(
-            session,
+            connection,
             context.settings,
             access,
             gallery_cursor=gallery_cursor,

@@ -26,18 +26,20 @@
 {% if next_page_url %}<a class="button secondary" href="{{ next_page_url }}">More photos and videos</a>{% endif %}
 </div>
 {# A viewer is displayed, and its image loaded, only while it is the URL's fragment. #}
+{% set close_icon, previous_icon, next_icon = icon("close"), icon("previous"), icon("next") %}
 {% for item in photos %}
-<div class="viewer" id="photo-{{ loop.index }}" role="dialog" aria-label="Photo {{ loop.index }}" tabindex="-1">
-<a class="icon-button close" href="#tile-{{ loop.index }}" aria-label="Close">{{ icon("close") }}</a>
-<picture style="--smallImage: url('{{ item.image.small_url }}'); --largeImage: url('{{ item.image.large_url }}')">
+{% set number, image = loop.index, item.image %}
+<div class="viewer" id="photo-{{ number }}" role="dialog" aria-label="Photo {{ number }}" tabindex="-1">
+<a class="icon-button close" href="#tile-{{ number }}" aria-label="Close">{{ close_icon }}</a>
+<picture style="--smallImage: url('{{ image.small_url }}'); --largeImage: url('{{ image.large_url }}')">
 {# With scripting off, browsers ignore loading="lazy", so the style sheet loads the large image. #}
-<source media="(scripting: none)" srcset="{{ item.image.small_url }}">
-<source media="(max-width: 30rem)" srcset="{{ item.image.medium_url }}">
-<img loading="lazy" src="{{ item.image.large_url }}" alt="Photo {{ loop.index }}">
+<source media="(scripting: none)" srcset="{{ image.small_url }}">
+<source media="(max-width: 30rem)" srcset="{{ image.medium_url }}">
+<img loading="lazy" src="{{ image.large_url }}" alt="Photo {{ number }}">
 </picture>
 {% if item.caption %}<p class="reading multiline" dir="auto">{{ item.caption }}</p>{% endif %}
-{% if not loop.first %}<a class="icon-button previous" href="#photo-{{ loop.index - 1 }}" aria-label="Previous photo">{{ icon("previous") }}</a>{% endif %}
-{% if not loop.last or next_page_url %}<a class="icon-button next" href="{{ next_page_url ~ '#photo-1' if loop.last else '#photo-' ~ (loop.index + 1) }}" aria-label="Next photo">{{ icon("next") }}</a>{% endif %}
+{% if not loop.first %}<a class="icon-button previous" href="#photo-{{ number - 1 }}" aria-label="Previous photo">{{ previous_icon }}</a>{% endif %}
+{% if not loop.last or next_page_url %}<a class="icon-button next" href="{{ next_page_url ~ '#photo-1' if loop.last else '#photo-' ~ (number + 1) }}" aria-label="Next photo">{{ next_icon }}</a>{% endif %}
 </div>
 {% endfor %}
 </div>
