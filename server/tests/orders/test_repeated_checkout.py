@@ -1,10 +1,14 @@
 import asyncio
 
 import pytest
+from sqlalchemy import update
 
 from dev.fake_payments.processor import APPROVED_CARD, SLOW_CARD
 from dev.fake_payments.store import Switches
+from rosemary.memorials.models import Memorial
 from rosemary.payments import service
+from rosemary.payments.interface import Payment, PaymentStatus
+from rosemary.plaques.models import PlaqueProduct
 
 pytestmark = pytest.mark.usefixtures("buyer_cart_item")
 
@@ -99,6 +103,51 @@ async def test_checkout_without_key_includes_new_cart_item(
     await create_cart_item(buyer, public_memorial)
 
     assert len((await buyer.place_order())["items"]) == 2
+
+
+@pytest.mark.usefixtures("unpaid_order")
+async def test_identical_item_added_again_leaves_the_cart_when_paid(
+    client, buyer, buyer_cart_item, public_memorial, create_cart_item, buy_cart
+):
+    await client.delete(f"/cart/items/{buyer_cart_item.id}", headers=buyer.headers)
+    await create_cart_item(buyer, public_memorial)
+
+    await buy_cart(buyer)
+
+    assert await buyer.list_cart_quantities() == []
+
+
+@pytest.mark.parametrize("retry_key", ["key", None])
+@pytest.mark.parametrize(
+    "statement",
+    [update(Memorial).values(visibility="private"), update(PlaqueProduct).values(active=False)],
+    ids=["memorial_private", "product_unavailable"],
+)
+async def test_order_with_an_unavailable_item_is_not_resumed(
+    buyer, execute_statement, list_payment_statuses, statement, retry_key
+):
+    await buyer.place_order("key")
+    await execute_statement(statement)
+
+    await buyer.post_order(retry_key)
+
+    assert await list_payment_statuses() == ["cancelled"]
+
+
+async def test_refused_payment_creation_does_not_block_the_next_checkout(
+    buyer, payments, monkeypatch
+):
+    async def refuse_payment(request, idempotency_key):
+        amount = (request.amount_cents, request.currency)
+        return Payment(idempotency_key, PaymentStatus.CANCELLED, *amount, url=None)
+
+    with monkeypatch.context() as patch:
+        patch.setattr(payments, "create_payment", refuse_payment)
+        await buyer.place_order("first")
+
+    await buyer.place_order("second")
+
+    assert await buyer.list_order_statuses() == ["pending_payment", "payment_failed"]
 
 
 async def test_unpaid_order_is_not_resumed_at_an_unexpected_total(buyer, unpaid_order):

@@ -16,6 +16,7 @@ from rosemary.core.errors import ApiError
 from rosemary.core.rate_limits import RateLimit, count_attempt
 from rosemary.core.settings import Settings
 from rosemary.memorials.access import Permission, require_permission
+from rosemary.orders.cancellation import can_buyer_view_memorials
 from rosemary.orders.errors import CartChangedError, CartEmptyError
 from rosemary.orders.models import Order, OrderItem, OrderStatus
 from rosemary.orders.schemas import CheckoutItem, OrderCreate
@@ -50,13 +51,17 @@ def has_expected_content(order: Order, request: OrderCreate) -> bool:
 async def is_order_current(
     session: AsyncSession, order: Order, user_id: UUID, request: OrderCreate
 ) -> bool:
-    """Whether `request` would order the same plaques to the same address as `order`."""
-    cart_items = (line.item for line in await load_cart_lines(session, user_id))
+    """Whether `request` would be accepted, with the same cart items and address as `order`."""
+    lines = await load_cart_lines(session, user_id)
+    address_snapshot = await load_address_snapshot(session, user_id, request.address_id)
     return (
         has_expected_content(order, request)
-        and build_checkout_items(cart_items) == build_checkout_items(order.items)
-        and await load_address_snapshot(session, user_id, request.address_id)
-        == order.address_snapshot
+        and address_snapshot == order.address_snapshot
+        # Payment removes cart items by id, so an identical item with another id would stay.
+        and [line.item.id for line in lines] == [item.cart_item_id for item in order.items]
+        and build_checkout_items(line.item for line in lines) == build_checkout_items(order.items)
+        and all(line.product.active for line in lines)
+        and await can_buyer_view_memorials(session, order)
     )
 
 

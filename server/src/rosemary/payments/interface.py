@@ -73,7 +73,10 @@ class Payments(ABC):
 
     @abstractmethod
     async def create_payment(self, request: PaymentRequest, idempotency_key: str) -> Payment:
-        """Create an open payment, or return the one that was created with `idempotency_key`."""
+        """Create an open payment, or return the one that was created with `idempotency_key`.
+
+        A permanent refusal is returned as a cancelled payment with a unique id, not raised.
+        """
 
     @abstractmethod
     async def get_payment(self, payment_id: str) -> Payment:
