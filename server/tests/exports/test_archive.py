@@ -51,8 +51,8 @@ async def test_every_original_is_included_with_its_checksum(
         await create_media_item(private_memorial, "photo"),
         await create_media_item(private_memorial, "audio"),
         await create_media_item(private_memorial, "video", "uploading"),
+        await create_media_item(private_memorial, "photo", "failed"),
     ]
-    await create_media_item(private_memorial, "photo", "failed")
 
     zip_file = await download_archive()
 

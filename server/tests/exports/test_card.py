@@ -6,6 +6,7 @@ import time_machine
 import zxingcpp
 
 from rosemary.core.database import get_current_time
+from rosemary.media.paths import Rendition, get_rendition_path
 
 
 @pytest.fixture
@@ -61,6 +62,15 @@ async def test_card_shows_the_profile_photo(public_memorial, create_media_item, 
     [page] = await download_card(public_memorial)
 
     assert sum(isinstance(item, pypdfium2.PdfImage) for item in page.get_objects()) == 1
+
+
+async def test_card_is_printed_without_a_lost_profile_photo(
+    settings, public_memorial, create_media_item, download_card
+):
+    photo = await create_media_item(public_memorial, is_profile_photo=True)
+    get_rendition_path(settings, photo, Rendition.LARGE).unlink()
+
+    assert "Ada Quill" in extract_text(await download_card(public_memorial))
 
 
 @pytest.mark.parametrize("full_name", ["Łucja O’Brien", "Ольга Иванова", '#1 *Ada* $x$ "Q"'])

@@ -55,6 +55,7 @@ def render_card(
 ) -> bytes:
     link = build_memorial_link(settings, memorial.qr_slug)
     full_name = " ".join(map(transliterate_unsupported_word, memorial.full_name.split())).strip()
+    has_photo = photo_path is not None and photo_path.is_file()
     card = {
         "paperSize": paper_size,
         "fullName": full_name,
@@ -62,14 +63,14 @@ def render_card(
         "dates": f"{memorial.birth.format_date()} – {memorial.passing.format_date()}",
         "qrSlug": memorial.qr_slug,
         "address": link.removeprefix("https://"),
-        "hasPhoto": photo_path is not None,
+        "hasPhoto": has_photo,
         "colors": DESIGN_TOKENS["colors"]["light"],
         "sprig": DESIGN_TOKENS["sprig"],
     }
     with tempfile.TemporaryDirectory() as directory_name:
         directory = Path(directory_name)
         (directory / "qr-code.svg").write_bytes(render_qr_code(link, "svg"))
-        if photo_path:
+        if has_photo:
             # A PDF embeds JPEG as it is, but would store WebP losslessly at many times the size.
             pyvips.Image.new_from_file(photo_path).jpegsave(directory / "photo.jpg", Q=JPEG_QUALITY)
         return compile_pdf(CARD_SOURCE, {"card": json.dumps(card)}, directory)

@@ -41,7 +41,7 @@ class FileUrlBuilder(MediaUrlBuilder):
 @dataclass(frozen=True)
 class MemorialSnapshot:
     memorial: MemorialDetail
-    # Every item that has an original, including those that are still being processed.
+    # Includes the uploading and failed items, which have an original but no renditions.
     media_items: list[MediaItem]
     # The URL of the export's top directory, as seen from the page.
     root_url: str
@@ -77,6 +77,6 @@ async def load_snapshot(
         urls = FileUrlBuilder(query_string="", root_url=root_url)
         return MemorialSnapshot(
             await load_whole_memorial(session, context.settings, memorial, urls),
-            await load_media_items(session, memorial_id, MediaItem.status != MediaStatus.FAILED),
+            await load_media_items(session, memorial_id),
             root_url,
         )
