@@ -74,7 +74,7 @@ async def test_mail_names_the_day(
         ("Asia/Calcutta", "+05:30"),
     ],
 )
-async def test_mail_leaves_at_eight_in_the_recipients_time_zone(
+async def test_mail_is_sent_at_eight_in_the_recipients_time_zone(
     public_memorial, save_reminder, send_reminders, time_zone, utc_offset
 ):
     await save_reminder(public_memorial, timeZone=time_zone)
@@ -92,6 +92,23 @@ async def test_mail_is_sent_until_the_evening_after_an_outage(
     await save_reminder(public_memorial)
 
     assert len(await send_reminders(f"2031-03-14T{local_time}Z")) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("retry_time", "expected_count"), [("2031-03-14T23:59+13:00", 1), ("2031-03-15T00:00+13:00", 0)]
+)
+async def test_mail_is_retried_only_on_its_day_after_an_smtp_outage(
+    public_memorial, save_reminder, send_reminders, inbox, run_due_jobs, retry_time, expected_count
+):
+    await save_reminder(public_memorial, timeZone="Pacific/Auckland")
+    inbox.is_available = False
+    await send_reminders("2031-03-14T08:00+13:00")
+    inbox.is_available = True
+
+    with time_machine.travel(datetime.fromisoformat(retry_time)):
+        await run_due_jobs()
+
+    assert len(inbox.mails) == expected_count
 
 
 async def test_mail_is_sent_once_a_year(public_memorial, save_reminder, send_reminders):

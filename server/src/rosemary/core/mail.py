@@ -1,6 +1,7 @@
 """Builds mail as plain text plus HTML and sends it over SMTP."""
 
 import logging
+from datetime import datetime
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formatdate, make_msgid, parseaddr
@@ -10,6 +11,7 @@ import aiosmtplib
 from pydantic import BaseModel
 
 from rosemary.core.context import AppContext
+from rosemary.core.database import get_current_time
 from rosemary.core.schemas import SingleLineText
 from rosemary.core.settings import Settings
 from rosemary.core.templating import create_template_environment
@@ -39,6 +41,8 @@ class Mail(BaseModel):
     link: MailLink | None = None
     footnote: str | None = None
     unsubscribe_url: str | None = None
+    # From this time on the text is untrue, so the mail is dropped instead of retried.
+    expires_at: datetime | None = None
 
 
 def build_message(settings: Settings, mail: Mail) -> EmailMessage:
@@ -60,6 +64,9 @@ def build_message(settings: Settings, mail: Mail) -> EmailMessage:
 
 
 async def send_mail(context: AppContext, mail: Mail) -> None:
+    if mail.expires_at and mail.expires_at <= get_current_time():
+        logger.warning("Dropped a mail that expired before it could be sent")
+        return
     settings = context.settings
     try:
         await aiosmtplib.send(

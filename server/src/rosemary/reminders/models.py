@@ -13,7 +13,7 @@ TOKEN_BYTE_COUNT = 16
 
 
 class Reminder(Base):
-    """The days of one memorial about which one user wants mail."""
+    """The days of one memorial for which one user has enabled reminder mail."""
 
     __tablename__ = "reminders"
 

@@ -2,7 +2,7 @@
 
 import calendar
 from collections import defaultdict
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, func, or_, select
@@ -23,7 +23,7 @@ from rosemary.memorials.models import Memorial
 from rosemary.reminders.mail import build_reminder_mail, describe_day
 from rosemary.reminders.models import Reminder
 
-# Mail leaves in the first of these local hours. The others make up for an outage.
+# Mail is sent in the first of these local hours, or after an outage in a later one.
 SENDING_HOURS = range(8, 21)
 
 
@@ -71,7 +71,10 @@ async def enqueue_due_reminders(
         except (MemorialPrivateError, MemorialRemovedError):
             continue
         description = describe_day(memorial.full_name, is_birthday, is_anniversary)
-        enqueue_mail(session, build_reminder_mail(settings, reminder, memorial, email, description))
+        mail = build_reminder_mail(settings, reminder, memorial, email, description)
+        tomorrow = today + timedelta(days=1)
+        mail.expires_at = datetime.combine(tomorrow, time.min, ZoneInfo(reminder.time_zone))
+        enqueue_mail(session, mail)
 
 
 @register_periodic_job(timedelta(minutes=15))
