@@ -53,6 +53,14 @@ async def test_repeated_edit_does_not_conflict(patch_memorial):
     assert response.status_code == 200
 
 
+async def test_repeated_edit_of_a_truncated_date_does_not_conflict(patch_memorial):
+    edit = {"birthDate": "1939-03-14", "birthDatePrecision": "year"}
+    previous = {"birthDate": "1938-03-14", "birthDatePrecision": "day"}
+    await patch_memorial(**edit, previous=previous)
+
+    assert (await patch_memorial(**edit, previous=previous)).status_code == 200
+
+
 async def test_viewer_cannot_edit(patch_memorial, private_memorial, create_member):
     viewer = await create_member(private_memorial)
 

@@ -1,10 +1,12 @@
 """Field-level optimistic concurrency for PATCH requests."""
 
+from datetime import date
 from typing import Any
 
 from pydantic import BaseModel
 from pydantic.alias_generators import to_camel
 
+from rosemary.memorials.dates import truncate_date
 from rosemary.memorials.errors import EditConflictError
 
 
@@ -14,6 +16,11 @@ def collect_changes(row: object, update: BaseModel, previous: BaseModel | None) 
     Raise `EditConflictError` if the stored value of one of them is not its value in `previous`.
     """
     values = update.model_dump(exclude_none=True, exclude={"previous"}, by_alias=False)
+    for name, value in values.items():
+        # Each date is stored truncated to the precision in its `<name>_precision` column.
+        if isinstance(value, date):
+            precision = values.get(f"{name}_precision", getattr(row, f"{name}_precision"))
+            values[name] = truncate_date(value, precision)
     changes = {name: value for name, value in values.items() if getattr(row, name) != value}
     conflicting_fields = [
         to_camel(name)
