@@ -47,6 +47,8 @@ async def test_required_fields_depend_on_country(user, post_address, country, ex
         ("US", "02134", "02134"),
         ("CA", "h3z-2y7", "H3Z 2Y7"),
         ("NL", "1234ab", "1234 AB"),
+        ("NL", "NL-1234 AB", "1234 AB"),
+        ("IE", "d6wf209", "D6W F209"),
         ("PL", "00950", "00-950"),
         ("DE", "D-53225", "53225"),
         ("LV", "1073", "LV-1073"),
@@ -59,6 +61,13 @@ async def test_postcode_is_normalized(
     response = await post_address(user, country=country, region="North", postcode=typed_postcode)
 
     assert response.json()["postcode"] == expected_postcode
+
+
+@pytest.mark.parametrize(("country", "text"), [("IE", "Dublin 2"), ("IE", "Sligo"), ("BM", "none")])
+async def test_word_is_not_stored_as_a_postcode(user, post_address, country, text):
+    response = await post_address(user, country=country, postcode=text)
+
+    assert response.json()["fieldErrors"] == {"postcode": "invalid_value"}
 
 
 def test_every_example_postcode_is_accepted_without_separators():

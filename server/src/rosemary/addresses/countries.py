@@ -15,6 +15,11 @@ from rosemary.core.errors import ValidationFailedError
 
 NON_ALPHANUMERIC = re.compile("[^0-9A-Z]")
 POSTCODE_SEPARATORS = " -"
+# The metadata's patterns for these match words: "Dublin 2" would be stored as "DUB LIN2".
+POSTCODE_PATTERN_BY_COUNTRY = {
+    "BM": re.compile(r"[A-Z]{2} ?(\d\d|[A-Z]X)"),
+    "IE": re.compile(r"([A-Z]\d\d|D6W) ?[\dA-Z]{4}"),
+}
 POSTCODE_LABEL_BY_TYPE = {"zip": "ZIP code", "eircode": "Eircode", "pin": "PIN code"}
 REGION_LABEL_BY_TYPE = {"do_si": "Province or city"}
 METADATA_FIELD_BY_NAME = {"city": "city", "region": "country_area", "postcode": "postal_code"}
@@ -66,8 +71,9 @@ def generate_postcode_candidates(text: str, rules: ValidationRules) -> Iterator[
     compact = NON_ALPHANUMERIC.sub("", anyascii(alphanumerics).upper())
     examples = "".join(rules.postal_code_examples)
     separators = [separator for separator in POSTCODE_SEPARATORS if separator in examples]
-    without_prefix = re.sub(r"^[A-Z]{1,3}(?=\d+$)", "", compact)
-    for stem in (compact, without_prefix, rules.country_code + compact):
+    without_prefix = re.sub(rf"^[A-Z]{{1,3}}(?=\d+$)|^{rules.country_code}", "", compact)
+    with_prefix = rules.country_code + compact if compact.isdigit() else compact
+    for stem in (compact, without_prefix, with_prefix):
         for separator in separators:
             yield from (stem[:index] + separator + stem[index:] for index in range(1, len(stem)))
         yield stem
@@ -77,7 +83,7 @@ def normalize_postcode(text: str, rules: ValidationRules) -> str | None:
     """Return `text` in the country's usual notation, or None if it is no postcode there."""
     if not text or not rules.postal_code_matchers:
         return text
-    pattern = rules.postal_code_matchers[0]
+    pattern = POSTCODE_PATTERN_BY_COUNTRY.get(rules.country_code, rules.postal_code_matchers[0])
     return next(filter(pattern.fullmatch, generate_postcode_candidates(text, rules)), None)
 
 
