@@ -53,6 +53,8 @@ import pytest
         ("шукин", "Иван Щукин"),
         ("mueller", "Hans Müller"),
         ("Ada Quill’s", "Ada Quill"),
+        ("jrr hale", "J.R.R. Hale"),
+        ("T.J. Hale", "TJ Hale"),
         ("Mrs Quill", "Ada Quill"),
         ("Dr. John Hale Jr.", "John Hale"),
         ("Ada M. Quill", "Ada Quill"),

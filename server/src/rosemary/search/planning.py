@@ -24,6 +24,7 @@ MAX_COUNTED_ROWS = 1000
 SELECTIVE_PREFIX_LENGTH = 4
 MAX_CHARACTER = "\U0010ffff"
 MIN_UUID = UUID(int=0)
+INITIALS_TOKEN = re.compile("[a-z]{2,3}")
 # Titles, suffixes and years, which people type beside a name that is stored without them.
 OPTIONAL_TOKEN = re.compile(
     r"mrs?|ms|miss|dr|prof|rev|fr|sir|dame|capt|sgt|jr|sr|aunt|auntie|uncle|grand[mp]a|\d+"
@@ -94,6 +95,14 @@ def select_essential_terms(terms: list[Term]) -> list[Term]:
     return name_terms if len(name_terms) < len(terms) else []
 
 
+def split_initials(terms: list[Term]) -> list[Term]:
+    """Read the first of several `terms` as initials, if it is short: "jrr" as "J. R. R."."""
+    token = terms[0].words[0]
+    if len(terms) == 1 or not INITIALS_TOKEN.fullmatch(token):
+        return []
+    return [*(Term([letter]) for letter in token), *terms[1:]]
+
+
 def build_tiers(row_counts: dict[str, int], similar_words: set[str]) -> list[Tier]:
     """Return the tiers, best first. The keys of `row_counts` are the query's tokens."""
     exact_terms = [Term([token], False, row_count) for token, row_count in row_counts.items()]
@@ -111,6 +120,7 @@ def build_tiers(row_counts: dict[str, int], similar_words: set[str]) -> list[Tie
         *(replace_terms(index, 2, [word]) for index, word in enumerate(joined_tokens)),
         *(replace_terms(index, 1, words) for index, words in enumerate(corrections)),
         Tier(select_essential_terms(prefix_terms)),
+        Tier(split_initials(prefix_terms)),
     ]
 
 
