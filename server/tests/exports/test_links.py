@@ -3,7 +3,7 @@ from datetime import datetime
 import pytest
 import time_machine
 
-from rosemary.exports.links import format_size
+from rosemary.exports.mail import format_size
 
 
 @pytest.fixture

@@ -1,6 +1,5 @@
 """Staff accounts and their session tokens. They are separate from the app's users."""
 
-import hashlib
 import secrets
 from datetime import timedelta
 
@@ -12,6 +11,7 @@ from rosemary.accounts.schemas import LoginRequest
 from rosemary.backoffice.audit_log import record_action
 from rosemary.backoffice.models import StaffAccount, StaffAction, StaffToken
 from rosemary.core.database import get_current_time
+from rosemary.core.signing import hash_text
 
 TOKEN_LIFETIME = timedelta(hours=12)
 ENABLED_ACCOUNT_QUERY = select(StaffAccount).where(StaffAccount.disabled_at.is_(None))
@@ -38,10 +38,6 @@ def disable_account(session: AsyncSession, account: StaffAccount) -> None:
     record_action(session, account, StaffAction.DISABLE_ACCOUNT)
 
 
-def hash_token(token: str) -> str:
-    return hashlib.sha256(token.encode()).hexdigest()
-
-
 async def issue_token(session: AsyncSession, request: LoginRequest) -> str | None:
     """Return a new session token, or None if the credentials in `request` are wrong."""
     account = await session.scalar(ENABLED_ACCOUNT_QUERY.filter_by(email=request.email))
@@ -54,7 +50,7 @@ async def issue_token(session: AsyncSession, request: LoginRequest) -> str | Non
     token = secrets.token_urlsafe()
     session.add(
         StaffToken(
-            token_hash=hash_token(token), staff_id=account.id, expires_at=now + TOKEN_LIFETIME
+            token_hash=hash_text(token), staff_id=account.id, expires_at=now + TOKEN_LIFETIME
         )
     )
     record_action(session, account, StaffAction.SIGN_IN)
@@ -64,12 +60,12 @@ async def issue_token(session: AsyncSession, request: LoginRequest) -> str | Non
 async def find_account_by_token(session: AsyncSession, token: str) -> StaffAccount | None:
     accounts = await session.scalars(
         ENABLED_ACCOUNT_QUERY.join(StaffToken).where(
-            StaffToken.token_hash == hash_token(token), StaffToken.expires_at > get_current_time()
+            StaffToken.token_hash == hash_text(token), StaffToken.expires_at > get_current_time()
         )
     )
     return accounts.one_or_none()
 
 
 async def revoke_token(session: AsyncSession, account: StaffAccount, token: str) -> None:
-    await session.execute(delete(StaffToken).filter_by(token_hash=hash_token(token)))
+    await session.execute(delete(StaffToken).filter_by(token_hash=hash_text(token)))
     record_action(session, account, StaffAction.SIGN_OUT)

@@ -14,7 +14,7 @@ from rosemary.core.context import Context
 from rosemary.core.errors import ValidationFailedError
 from rosemary.core.pages import PAGE_HEADERS
 from rosemary.core.transactions import DatabaseSession
-from rosemary.orders import fulfilment
+from rosemary.orders import fulfilment, production_files
 from rosemary.orders.errors import OrderStatusConflictError
 from rosemary.orders.models import Order, OrderStatus
 from rosemary.orders.queries import find_order, get_order, lock_order
@@ -44,8 +44,8 @@ async def render_order(
         status_code,
         order=order,
         next_statuses=fulfilment.get_next_statuses(order),
-        has_production_files=await fulfilment.has_production_files(session, order),
-        is_production_blocked=await fulfilment.is_production_blocked(session, order),
+        has_production_files=await production_files.has_production_files(session, order),
+        is_production_blocked=await production_files.is_production_blocked(session, order),
         max_tracking_number_length=fulfilment.MAX_TRACKING_NUMBER_LENGTH,
         **values,
     )
@@ -65,7 +65,7 @@ async def show_order_queue(
     return await renderer.render_page(
         "orders.html",
         orders=await fulfilment.list_orders_by_status(
-            session, status, offset=pagination.offset, limit=pagination.limit
+            session, status, pagination.offset, pagination.limit
         ),
         count_by_status=await fulfilment.count_orders_by_status(session),
         selected_status=status,
@@ -153,7 +153,7 @@ async def submit_refund_retry(
 async def download_production_file(
     order_id: UUID, item_id: UUID, account: CurrentStaff, session: DatabaseSession
 ) -> Response:
-    file = await fulfilment.get_production_file(session, order_id, item_id)
+    file = await production_files.get_production_file(session, order_id, item_id)
     order = await session.get_one(Order, order_id)
     record_action(session, account, StaffAction.DOWNLOAD_PRODUCTION_FILE, order)
     disposition = {"Content-Disposition": f'attachment; filename="{file.file_name}"'}

@@ -1,6 +1,5 @@
 """Mails an owner about pending comments, at most once per `MAIL_INTERVAL`."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -10,17 +9,15 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.models import User
+from rosemary.comments.mail import build_moderation_mail
 from rosemary.comments.models import Comment, CommentStatus, ModerationMailSchedule
 from rosemary.comments.queries import AUTHOR_IS_OPEN
 from rosemary.core.context import AppContext
 from rosemary.core.database import get_current_time
 from rosemary.core.jobs import JobDefinition, enqueue_job, register_job
-from rosemary.core.mail import Mail, MailLink
-from rosemary.core.settings import Settings
 from rosemary.core.tasks import enqueue_mail
 from rosemary.core.transactions import open_transaction
 from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial
-from rosemary.memorials.slugs import build_memorial_link
 
 MAIL_INTERVAL = timedelta(hours=1)
 
@@ -34,34 +31,6 @@ def get_throttle_end(last_sent_at: datetime | None) -> datetime | None:
     if last_sent_at is None or last_sent_at + MAIL_INTERVAL <= get_current_time():
         return None
     return last_sent_at + MAIL_INTERVAL
-
-
-def format_comment_count(count: int) -> str:
-    return "1 tribute" if count == 1 else f"{count:,} tributes"
-
-
-def build_moderation_mail(
-    settings: Settings, recipient: str, pending_counts: Sequence[tuple[Memorial, int]]
-) -> Mail:
-    total_count = sum(count for _memorial, count in pending_counts)
-    heading = "A tribute is waiting" if total_count == 1 else "Tributes are waiting"
-    first_memorial = pending_counts[0][0]
-    return Mail(
-        recipient=recipient,
-        subject=f"{heading} for you",
-        heading=heading,
-        paragraphs=[
-            "\n".join(
-                f"You have {format_comment_count(count)} to read for {memorial.full_name}."
-                for memorial, count in pending_counts
-            ),
-            "Nothing appears until it is approved, so there is no hurry.",
-        ],
-        link=MailLink(
-            label="Open Rosemary", url=build_memorial_link(settings, first_memorial.qr_slug)
-        ),
-        footnote="On your phone, open the memorial and choose Moderation from its menu.",
-    )
 
 
 async def send_moderation_mail(context: AppContext, payload: ModerationMailPayload) -> None:

@@ -1,5 +1,6 @@
-"""HMAC signatures under `SECRET_KEY`."""
+"""HMAC signatures under `SECRET_KEY`, and unkeyed hashes."""
 
+import hashlib
 import hmac
 
 from rosemary.core.settings import Settings
@@ -17,3 +18,8 @@ def create_signature(settings: Settings, purpose: str, *values: object) -> str:
 def verify_signature(settings: Settings, signature: str, purpose: str, *values: object) -> bool:
     expected_signature = create_signature(settings, purpose, *values)
     return hmac.compare_digest(signature.encode(), expected_signature.encode())
+
+
+def hash_text(text: str) -> str:
+    """Return the SHA-256 of `text` in UTF-8, as hexadecimal digits."""
+    return hashlib.sha256(text.encode()).hexdigest()

@@ -16,6 +16,7 @@ from rosemary.core.tasks import enqueue_mail
 from rosemary.core.transactions import open_transaction
 from rosemary.exports import card_routes, links
 from rosemary.exports.archive import load_archive
+from rosemary.exports.mail import build_link_mail
 from rosemary.exports.schemas import DownloadLinkResponse, ExportLinkCreate, ExportSizeResponse
 from rosemary.memorials.access import Permission, lock_memorial
 
@@ -56,7 +57,7 @@ async def create_export_link(
         memorial = await lock_memorial(session, memorial_id, user.id, Permission.MANAGE)
         link = links.create_link(session, memorial, archive)
         if body.send_mail:
-            mail = links.build_link_mail(context.settings, memorial, user, link, archive.byte_count)
+            mail = build_link_mail(context.settings, memorial, user, link, archive.byte_count)
             enqueue_mail(session, mail)
     return link
 

@@ -1,23 +1,20 @@
-"""The operations of fulfilment staff."""
+"""The order queues of fulfilment staff, and the changes that staff make to an order."""
 
-from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter, ValidationError
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import undefer
 
-from rosemary.core.errors import NotFoundError, ValidationFailedError
+from rosemary.core.errors import ValidationFailedError
 from rosemary.core.schemas import SingleLineText
 from rosemary.core.settings import Settings
 from rosemary.orders.cancellation import can_buyer_view_memorials, cancel_and_refund_order
 from rosemary.orders.errors import OrderStatusConflictError
 from rosemary.orders.mail import enqueue_shipping_mail, enqueue_tracking_correction_mail
-from rosemary.orders.models import CancellationReason, Order, OrderItem, OrderStatus
-from rosemary.orders.placement import hash_production_file
-from rosemary.orders.queries import ORDER_QUERY, get_order, lock_order
+from rosemary.orders.models import CancellationReason, Order, OrderStatus
+from rosemary.orders.queries import ORDER_QUERY, lock_order
 from rosemary.orders.refunds import enqueue_refund
 from rosemary.orders.status import change_status, notify_order_changed
 from rosemary.payments.interface import RefundStatus
@@ -31,15 +28,6 @@ NEXT_STATUSES = {
     OrderStatus.IN_PRODUCTION: (OrderStatus.SHIPPED, OrderStatus.CANCELLED),
     OrderStatus.SHIPPED: (OrderStatus.DELIVERED,),
 }
-# Before `in_production` the buyer can still cancel and the memorial has not been rechecked.
-PRODUCTION_FILE_STATUSES = (OrderStatus.IN_PRODUCTION, OrderStatus.SHIPPED, OrderStatus.DELIVERED)
-
-
-@dataclass(frozen=True)
-class ProductionFile:
-    file_name: str
-    svg: str
-    sha256: str
 
 
 async def count_orders_by_status(session: AsyncSession) -> dict[OrderStatus, int]:
@@ -48,7 +36,7 @@ async def count_orders_by_status(session: AsyncSession) -> dict[OrderStatus, int
 
 
 async def list_orders_by_status(
-    session: AsyncSession, status: OrderStatus, *, offset: int = 0, limit: int = 50
+    session: AsyncSession, status: OrderStatus, offset: int, limit: int
 ) -> list[Order]:
     """List orders that await staff oldest first, and all others newest first."""
     sort_key = Order.number.asc() if status in NEXT_STATUSES else Order.number.desc()
@@ -129,39 +117,3 @@ async def retry_refund(session: AsyncSession, order_id: UUID) -> Order:
         raise OrderStatusConflictError(f"Order {order_id} has no failed refund.")
     enqueue_refund(session, order)
     return order
-
-
-async def is_production_blocked(session: AsyncSession, order: Order) -> bool:
-    """Whether the buyer lost access to a memorial of `order` after production started."""
-    is_in_production = order.status is OrderStatus.IN_PRODUCTION
-    return is_in_production and not await can_buyer_view_memorials(session, order)
-
-
-async def has_production_files(session: AsyncSession, order: Order) -> bool:
-    return (
-        order.status in PRODUCTION_FILE_STATUSES
-        and order.address_snapshot is not None
-        and await can_buyer_view_memorials(session, order)
-    )
-
-
-async def get_production_file(
-    session: AsyncSession, order_id: UUID, item_id: UUID
-) -> ProductionFile:
-    order = await get_order(session, order_id)
-    if not await has_production_files(session, order):
-        raise OrderStatusConflictError(
-            f"Order {order_id} is anonymized, has an unavailable memorial, or its status "
-            f"{order.status} releases no file."
-        )
-    item = await session.scalar(
-        select(OrderItem)
-        .where(OrderItem.id == item_id, OrderItem.order_id == order_id)
-        .options(undefer(OrderItem.production_svg))
-    )
-    if item is None:
-        raise NotFoundError(f"Order {order_id} has no item {item_id}.")
-    if hash_production_file(item.production_svg) != item.production_sha256:
-        raise OrderStatusConflictError(f"The file of order item {item_id} fails its SHA-256 check.")
-    file_name = f"{order.number}-{item.sort_order + 1}-{item.product_id}-x{item.quantity}.svg"
-    return ProductionFile(file_name, item.production_svg, item.production_sha256)

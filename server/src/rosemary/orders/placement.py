@@ -1,7 +1,6 @@
 """Creates an unpaid order from a cart. The caller holds the cart lock."""
 
 import asyncio
-import hashlib
 from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
@@ -15,6 +14,7 @@ from rosemary.cart.models import CartItem
 from rosemary.core.errors import ApiError
 from rosemary.core.rate_limits import RateLimit, count_attempt
 from rosemary.core.settings import Settings
+from rosemary.core.signing import hash_text
 from rosemary.memorials.access import Permission, require_permission
 from rosemary.orders.cancellation import can_buyer_view_memorials
 from rosemary.orders.errors import CartChangedError, CartEmptyError
@@ -27,10 +27,6 @@ from rosemary.plaques.errors import ProductUnavailableError
 from rosemary.plaques.shipping import get_shipping_cents
 
 NEW_ORDERS_PER_USER = RateLimit("new_orders", 30, timedelta(hours=1))
-
-
-def hash_production_file(svg: str) -> str:
-    return hashlib.sha256(svg.encode()).hexdigest()
 
 
 def build_checkout_items(items: Iterable[CartItem | OrderItem]) -> list[CheckoutItem]:
@@ -92,7 +88,7 @@ def build_order_item(line: CartLine, engraving: Engraving, sort_order: int) -> O
         unit_price_cents=line.product.price_cents,
         proof_svg=engraving.proof_svg,
         production_svg=engraving.production_svg,
-        production_sha256=hash_production_file(engraving.production_svg),
+        production_sha256=hash_text(engraving.production_svg),
     )
 
 
