@@ -7,8 +7,14 @@ import shlex
 import shutil
 from contextlib import contextmanager
 
+from sqlalchemy import text
+
 TIMEOUT_SECONDS = 180
 POLL_INTERVAL_SECONDS = 0.2
+# The process id of a PostgreSQL backend that waits for a lock of the querying session.
+BLOCKED_BACKEND_QUERY = text(
+    "SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 async def wait_until(get_result):

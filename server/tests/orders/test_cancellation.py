@@ -3,7 +3,6 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
 
 from dev.fake_payments.store import Switches
 from rosemary.core.database import get_current_time
@@ -12,16 +11,12 @@ from rosemary.orders import fulfilment
 from rosemary.orders.cancellation import cancel_order_as_buyer
 from rosemary.orders.errors import OrderStatusConflictError
 from rosemary.orders.models import OrderStatus
-
-BLOCKED_TRANSACTION_QUERY = text(
-    "SELECT count(*) FROM pg_locks "
-    "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
+from tests.synchronization import BLOCKED_BACKEND_QUERY
 
 
 async def wait_until_blocked(session, task):
     """Return when `task` waits for a lock that `session` holds."""
-    while not await session.scalar(BLOCKED_TRANSACTION_QUERY):
+    while not await session.scalar(BLOCKED_BACKEND_QUERY):
         assert not task.done()
 
 

@@ -24,6 +24,8 @@ from rosemary.core.engine import create_database_engine
 from rosemary.core.models import Job
 from rosemary.core.storage import get_staging_root
 from rosemary.core.tasks import redispatch_due_jobs
+from rosemary.exports.snapshot import RENDITIONS_BY_KIND
+from rosemary.media.paths import get_original_path, get_rendition_path
 from rosemary.media.tasks import delete_abandoned_uploads
 from rosemary.operations import stored_media
 from tests.servers import PostgresCluster, RedisServer
@@ -56,6 +58,25 @@ class Deployment:
 
     def kill_worker(self):
         self.worker_stack.close()
+
+
+async def clean_staging_root(context):
+    """Run the hourly cleanup as if every staging directory had reached its maximum age."""
+    for path in get_staging_root(context.settings).rglob("*"):
+        os.utime(path, (0, 0))
+    await delete_abandoned_uploads(context)
+
+
+def list_files(settings):
+    return {path for path in settings.media_directory.rglob("*") if path.is_file()}
+
+
+def list_expected_files(settings, items):
+    return {get_original_path(settings, item) for item in items} | {
+        get_rendition_path(settings, item, rendition)
+        for item in items
+        for rendition in RENDITIONS_BY_KIND[item.kind]
+    }
 
 
 @pytest.fixture(scope="module")
@@ -132,17 +153,19 @@ def retry_jobs(context, execute_statement, wait_for_jobs):
 
 
 @pytest.fixture
-def list_storage_defects(context):
-    """Return a function that lists damaged items and the files that the hourly cleanup leaves."""
+def assert_uploads_are_intact(context, client, owner, public_memorial, wait_for_jobs):
+    """Return a function that proves no upload was lost or duplicated, and no file is orphaned."""
 
-    async def list_storage_defects():
-        staging_root = get_staging_root(context.settings)
-        for path in staging_root.rglob("*"):
-            os.utime(path, (0, 0))
-        await delete_abandoned_uploads(context)
-        items = stored_media.iterate_items(context)
-        defects = [await stored_media.verify_item(context, item) async for item in items]
-        orphan_directories = await stored_media.list_orphan_directories(context)
-        return [*filter(None, defects), *orphan_directories, *staging_root.glob("*")]
+    async def assert_uploads_are_intact(*acknowledged_responses):
+        await wait_for_jobs()
+        await clean_staging_root(context)
+        path = f"/memorials/{public_memorial.id}/media/all"
+        listed_items = (await client.get(path, headers=owner.headers)).json()["items"]
+        assert [(item["id"], item["status"]) for item in listed_items] == [
+            (response.json()["id"], "ready") for response in acknowledged_responses
+        ]
+        items = [item async for item in stored_media.iterate_items(context)]
+        assert not any([await stored_media.verify_item(context, item) for item in items])
+        assert list_files(context.settings) == list_expected_files(context.settings, items)
 
-    return list_storage_defects
+    return assert_uploads_are_intact
