@@ -32,7 +32,7 @@ def run_script(production_environment, tmp_path):
             **variables,
         }
         process = await asyncio.create_subprocess_exec("sh", "-ec", script, env=environment)
-        assert await process.wait() == 0
+        return await process.wait()
 
     return run_script
 
@@ -81,18 +81,31 @@ async def test_backup_during_uploads_and_purges_restores_every_item_of_the_dump(
         (await client.delete(f"/media/{deleted_item.id}", headers=owner.headers)).raise_for_status()
         await purge_expired_deletions(context)
         await run_due_jobs()
-    await backup
-    await run_script(
+    backup_status = await backup
+    restore_status = await run_script(
         RESTORE_SCRIPT,
         DATABASE_URL=empty_settings.database_url.get_secret_value(),
         MEDIA_DIRECTORY=empty_settings.media_directory,
     )
 
+    assert (backup_status, restore_status) == (0, 0)
     restored_names = {path.name for path in empty_settings.media_directory.glob("memorials/*/*")}
     storage_ids = (deleted_item.storage_id, purged_item.storage_id, pending_item["storageId"])
     assert restored_names == set(map(str, storage_ids))
     media_ids = (deleted_item.id, pending_item["id"])
     assert await list_photo_statuses(empty_settings, media_ids) == [200, 200]
+
+
+async def test_backup_of_an_unmounted_media_directory_fails_and_keeps_the_earlier_copy(
+    public_memorial, create_media_item, run_script, tmp_path
+):
+    await create_media_item(public_memorial)
+    await run_script(BACKUP_SCRIPT)
+
+    exit_status = await run_script(BACKUP_SCRIPT, MEDIA_DIRECTORY=tmp_path / "unmounted")
+
+    assert exit_status != 0
+    assert len(list(tmp_path.glob("backup/memorials/*/*/original.jpg"))) == 1
 
 
 async def test_suspended_deletion_runs_after_the_backup(
