@@ -28,6 +28,18 @@ def test_malformed_server_url_is_refused(name):
         ProductionSettings(**VALID_VALUES | {name: "localhost"})
 
 
+def test_unsupported_database_url_parameter_is_named():
+    database_url = "postgresql://localhost/rosemary?sslmode=require"
+
+    with pytest.raises(ValidationError, match=r"sslmode.*PGSSLMODE"):
+        ProductionSettings(**VALID_VALUES | {"database_url": database_url})
+
+
+def test_production_refuses_relative_media_directory():
+    with pytest.raises(ValidationError, match="MEDIA_DIRECTORY must be an absolute path"):
+        ProductionSettings(**VALID_VALUES | {"media_directory": "media"})
+
+
 def test_deployment_manual_lists_every_setting():
     manual = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text()
 

@@ -10,6 +10,8 @@ from sqlalchemy.exc import ArgumentError
 
 from rosemary.core.schemas import EmailAddress
 
+# The query parameters that both asyncpg and pg_dump accept.
+DATABASE_URL_PARAMETERS = {"host", "port", "user", "password", "passfile", "target_session_attrs"}
 MIN_SECRET_DISTINCT_CHARACTERS = 12
 PLACEHOLDER_SECRET_WORDS = ("change", "example", "placeholder", "secret", "insecure")
 
@@ -56,9 +58,14 @@ class Settings(BaseSettings):
     @classmethod
     def validate_database_url(cls, database_url: SecretStr) -> SecretStr:
         try:
-            make_url(database_url.get_secret_value())
+            url = make_url(database_url.get_secret_value())
         except ArgumentError as error:
             raise ValueError("DATABASE_URL must be postgresql://USER:PASSWORD@HOST/NAME") from error
+        if names := sorted(url.query.keys() - DATABASE_URL_PARAMETERS):
+            raise ValueError(
+                f"DATABASE_URL has unsupported parameters {names}; for TLS, set the variables "
+                "PGSSLMODE and PGSSLROOTCERT"
+            )
         return database_url
 
     @field_validator("redis_url")
@@ -77,6 +84,13 @@ class ProductionSettings(Settings):
         if not app_origin.startswith("https://"):
             raise ValueError(f"APP_ORIGIN must use HTTPS, got {app_origin!r}")
         return app_origin
+
+    @field_validator("media_directory")
+    @classmethod
+    def require_absolute_path(cls, media_directory: Path) -> Path:
+        if not media_directory.is_absolute():
+            raise ValueError(f"MEDIA_DIRECTORY must be an absolute path, got {media_directory}")
+        return media_directory
 
     @field_validator("secret_key")
     @classmethod

@@ -3,8 +3,6 @@ from collections.abc import Awaitable, Callable
 from uuid import UUID
 
 import click
-from alembic.command import upgrade
-from alembic.config import Config
 from sqlalchemy import ColumnElement
 
 from rosemary.core import storage
@@ -15,6 +13,7 @@ from rosemary.core.settings import ProductionSettings
 from rosemary.media.models import MediaItem, MediaStatus
 from rosemary.media.paths import get_item_directory
 from rosemary.operations import stored_media
+from rosemary.operations.schema import upgrade_schema
 
 commands = click.Group()
 
@@ -43,10 +42,7 @@ def apply_to_items(
 @commands.command("migrate")
 def migrate_database() -> None:
     """Create or upgrade the database schema."""
-    database_url = ProductionSettings().database_url.get_secret_value()
-    config = Config(attributes={"database_url": database_url})
-    config.set_main_option("script_location", "rosemary:migrations")
-    upgrade(config, "head")
+    upgrade_schema(ProductionSettings())
     click.echo("The database schema is up to date.")
 
 

@@ -13,6 +13,7 @@ from rosemary.core.database import get_current_time
 from rosemary.core.errors import ServiceUnavailableError
 from rosemary.core.models import Job
 from rosemary.core.transactions import open_autocommit_session
+from rosemary.operations.schema import is_schema_current
 
 router = APIRouter(include_in_schema=False)
 
@@ -42,9 +43,13 @@ async def get_health() -> dict[str, str]:
 
 @router.get("/ready")
 async def get_readiness(context: Context) -> dict[str, str]:
-    """Fail without PostgreSQL or the media directory. Requests succeed without Redis or workers."""
+    """Fail only if requests would fail. They succeed without Redis or workers."""
     if not await asyncio.to_thread(os.access, context.settings.media_directory, os.W_OK):
         raise ServiceUnavailableError("MEDIA_DIRECTORY is missing or not writable.")
+    if not await is_schema_current(context):
+        raise ServiceUnavailableError(
+            "The database revision is not that of this release; run `rosemary migrate`."
+        )
     return {
         "status": "ok",
         "jobs": "delayed" if await has_delayed_jobs(context) else "ok",
