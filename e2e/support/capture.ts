@@ -12,25 +12,28 @@ const PHONES = [
 ];
 const SETTLE_DELAY_MS = 300;
 
-async function saveScreenshot(page: Page, name) {
+async function saveScreenshot(page: Page, name, options = {}) {
   // A scheme or size change reaches the page at the start of a frame, which load can delay.
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
   });
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), ...options });
 }
 
-/** Saves the current screen as `<name>-<width>-<scheme>.png`, in both sizes and colour schemes. */
-export async function captureScreen(page: Page, name) {
+/**
+ * Saves the current screen as `<name>-<width>-<scheme>.png`, in both sizes and colour schemes.
+ * `fullPage` includes the part of a web page that is below the viewport.
+ */
+export async function captureScreen(page: Page, name, { fullPage = false } = {}) {
   const devTools = await page.context().newCDPSession(page);
   for (const { width, height, insets } of PHONES) {
     await page.setViewportSize({ width, height });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await saveScreenshot(page, `${name}-${width}-${colorScheme}`);
+      await saveScreenshot(page, `${name}-${width}-${colorScheme}`, { fullPage });
     }
   }
   if (process.env.LARGE_TEXT) {
@@ -77,5 +80,5 @@ export async function captureScreenWithText(page: Page, name, text) {
 export async function captureMail(page: Page, name, email, pattern) {
   await page.goto('about:blank');
   await page.setContent((await findMail(email, pattern)).html);
-  await captureScreen(page, name);
+  await captureScreen(page, name, { fullPage: true });
 }

@@ -1,10 +1,31 @@
 import type { Page } from '@playwright/test';
 
+/** Sets the `fontScale` of every mounted `useWindowDimensions`, which a browser fixes at 1. */
+function setFontScale(page: Page, scale) {
+  return page.evaluate(async (fontScale) => {
+    function updateHooks(fiber) {
+      for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+        if (hook.memoizedState?.fontScale)
+          hook.queue?.dispatch({ ...hook.memoizedState, fontScale });
+      }
+      for (let child = fiber.child; child; child = child.sibling) updateHooks(child);
+    }
+
+    // A web page or mail has no React root.
+    for (const [key, fiber] of Object.entries(document.getElementById('root') ?? {})) {
+      if (key.startsWith('__reactContainer')) updateHooks(fiber.stateNode.current);
+    }
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  }, scale);
+}
+
 /**
  * Doubles the text size as a phone's accessibility setting does, which a browser lacks, and returns
  * a function that restores it.
  */
 export async function doubleTextSize(page: Page) {
+  await setFontScale(page, 2);
   const animations = await page.evaluateHandle(() => {
     // react-native-web drops the props that limit scaling, so they are read from React's tree.
     function getScale(element) {
@@ -35,5 +56,8 @@ export async function doubleTextSize(page: Page) {
       element.animate(keyframe, { fill: 'forwards' }),
     );
   });
-  return () => animations.evaluate((items) => items.forEach((animation) => animation.cancel()));
+  return async () => {
+    await animations.evaluate((items) => items.forEach((animation) => animation.cancel()));
+    await setFontScale(page, 1);
+  };
 }
