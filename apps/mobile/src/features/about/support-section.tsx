@@ -5,14 +5,13 @@ import type { ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
 import { callApi } from '../../infrastructure/api/client';
-import { describeError } from '../../infrastructure/api/error-messages';
 import { ListCard } from '../../shared/components/card';
 import { ListRow } from '../../shared/components/list-row';
-import { Notice } from '../../shared/components/notice';
 import { SectionTitle } from '../../shared/components/section-title';
 import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
+import { ErrorNotice } from '../requests/error-notice';
 import { runAction } from '../requests/run-action';
 
 async function composeEmail(address: string): Promise<void> {
@@ -43,14 +42,7 @@ function OperatorDetails(): ReactNode {
     queryFn: () => callApi((api) => api.GET('/operator')),
   });
   if (!operator) {
-    if (!error) return <Skeleton height={70} />;
-    return (
-      <Notice
-        icon="error"
-        message={describeError(error)}
-        action={{ label: 'Retry', onPress: refetch }}
-      />
-    );
+    return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton height={70} />;
   }
   return (
     <>

@@ -2,7 +2,6 @@ import { spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeError } from '../../infrastructure/api/error-messages';
 import type { Schemas } from '../../infrastructure/api/types';
 import { Card } from '../../shared/components/card';
 import { Notice } from '../../shared/components/notice';
@@ -11,6 +10,7 @@ import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { QuotaMeter } from '../media/quota-meter';
 import { MemorialPortrait } from '../memorials/memorial-portrait';
+import { ErrorNotice } from '../requests/error-notice';
 import { useUsage } from './plan-queries';
 
 export const USAGE_CARD_HEIGHT = 138;
@@ -37,13 +37,7 @@ function UsageList(): ReactNode {
   }
   if (items) return items.map((item) => <UsageCard key={item.memorial.id} {...item} />);
   if (!error) return <Skeleton height={USAGE_CARD_HEIGHT} />;
-  return (
-    <Notice
-      icon="error"
-      message={describeError(error)}
-      action={{ label: 'Retry', onPress: refetch }}
-    />
-  );
+  return <ErrorNotice error={error} onRetry={refetch} />;
 }
 
 function UsageCard({ memorial, quota }: Schemas['MemorialUsage']): ReactNode {
@@ -66,5 +60,5 @@ function UsageCard({ memorial, quota }: Schemas['MemorialUsage']): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -3,9 +3,8 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { describeError } from '../../infrastructure/api/error-messages';
-import { Notice } from '../../shared/components/notice';
 import { useColors } from '../../shared/theme/theme';
+import { ErrorNotice } from './error-notice';
 
 /** For `onEndReached`. After a failure, only the Retry of `NextPageFooter` requests the page. */
 export function requestNextPage(query: UseInfiniteQueryResult): void {
@@ -21,12 +20,7 @@ export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }): Re
       {query.isFetchingNextPage ? (
         <ActivityIndicator aria-label="Loading more" color={colors.primary} />
       ) : (
-        <Notice
-          tone="danger"
-          icon="error"
-          message={describeError(query.error)}
-          action={{ label: 'Retry', onPress: () => query.fetchNextPage() }}
-        />
+        <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />
       )}
     </View>
   );

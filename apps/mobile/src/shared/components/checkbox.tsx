@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../theme/theme';
 import { Icon } from './icon';
-import { Text } from './text';
+import { RowText } from './row-text';
 import { Touchable } from './touchable';
 
 interface CheckboxProps {
@@ -27,14 +27,7 @@ export function Checkbox({ label, detail, isChecked, onChange }: CheckboxProps):
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <Icon name="check" size={18} color="onPrimary" />}
       </View>
-      <View style={styles.label}>
-        <Text>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowText label={label} detail={detail} />
     </Touchable>
   );
 }
@@ -57,5 +50,4 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
   },
   checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { flex: 1 },
 }));

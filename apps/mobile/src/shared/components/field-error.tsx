@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/use-announcement';
-import { Icon } from './icon';
+import { LineIcon } from './line-icon';
 import { Text } from './text';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
@@ -11,7 +11,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   if (!message) return null;
   return (
     <View style={styles.row}>
-      <Icon name="error" size={20} color="danger" />
+      <LineIcon name="error" size={20} color="danger" />
       <Text role="alert" variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>

@@ -3,12 +3,16 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowScreen } from '../hooks/use-is-narrow-screen';
 import { goBack } from '../navigation';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
 // The title has one line between the buttons.
 const MAX_BAR_TITLE_SCALE = 1.3;
+// A tab's header does not scroll, so it must leave most of the screen to the content.
+const MAX_TAB_TITLE_SCALE = 1.15;
+const MAX_TAB_OVERLINE_SCALE = 1.4;
 
 interface StackHeaderProps {
   title?: string;
@@ -52,7 +56,7 @@ export function StackHeader({
 interface PageTitleProps {
   overline: string;
   title: string;
-  description?: string;
+  description?: ReactNode;
 }
 
 export function PageTitle({ overline, title, description }: PageTitleProps): ReactNode {
@@ -71,16 +75,28 @@ export function PageTitle({ overline, title, description }: PageTitleProps): Rea
 
 /** The large title of a tab. `children` are its trailing buttons. */
 export function TabHeader({
+  overline,
+  title,
   children,
-  ...titleProps
-}: PropsWithChildren<PageTitleProps>): ReactNode {
+}: PropsWithChildren<{ overline: string; title: string }>): ReactNode {
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View style={[styles.tabHeader, { paddingTop }]}>
-      <View style={styles.tabTitle}>
-        <PageTitle {...titleProps} />
+      <Text variant="overline" color="primary" maxFontSizeMultiplier={MAX_TAB_OVERLINE_SCALE}>
+        {overline}
+      </Text>
+      <View style={styles.tabTitleRow}>
+        <Text
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAX_TAB_TITLE_SCALE}
+          style={[styles.tabTitle, isNarrowScreen && styles.narrowTabTitle]}
+        >
+          {title}
+        </Text>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -97,12 +113,13 @@ const styles = StyleSheet.create({
   barTitle: { flex: 1, paddingTop: spacing.xs },
   actions: { minWidth: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
   pageTitle: { gap: 6 },
-  tabHeader: {
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.sm,
+  tabHeader: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  tabTitleRow: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  tabTitle: { flex: 1 },
+  tabTitle: { flex: 1, paddingTop: 6 },
+  narrowTabTitle: { fontSize: 30 },
 });

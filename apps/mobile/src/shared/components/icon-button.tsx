@@ -1,15 +1,18 @@
 import { fixedColors, radii, sizes } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { usePendingAction } from '../hooks/use-pending-action';
 import { useColors } from '../theme/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Touchable, type TouchableProps } from './touchable';
 
-type IconButtonProps = TouchableProps & {
+type IconButtonProps = Omit<TouchableProps, 'onPress'> & {
   icon: IconName;
   label: string;
+  /** While a returned promise is pending, the button shows progress and ignores taps. */
+  onPress: () => unknown;
   variant?: 'tinted' | 'plain' | 'filled' | 'hero' | 'heroSelected';
 };
 
@@ -18,9 +21,11 @@ export function IconButton({
   label,
   variant = 'tinted',
   style,
+  onPress,
   ...props
 }: IconButtonProps): ReactNode {
   const colors = useColors();
+  const [handlePress, isPending] = usePendingAction(onPress);
   const variants = {
     tinted: [colors.primaryMuted, 'primary'],
     plain: ['transparent', 'text'],
@@ -30,8 +35,18 @@ export function IconButton({
   } as const;
   const [backgroundColor, iconColor] = variants[variant];
   return (
-    <Touchable aria-label={label} style={[styles.button, { backgroundColor }, style]} {...props}>
-      <Icon name={icon} size={22} color={iconColor} />
+    <Touchable
+      aria-label={label}
+      aria-busy={isPending}
+      onPress={handlePress}
+      style={[styles.button, { backgroundColor }, style]}
+      {...props}
+    >
+      {isPending ? (
+        <ActivityIndicator aria-hidden color={colors[iconColor]} />
+      ) : (
+        <Icon name={icon} size={22} color={iconColor} />
+      )}
     </Touchable>
   );
 }

@@ -9,7 +9,7 @@ import { iconSymbols, type IconName } from './icon-symbols';
 
 const WEIGHT = { ios: 'regular', android: light } as const;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

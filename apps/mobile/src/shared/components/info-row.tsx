@@ -2,9 +2,9 @@ import { spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
-import { Text } from './text';
+import { LineIcon } from './line-icon';
+import { RowText } from './row-text';
 
 interface InfoRowProps {
   icon: IconName;
@@ -16,20 +16,12 @@ interface InfoRowProps {
 export function InfoRow({ icon, label, detail }: InfoRowProps): ReactNode {
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} size={22} />
-      <View style={styles.text}>
-        <Text>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <LineIcon name={icon} size={22} />
+      <RowText label={label} detail={detail} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1 },
 });

@@ -6,10 +6,8 @@ import { usePendingAction } from '../hooks/use-pending-action';
 import { createStyleHook, useColors } from '../theme/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
-import { Text } from './text';
+import { RowText } from './row-text';
 import { Touchable } from './touchable';
-
-const CHEVRON = <Icon name="forward" size={20} color="textSecondary" />;
 
 export interface ListRowProps {
   label: string;
@@ -26,17 +24,16 @@ export function ListRow({
   detail,
   icon,
   isDestructive,
-  trailing = CHEVRON,
+  trailing,
   onPress,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [handlePress, isPending] = usePendingAction(onPress);
-  // Without a label, screen readers read the row's content, including `trailing`.
-  const hasOwnLabel = trailing === CHEVRON || trailing === null;
   return (
     <Touchable
-      aria-label={hasOwnLabel ? [label, detail].filter(Boolean).join(', ') : undefined}
+      // Without a label, screen readers read the row's content, including `trailing`.
+      aria-label={trailing ? undefined : [label, detail].filter(Boolean).join(', ')}
       aria-busy={isPending}
       onPress={handlePress}
       style={styles.row}
@@ -46,15 +43,14 @@ export function ListRow({
           <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
         </View>
       )}
-      <View style={styles.text}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
+      <View style={styles.content}>
+        <RowText label={label} detail={detail} color={isDestructive ? 'danger' : 'text'} />
+        {trailing}
       </View>
-      {isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : trailing}
+      {isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {!isPending && trailing === undefined && (
+        <Icon name="forward" size={20} color="textSecondary" />
+      )}
     </Touchable>
   );
 }
@@ -76,5 +72,11 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
   },
   destructiveCircle: { backgroundColor: colors.dangerMuted },
-  text: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
 }));

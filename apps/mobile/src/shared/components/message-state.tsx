@@ -2,6 +2,7 @@ import { spacing } from '@rosemary/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { forceLeftToRight } from '../formatting/text';
 import { useAnnouncement } from '../hooks/use-announcement';
 import { useColors } from '../theme/theme';
 import { Arch } from './arch';
@@ -42,11 +43,11 @@ export function MessageState({
       </Arch>
       <View style={styles.group}>
         <Text role="heading" variant="title" isCentered>
-          {title}
+          {forceLeftToRight(title)}
         </Text>
         {message !== undefined && (
           <Text color="textSecondary" isCentered>
-            {message}
+            {forceLeftToRight(message)}
           </Text>
         )}
       </View>

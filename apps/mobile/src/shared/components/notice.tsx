@@ -2,10 +2,11 @@ import { radii, sizes, spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { forceLeftToRight } from '../formatting/text';
 import { useColors } from '../theme/theme';
 import { Button, type ButtonProps } from './button';
-import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
+import { LineIcon } from './line-icon';
 import { Text } from './text';
 import { tones, type Tone } from './tones';
 
@@ -27,9 +28,9 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <View style={styles.row}>
-        <Icon name={icon} size={20} color={content} />
+        <LineIcon name={icon} size={20} color={content} />
         <Text variant="caption" color={content} style={styles.message}>
-          {message}
+          {forceLeftToRight(message)}
         </Text>
       </View>
       {action && (

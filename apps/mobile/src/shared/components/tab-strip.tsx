@@ -1,6 +1,6 @@
 import { sizes, spacing } from '@rosemary/tokens';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
 
 import { createStyleHook } from '../theme/theme';
 import { Text } from './text';
@@ -19,10 +19,22 @@ export function TabStrip<Key extends string>({
   onSelect,
 }: TabStripProps<Key>): ReactNode {
   const styles = useStyles();
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const overflowWidth = Math.max(0, contentWidth - useWindowDimensions().width);
+  // The first tab scrolls to the start, the last to the end, and the others in proportion.
+  const scrollOffset =
+    (overflowWidth * tabs.findIndex(({ key }) => key === selectedKey)) / (tabs.length - 1);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
   return (
     <View style={styles.strip}>
       <ScrollView
+        ref={scrollView}
         horizontal
+        onContentSizeChange={(width) => setContentWidth(width)}
         role="tablist"
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}

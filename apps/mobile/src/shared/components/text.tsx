@@ -4,8 +4,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useColors } from '../theme/theme';
 
-// At 200%, one long word in the display size is wider than a small phone.
-const MAX_DISPLAY_SCALE = 1.4;
+// At 200%, one long word of a title is wider than a small phone. Each stays larger than body text.
+const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.6,
+  heading: 1.75,
+};
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -23,7 +27,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant]}
       style={[
         textStyles[variant],
         { color: colors[color], maxWidth: '100%' },

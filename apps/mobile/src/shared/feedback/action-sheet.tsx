@@ -13,7 +13,7 @@ import { ListRow } from '../components/list-row';
 import { Text } from '../components/text';
 import { useAndroidBack } from '../hooks/use-android-back';
 import { createStyleHook } from '../theme/theme';
-import { useFeedbackStore, type ActionSheetRequest } from './feedback';
+import { runWithProgress, useFeedbackStore, type ActionSheetRequest } from './feedback';
 
 const ANIMATION = { duration: motion.standard };
 
@@ -58,7 +58,8 @@ export function ActionSheet({ title, actions }: ActionSheetRequest): ReactNode {
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
+          // `View` ignores `aria-modal`, and would be flattened away with its escape handler.
+          accessibilityViewIsModal
           aria-label={title ?? 'Menu'}
           onAccessibilityEscape={closeActionSheet}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
@@ -75,7 +76,7 @@ export function ActionSheet({ title, actions }: ActionSheetRequest): ReactNode {
               {...action}
               onPress={() => {
                 closeActionSheet();
-                action.onPress();
+                void runWithProgress(action.onPress);
               }}
             />
           ))}

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '../components/button';
 import { Text } from '../components/text';
+import { forceLeftToRight } from '../formatting/text';
 import { useAndroidBack } from '../hooks/use-android-back';
 import { useAnnouncement } from '../hooks/use-announcement';
 import { createStyleHook } from '../theme/theme';
@@ -22,16 +23,16 @@ export function Dialog({ dialog }: { dialog: OpenDialog }): ReactNode {
     >
       <View
         role="dialog"
-        aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={() => close()}
         style={styles.dialog}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
-            {title}
+            {forceLeftToRight(title)}
           </Text>
-          {message !== undefined && <Text color="textSecondary">{message}</Text>}
+          {message !== undefined && <Text color="textSecondary">{forceLeftToRight(message)}</Text>}
           {quotation !== undefined && (
             <ScrollView nestedScrollEnabled tabIndex={0} style={styles.quotationBox}>
               <Text selectable style={styles.quotation}>

@@ -32,13 +32,31 @@ interface FeedbackState {
   toast: ToastRequest | null;
   dialog: OpenDialog | null;
   actionSheet: ActionSheetRequest | null;
+  pendingActionCount: number;
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({
   toast: null,
   dialog: null,
   actionSheet: null,
+  pendingActionCount: 0,
 }));
+
+function changePendingActionCount(difference: number): void {
+  useFeedbackStore.setState((state) => ({
+    pendingActionCount: state.pendingActionCount + difference,
+  }));
+}
+
+/** Shows progress until `action` settles, on behalf of a control that has left the screen. */
+export async function runWithProgress(action: () => unknown): Promise<void> {
+  changePendingActionCount(1);
+  try {
+    await action();
+  } finally {
+    changePendingActionCount(-1);
+  }
+}
 
 export function showToast(message: string, action?: ToastRequest['action']): void {
   useFeedbackStore.setState({ toast: { message, action } });

@@ -15,3 +15,11 @@ export function normalizeDigits(text: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
+
+/**
+ * Prefixes a left-to-right mark to an English `sentence` that starts with a right-to-left name.
+ * Without it, the first letter sets the direction and the sentence's parts appear in reverse.
+ */
+export function forceLeftToRight(sentence: string): string {
+  return /^[\u0590-\u08ff]/.test(sentence) ? `\u200e${sentence}` : sentence;
+}

@@ -1,15 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's Back calls `onBack` instead of leaving the screen. */
+/** While `isEnabled` and the screen has focus, Android's Back calls `onBack` instead of leaving. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useIsFocused() && isEnabled;
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
+    if (!isActive || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }
