@@ -1,12 +1,9 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { openWithVerifiedUser } from '../../features/accounts/auth-navigation';
 import { SignInCard } from '../../features/accounts/sign-in-card';
 import { VerificationNotice } from '../../features/accounts/verification-notice';
 import WelcomeScreen from '../../features/accounts/welcome-screen';
-import { CartButton } from '../../features/cart/cart-button';
-import { refreshReceivedInvites } from '../../features/invites/invite-queries';
 import { ReceivedInvites } from '../../features/invites/received-invites';
 import { UnsentUploadNotices } from '../../features/media-editor/unsent-upload-notices';
 import { useMemorialList } from '../../features/memorials/memorial-queries';
@@ -15,26 +12,28 @@ import { OfflineNotice } from '../../features/offline/offline-banner';
 import { useHealthCheck, useIsOffline } from '../../features/offline/use-is-offline';
 import { TransferNotices } from '../../features/ownership/transfer-notices';
 import { QueryView } from '../../features/requests/query-view';
+import { queryClient } from '../../infrastructure/api/query-client';
 import { useCurrentUser } from '../../infrastructure/session/session-store';
 import { ListCard } from '../../shared/components/card';
-import { TabHeader } from '../../shared/components/headers';
-import { IconButton } from '../../shared/components/icon-button';
 import { ListRow } from '../../shared/components/list-row';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
+import { FeaturedMemorialSkeleton } from './featured-memorial-card';
+import { HomeHeader } from './home-header';
 import { InvitedMemorials } from './invited-memorials';
 import { ListPlaceholder } from './list-placeholder';
 import { OwnedMemorials } from './owned-memorials';
 import { RecentlyViewed } from './recently-viewed';
 import { useShowsWelcome } from './use-shows-welcome';
 
-function formatToday(): string {
-  return new Date().toLocaleDateString(undefined, {
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-  });
+/** The first query key element of everything that Home shows. */
+const HOME_RESOURCES = ['memorials', 'invites', 'transfers', 'cart', 'me', 'health'];
+
+function refreshHome(): Promise<unknown> {
+  return Promise.all(
+    HOME_RESOURCES.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
+  );
 }
 
 export default function HomeScreen(): ReactNode {
@@ -56,31 +55,20 @@ export default function HomeScreen(): ReactNode {
   const contentQuery = {
     data: hasRecentMemorials || memorials,
     error: query.error,
-    refetch: query.refetch,
+    refetch: refreshHome,
   };
-  const refreshContent = (): Promise<unknown> =>
-    Promise.all([query.refetch(), refreshReceivedInvites()]);
   const skeleton = (
     <>
-      <Skeleton height={234} />
+      <FeaturedMemorialSkeleton />
       <Skeleton height={92} />
     </>
   );
   return (
     <Screen>
-      <TabHeader overline={formatToday()} title="My memorials">
-        {ownedMemorials.length > 0 && (
-          <IconButton
-            icon="add"
-            label="New memorial"
-            onPress={() => openWithVerifiedUser('/memorials/new')}
-          />
-        )}
-        <CartButton />
-      </TabHeader>
+      <HomeHeader hasCreateButton={ownedMemorials.length > 0} />
       <QueryView query={contentQuery} skeleton={skeleton}>
         {() => (
-          <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refreshContent} />}>
+          <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refreshHome} />}>
             {isOffline && <OfflineNotice />}
             <VerificationNotice />
             <TransferNotices />
