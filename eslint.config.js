@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const MOBILE = './apps/mobile';
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/dev/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test{,.android}.{ts,tsx}', 'apps/mobile/dev/testing/**', 'e2e/**'];
 // A layer imports only from the layers after it.
 const LAYERS = [
   'dev',

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 
 import { useProfileRefresh } from '../features/accounts/use-profile-refresh';
 import { useInterruptedPayment } from '../features/checkout/payment-page';
@@ -9,6 +10,7 @@ import { startCacheSync } from '../features/offline/cache-sync';
 import { usePurchaseSync } from '../features/plan/purchases';
 import { useUploadQueue } from '../features/uploads/use-upload-queue';
 import { startLiveUpdates } from '../infrastructure/live/live-updates';
+import { useAppearanceStore } from '../shared/theme/appearance-store';
 import { useActiveColorScheme, useColors } from '../shared/theme/theme';
 import { useSessionEffects } from './use-session-effects';
 
@@ -18,6 +20,7 @@ const MODAL_ROUTE = /(^|\/)(new|edit|share|player|proof|scan|enter-code)$/;
 export function RootStack(): ReactNode {
   const { background } = useColors();
   const isDark = useActiveColorScheme() === 'dark';
+  const preference = useAppearanceStore((state) => state.preference);
   useProfileRefresh();
   usePurchaseSync();
   useSessionEffects();
@@ -26,6 +29,11 @@ export function RootStack(): ReactNode {
   useUploadQueue();
   useEffect(() => startLiveUpdates(), []);
   useEffect(() => void setBackgroundColorAsync(background), [background]);
+  // Native views, such as pickers and scroll indicators, do not read the app's theme.
+  useEffect(
+    () => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
+    [preference],
+  );
 
   return (
     <>

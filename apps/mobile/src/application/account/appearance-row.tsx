@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '../../shared/components/icon';
 import { ListRow } from '../../shared/components/list-row';
 import { showActionSheet } from '../../shared/feedback/feedback';
 import { useAppearanceStore } from '../../shared/theme/appearance-store';
@@ -15,7 +14,7 @@ export function AppearanceRow(): ReactNode {
   const currentPreference = useAppearanceStore((state) => state.preference);
   const actions = OPTIONS.map(({ preference, label }) => ({
     label,
-    trailing: preference === currentPreference ? <Icon name="check" /> : null,
+    isSelected: preference === currentPreference,
     onPress: () => useAppearanceStore.setState({ preference }),
   }));
   return (

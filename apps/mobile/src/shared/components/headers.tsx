@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   tabTitle: { flex: 1, paddingTop: 6 },
-  narrowTabTitle: { fontSize: 30 },
+  narrowTabTitle: { fontSize: 28 },
 });

@@ -14,6 +14,8 @@ export interface ListRowProps {
   detail?: string;
   icon?: IconName;
   isDestructive?: boolean;
+  /** Marks the current option of a list with a tick. */
+  isSelected?: boolean;
   /** Replaces the chevron; `null` removes it. */
   trailing?: ReactNode;
   onPress: () => unknown;
@@ -24,6 +26,7 @@ export function ListRow({
   detail,
   icon,
   isDestructive,
+  isSelected,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
@@ -35,6 +38,7 @@ export function ListRow({
       // Without a label, screen readers read the row's content, including `trailing`.
       aria-label={trailing ? undefined : [label, detail].filter(Boolean).join(', ')}
       aria-busy={isPending}
+      accessibilityState={{ selected: isSelected }}
       onPress={handlePress}
       style={styles.row}
     >
@@ -47,6 +51,7 @@ export function ListRow({
         <RowText label={label} detail={detail} color={isDestructive ? 'danger' : 'text'} />
         {trailing}
       </View>
+      {isSelected && <Icon name="check" />}
       {isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
       {!isPending && trailing === undefined && (
         <Icon name="forward" size={20} color="textSecondary" />

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { forceLeftToRight } from '../formatting/text';
 import { useAnnouncement } from '../hooks/use-announcement';
+import { useIsNarrowScreen } from '../hooks/use-is-narrow-screen';
 import { useColors } from '../theme/theme';
 import { Arch } from './arch';
 import { Icon } from './icon';
@@ -30,6 +31,7 @@ export function MessageState({
   children,
 }: PropsWithChildren<MessageStateProps>): ReactNode {
   const colors = useColors();
+  const archWidth = useIsNarrowScreen() ? 64 : 96;
   useAnnouncement(title);
   return (
     <ScrollView
@@ -38,8 +40,12 @@ export function MessageState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Arch width={96} isFramed backgroundColor={colors.primaryMuted}>
-        {icon ? <Icon name={icon} size={40} /> : <Sprig height={72} color="primary" />}
+      <Arch width={archWidth} isFramed backgroundColor={colors.primaryMuted}>
+        {icon ? (
+          <Icon name={icon} size={Math.round(archWidth * 0.42)} />
+        ) : (
+          <Sprig height={archWidth * 0.75} color="primary" />
+        )}
       </Arch>
       <View style={styles.group}>
         <Text role="heading" variant="title" isCentered>

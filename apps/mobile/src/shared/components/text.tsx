@@ -1,6 +1,10 @@
 import { textStyles, type ColorName, type TextVariant } from '@rosemary/tokens';
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  Text as NativeText,
+  type TextInstance,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useColors } from '../theme/theme';
 
@@ -12,6 +16,7 @@ const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
 };
 
 export type TextProps = NativeTextProps & {
+  ref?: Ref<TextInstance>;
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

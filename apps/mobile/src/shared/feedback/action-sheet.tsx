@@ -10,10 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../components/button';
 import { ListRow } from '../components/list-row';
-import { Text } from '../components/text';
 import { useAndroidBack } from '../hooks/use-android-back';
 import { createStyleHook } from '../theme/theme';
 import { runWithProgress, useFeedbackStore, type ActionSheetRequest } from './feedback';
+import { ModalTitle } from './modal-title';
 
 const ANIMATION = { duration: motion.standard };
 
@@ -65,9 +65,7 @@ export function ActionSheet({ title, actions }: ActionSheetRequest): ReactNode {
           style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
         >
           {title !== undefined && (
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
+            <ModalTitle title={title} variant="heading" numberOfLines={2} style={styles.title} />
           )}
           {actions.map((action, index) => (
             <ListRow

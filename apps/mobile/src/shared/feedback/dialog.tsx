@@ -7,15 +7,14 @@ import { Button } from '../components/button';
 import { Text } from '../components/text';
 import { forceLeftToRight } from '../formatting/text';
 import { useAndroidBack } from '../hooks/use-android-back';
-import { useAnnouncement } from '../hooks/use-announcement';
 import { createStyleHook } from '../theme/theme';
 import type { OpenDialog } from './feedback';
+import { ModalTitle } from './modal-title';
 
 export function Dialog({ dialog }: { dialog: OpenDialog }): ReactNode {
   const styles = useStyles();
   const { title, message, quotation, choices, cancelLabel = 'Cancel', close } = dialog;
   useAndroidBack(true, close);
-  useAnnouncement(title);
   return (
     <Animated.View
       entering={FadeIn.duration(motion.fast)}
@@ -29,9 +28,7 @@ export function Dialog({ dialog }: { dialog: OpenDialog }): ReactNode {
         style={styles.dialog}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
-            {forceLeftToRight(title)}
-          </Text>
+          <ModalTitle title={title} variant="title" />
           {message !== undefined && <Text color="textSecondary">{forceLeftToRight(message)}</Text>}
           {quotation !== undefined && (
             <ScrollView nestedScrollEnabled tabIndex={0} style={styles.quotationBox}>

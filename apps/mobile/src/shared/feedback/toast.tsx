@@ -1,6 +1,6 @@
 import { motion, radii, sizes, spacing } from '@rosemary/tokens';
 import { useEffect, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import { forceLeftToRight } from '../formatting/text';
-import { useAnnouncement } from '../hooks/use-announcement';
 import { createStyleHook } from '../theme/theme';
 import { runWithProgress, useFeedbackStore, type ToastRequest } from './feedback';
 
@@ -28,8 +27,9 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactNode {
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   const { message, action } = toast;
-  useAnnouncement(message);
   useEffect(() => {
+    // A toast often follows a change of screen, which interrupts a normal announcement on iOS.
+    AccessibilityInfo.announceForAccessibilityWithOptions(toast.message, { priority: 'high' });
     const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
