@@ -2,12 +2,13 @@
 import { Image } from 'expo-image';
 
 import { usePaymentStore } from '../features/checkout/payment-page';
-import { clearDrafts, restoreDrafts, useDraftStore } from '../features/editor/draft-store';
+import { clearDrafts, restoreDrafts } from '../features/editor/draft-store';
 import { clearMemorialCache, restoreMemorialCache } from '../features/offline/memorial-cache';
-import { hasUnsentEngravingText, useDesignStore } from '../features/shop/design-draft';
+import { useDesignStore } from '../features/shop/design-draft';
 import { clearUploads, hasUnsentUploads, useUploadStore } from '../features/uploads/upload-store';
 import { queryClient } from '../infrastructure/api/query-client';
 import { getServices } from '../infrastructure/services';
+import { hasUnsentText } from './memorial/unsent-text';
 
 export async function restoreUserData(): Promise<void> {
   await usePaymentStore.persist.rehydrate();
@@ -17,12 +18,8 @@ export async function restoreUserData(): Promise<void> {
   await restoreMemorialCache();
 }
 
-export function hasUnsentUserData(): boolean {
-  return (
-    Object.keys(useDraftStore.getState().drafts).length > 0 ||
-    hasUnsentEngravingText() ||
-    hasUnsentUploads()
-  );
+export async function hasUnsentUserData(): Promise<boolean> {
+  return hasUnsentUploads() || hasUnsentText();
 }
 
 export async function clearUserData(): Promise<void> {

@@ -9,8 +9,8 @@ from rosemary.memorials.models import Memorial
 from rosemary.subscriptions.entitlement import get_effective_status
 
 PLUS_RENEWAL_NOTICE = (
-    "Your Plus plan will keep renewing until you cancel it in your phone’s subscription "
-    "settings. The app stores don’t allow us to do that for you."
+    "Your Plus plan will keep renewing until you cancel it in your Apple Account’s "
+    "subscriptions. Apple doesn’t allow us to do that for you."
 )
 
 

@@ -1,20 +1,16 @@
-import { spacing } from '@rosemary/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ProfileCard } from '../../features/accounts/profile-card';
 import { SignInCard } from '../../features/accounts/sign-in-card';
 import { VerificationNotice } from '../../features/accounts/verification-notice';
 import { PlanRow } from '../../features/plan/plan-row';
 import { runAction } from '../../features/requests/run-action';
-import { useCurrentUser, type User } from '../../infrastructure/session/session-store';
+import { useCurrentUser } from '../../infrastructure/session/session-store';
 import { ListCard } from '../../shared/components/card';
 import { TabHeader } from '../../shared/components/headers';
-import { HeroCard } from '../../shared/components/hero-card';
-import { Avatar } from '../../shared/components/initial';
 import { ListRow } from '../../shared/components/list-row';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
-import { Text } from '../../shared/components/text';
 import { AppearanceRow } from './appearance-row';
 import { confirmSignOut } from './sign-out';
 
@@ -57,7 +53,7 @@ export default function AccountScreen(): ReactNode {
               label="Sign out"
               icon="signOut"
               trailing={null}
-              onPress={() => void runAction(confirmSignOut)}
+              onPress={() => runAction(confirmSignOut)}
             />
             <ListRow
               label="Delete account"
@@ -71,24 +67,3 @@ export default function AccountScreen(): ReactNode {
     </Screen>
   );
 }
-
-function ProfileCard({ user }: { user: User }): ReactNode {
-  return (
-    <HeroCard style={styles.profile}>
-      <Avatar name={user.displayName} size={64} />
-      <View style={styles.identity}>
-        <Text variant="title" color="onHero">
-          {user.displayName}
-        </Text>
-        <Text variant="caption" color="onHero">
-          {user.email}
-        </Text>
-      </View>
-    </HeroCard>
-  );
-}
-
-const styles = StyleSheet.create({
-  profile: { paddingVertical: spacing.xxl, flexDirection: 'row', alignItems: 'center' },
-  identity: { flex: 1 },
-});

@@ -7,7 +7,7 @@ import { hasUnsentUserData } from '../user-data';
 
 /** Ends the session if the user confirms, and returns whether they did. */
 export async function confirmEndSession(): Promise<boolean> {
-  const hasUnsentData = hasUnsentUserData();
+  const hasUnsentData = await hasUnsentUserData();
   const isConfirmed = await confirmAction({
     title: 'Sign out?',
     message: hasUnsentData

@@ -2,16 +2,15 @@ import { spacing } from '@rosemary/tokens';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PageTitle, StackHeader } from '../../shared/components/headers';
+import { ListCardSegment } from '../../shared/components/list-card-segment';
 import { ListRow } from '../../shared/components/list-row';
 import { Screen, useContentPadding } from '../../shared/components/screen';
-import { createStyleHook } from '../../shared/theme/theme';
 import { loadLicenseNotices } from './licenses';
 
 export default function LicensesScreen(): ReactNode {
-  const styles = useStyles();
   const padding = useContentPadding();
   const [notices] = useState(loadLicenseNotices);
   return (
@@ -30,21 +29,18 @@ export default function LicensesScreen(): ReactNode {
             />
           </View>
         }
-        renderItem={({ item: { name, license } }) => (
-          <View style={styles.row}>
+        renderItem={({ item: { name, license }, index }) => (
+          <ListCardSegment index={index} rowCount={notices.length}>
             <ListRow
               label={name}
               detail={license}
               onPress={() => router.navigate({ pathname: '/about/license', params: { name } })}
             />
-          </View>
+          </ListCardSegment>
         )}
       />
     </Screen>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  header: { paddingBottom: spacing.xl },
-  row: { borderTopWidth: 1, borderTopColor: colors.border },
-}));
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.xl } });

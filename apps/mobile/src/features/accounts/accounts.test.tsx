@@ -64,6 +64,12 @@ test('an unverified user must verify before creating a memorial', async () => {
   expect(await screen.findByText('Check your email')).toBeVisible();
 });
 
+test('asks for no code when the address was verified on another device', async () => {
+  await renderApp({ initialUrl: '/verify-email', user: fakeServer.accounts.createUser() });
+
+  expect(await screen.findByText('Your email is confirmed')).toBeVisible();
+});
+
 test('explains a wrong password', async () => {
   await signIn(fakeServer.accounts.createUser().email, 'wrong password');
 

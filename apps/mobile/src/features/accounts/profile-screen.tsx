@@ -18,6 +18,7 @@ import { useSubmit } from '../requests/use-submit';
 import { displayNameFieldProps, displayNameSchema } from './account-fields';
 import { AccountGate } from './account-gate';
 import { PendingEmailCard } from './pending-email-card';
+import { ProfileCard } from './profile-card';
 
 const schema = z.object({ displayName: displayNameSchema });
 
@@ -41,6 +42,11 @@ function ProfileForm({ user }: { user: User }): ReactNode {
   const variant = form.formState.isDirty ? 'primary' : 'secondary';
   return (
     <FormLayout footer={<SubmitButton label="Save" variant={variant} submission={submission} />}>
+      {pendingEmail === null ? (
+        <ProfileCard user={user} />
+      ) : (
+        <PendingEmailCard pendingEmail={pendingEmail} />
+      )}
       <FormTextField
         control={form.control}
         name="displayName"
@@ -61,7 +67,6 @@ function ProfileForm({ user }: { user: User }): ReactNode {
           onPress={() => router.navigate('/account/password')}
         />
       </ListCard>
-      {pendingEmail !== null && <PendingEmailCard pendingEmail={pendingEmail} />}
     </FormLayout>
   );
 }

@@ -10,6 +10,7 @@ import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
+import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
 import { goBack } from '../../shared/navigation';
@@ -102,7 +103,12 @@ function NewPasswordForm({ email }: { email: string }): ReactNode {
       <PageTitle
         overline="Your account"
         title="Check your email"
-        description={`If ${email} has an account, a code is on its way. It lasts 15 minutes.`}
+        description={
+          <>
+            If <Text variant="bodyStrong">{email}</Text> has an account, a code is on its way. It
+            lasts 15 minutes.
+          </>
+        }
       />
       <FormTextField
         control={form.control}

@@ -9,7 +9,9 @@ import { Button } from '../../shared/components/button';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
+import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
+import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
@@ -37,8 +39,10 @@ export default function VerifyEmailScreen(): ReactNode {
     <Screen>
       <StackHeader onLeadingPress={isCorrectingEmail ? showCodeForm : goBack} />
       <AccountGate allowsUnverified>
-        {(user) =>
-          isCorrectingEmail ? (
+        {(user) => {
+          if (user.emailVerified && user.pendingEmail === null)
+            return <VerifiedState email={user.email} />;
+          return isCorrectingEmail ? (
             <EmailChangeForm
               user={user}
               defaultEmail={getCodeRecipient(user)}
@@ -48,10 +52,20 @@ export default function VerifyEmailScreen(): ReactNode {
             </EmailChangeForm>
           ) : (
             <CodeForm user={user} onCorrectEmail={() => setIsCorrectingEmail(true)} />
-          )
-        }
+          );
+        }}
       </AccountGate>
     </Screen>
+  );
+}
+
+/** The address can be verified on another device while this screen is open. */
+function VerifiedState({ email }: { email: string }): ReactNode {
+  const { leaveAuthFlow } = useAuthNavigation();
+  return (
+    <MessageState icon="check" title="Your email is confirmed" message={email}>
+      <Button label="Done" onPress={leaveAuthFlow} />
+    </MessageState>
   );
 }
 
@@ -71,12 +85,19 @@ function CodeForm(props: { user: User; onCorrectEmail: () => void }): ReactNode 
       <PageTitle
         overline="One more step"
         title="Check your email"
-        description={`We sent a code to ${getCodeRecipient(props.user)}. It lasts 15 minutes.`}
+        description={
+          <>
+            We sent a code to <Text variant="bodyStrong">{getCodeRecipient(props.user)}</Text>. It
+            lasts 15 minutes.
+          </>
+        }
       />
       <FormTextField
         control={form.control}
         name="code"
         {...codeFieldProps}
+        autoFocus
+        enterKeyHint="done"
         onSubmitEditing={submission.submit}
       />
       <ResendCodeButton sendCode={() => callApi((api) => api.POST('/auth/resend-code'))} />

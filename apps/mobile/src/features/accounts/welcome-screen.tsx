@@ -51,12 +51,14 @@ export default function WelcomeScreen(): ReactNode {
               icon="scan"
               variant="text"
               onPress={() => router.navigate('/scan')}
+              style={styles.textButton}
             />
             <Button
               label="Search"
               icon="search"
               variant="text"
               onPress={() => router.navigate('/search')}
+              style={styles.textButton}
             />
           </ButtonRow>
         </View>
@@ -84,5 +86,6 @@ const useStyles = createStyleHook((colors) => ({
   name: { marginTop: spacing.sm },
   italic: { fontFamily: fontFamilies.serifItalic },
   actions: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xxl, gap: spacing.md },
+  textButton: { paddingHorizontal: spacing.xs },
   summary: { marginBottom: spacing.lg, fontSize: 17, lineHeight: 25 },
 }));

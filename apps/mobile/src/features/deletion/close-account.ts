@@ -8,7 +8,7 @@ import { formatTimestampDate } from '../../shared/formatting/timestamps';
 import { runAction } from '../requests/run-action';
 
 const RENEWAL_REMINDER =
-  'If you haven’t cancelled Plus yet, do so in your phone’s subscription settings, or it will keep renewing.';
+  'If you haven’t cancelled Plus yet, do so in your Apple Account’s subscriptions, or it will keep renewing.';
 
 export async function closeAccount(password: string, isPlusRenewing: boolean): Promise<void> {
   const { purgeAt } = await callApi((api) => api.DELETE('/me', { body: { password } }));

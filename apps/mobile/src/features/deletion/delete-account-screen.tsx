@@ -91,7 +91,7 @@ function ConfirmationForm({ memorials, plusStatus }: AccountDeletionPreview): Re
       {isPlusRenewing && (
         <Notice
           icon="plus"
-          message="Only you can stop Plus from renewing. We’ll open your phone’s subscription settings next, so that you can cancel it."
+          message="Only you can stop Plus from renewing. We’ll open Apple’s subscription page next, so that you can cancel it."
         />
       )}
       {/* The return key does not submit, so only the labelled button deletes the account. */}

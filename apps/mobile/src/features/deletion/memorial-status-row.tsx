@@ -32,5 +32,5 @@ export function MemorialStatusRow({
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.lg, gap: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button, type ButtonProps } from '../../shared/components/button';
 import type { ListRowProps } from '../../shared/components/list-row';
@@ -22,14 +22,7 @@ export function MemberPickerButton({
   ...buttonProps
 }: MemberPickerButtonProps): ReactNode {
   const invitesQuery = useSentInvites(memorialId);
-  const [isSaving, setIsSaving] = useState(false);
   const openInvites = (): void => router.navigate(`/memorials/${memorialId}/invites`);
-
-  async function selectMember(member: Member): Promise<void> {
-    setIsSaving(true);
-    await runAction(() => onSelect(member));
-    setIsSaving(false);
-  }
 
   async function suggestInvite(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -46,7 +39,7 @@ export function MemberPickerButton({
     const memberActions = invites.flatMap<ListRowProps>(
       ({ status, userId: id, displayName, email }) => {
         if (status !== 'accepted' || !id || !displayName) return [];
-        const onPress = (): Promise<void> => selectMember({ id, displayName });
+        const onPress = (): Promise<void> => runAction(() => onSelect({ id, displayName }));
         return { label: displayName, detail: email, icon: 'account', onPress };
       },
     );
@@ -60,5 +53,5 @@ export function MemberPickerButton({
     });
   }
 
-  return <Button {...buttonProps} isLoading={isSaving} onPress={() => runAction(showMembers)} />;
+  return <Button {...buttonProps} onPress={() => runAction(showMembers)} />;
 }

@@ -6,12 +6,14 @@ import { ButtonRow } from '../../shared/components/button-row';
 import { Card } from '../../shared/components/card';
 import { Avatar } from '../../shared/components/initial';
 import { Text } from '../../shared/components/text';
+import { forceLeftToRight } from '../../shared/formatting/text';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 
 interface OwnershipCardProps {
   overline: string;
   title: string;
   message: string;
-  /** The other party's name, shown as an avatar. */
+  /** The other party's name, shown as an avatar. With it, the card is a status and is announced. */
   memberName?: string;
 }
 
@@ -23,6 +25,7 @@ export function OwnershipCard({
   memberName,
   children,
 }: PropsWithChildren<OwnershipCardProps>): ReactNode {
+  useAnnouncement(memberName && `${overline}. ${title}`);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -31,13 +34,13 @@ export function OwnershipCard({
             {overline}
           </Text>
           <Text role="heading" variant="title">
-            {title}
+            {forceLeftToRight(title)}
           </Text>
         </View>
         {memberName !== undefined && <Avatar name={memberName} size={44} />}
       </View>
       <Text color="textSecondary" style={styles.message}>
-        {message}
+        {forceLeftToRight(message)}
       </Text>
       <ButtonRow>{children}</ButtonRow>
     </Card>

@@ -35,7 +35,7 @@ export function useOwnership(memorialId: string): UseQueryResult<Ownership> {
   });
 }
 
-async function refreshOwnership(memorialId: string): Promise<void> {
+export async function refreshOwnership(memorialId: string): Promise<void> {
   await Promise.all([
     refreshMemorial(memorialId),
     queryClient.invalidateQueries({ queryKey: ['transfers'] }),

@@ -13,7 +13,12 @@ import { MemorialQueryView } from '../memorials/memorial-query-view';
 import { QueryView } from '../requests/query-view';
 import { IncomingTransferCard } from './incoming-transfer-card';
 import { OfferCard } from './offer-card';
-import { selectIncomingTransfers, useOwnership, useTransfers } from './ownership-queries';
+import {
+  refreshOwnership,
+  selectIncomingTransfers,
+  useOwnership,
+  useTransfers,
+} from './ownership-queries';
 import { SuccessionCard } from './succession-card';
 
 interface OwnershipViewProps {
@@ -40,7 +45,9 @@ function OwnershipContent({ memorialId, userId }: OwnershipViewProps): ReactNode
         const transfers = selectIncomingTransfers(allTransfers, memorialId);
         if (!transfers[0]) return <OwnerView memorialId={memorialId} userId={userId} />;
         return (
-          <ScreenScrollView refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
+          <ScreenScrollView
+            refreshControl={<PullToRefresh onRefresh={() => refreshOwnership(memorialId)} />}
+          >
             <MemorialBanner memorial={transfers[0].memorial} />
             {transfers.map((transfer) => (
               <IncomingTransferCard key={transfer.kind} transfer={transfer} />
@@ -61,7 +68,9 @@ function OwnerView({ memorialId, userId }: OwnershipViewProps): ReactNode {
         <QueryView query={query} skeleton={<BannerScreenSkeleton />}>
           {({ owner, offer, succession }) =>
             owner.id === userId ? (
-              <ScreenScrollView refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
+              <ScreenScrollView
+                refreshControl={<PullToRefresh onRefresh={() => refreshOwnership(memorialId)} />}
+              >
                 <MemorialBanner memorial={memorial} />
                 <SuccessionCard memorialId={memorialId} succession={succession} />
                 <OfferCard memorialId={memorialId} offer={offer} />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Refusal } from '../../../dev/fake-server/handlers';
 import { fakeServer, pressButton, renderApp } from '../../../dev/testing/render-app';
@@ -32,6 +33,20 @@ describe('offers', () => {
     await pressButton('Send the offer');
 
     expect(await screen.findByText('Waiting for Noor')).toBeVisible();
+  });
+
+  test('announces a sent offer', async () => {
+    await openOwnershipScreen(owner);
+    await pressButton('Choose a new owner');
+    await pressButton(/^Noor/);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('Send the offer');
+
+    await screen.findByText('Waiting for Noor');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Handing over. Waiting for Noor',
+    );
   });
 
   test('a pending invite gives no candidate', async () => {

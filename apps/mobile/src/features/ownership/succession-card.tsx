@@ -38,7 +38,9 @@ export function SuccessionCard({ memorialId, succession }: SuccessionCardProps):
       confirmLabel: 'Remove successor',
       isDestructive: true,
     });
-    if (isConfirmed) await removeSuccessor(memorialId);
+    if (!isConfirmed) return;
+    await removeSuccessor(memorialId);
+    showToast('This memorial no longer has a successor.');
   }
 
   async function handleDecline(): Promise<void> {

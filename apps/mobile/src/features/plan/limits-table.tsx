@@ -8,7 +8,7 @@ import { Text } from '../../shared/components/text';
 import { MEDIA_KINDS } from '../media/media-item';
 import { usePlanLimits } from './plan-queries';
 
-const LABEL_BY_KIND = { photo: 'Photos', video: 'Videos', audio: 'Audio recordings' };
+const LABEL_BY_KIND = { photo: 'Photos', video: 'Videos', audio: 'Audio' };
 
 export function LimitsTable(): ReactNode {
   const { data: limits, isPending } = usePlanLimits();

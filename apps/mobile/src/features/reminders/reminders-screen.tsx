@@ -1,5 +1,5 @@
 import { spacing } from '@rosemary/tokens';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -54,6 +54,7 @@ interface RemindersFormProps {
 }
 
 function RemindersForm({ memorial, reminders, email }: RemindersFormProps): ReactNode {
+  const navigation = useNavigation();
   const form = useForm({
     values: { birthday: reminders.birthday, anniversary: reminders.anniversary },
   });
@@ -61,7 +62,7 @@ function RemindersForm({ memorial, reminders, email }: RemindersFormProps): Reac
     await saveReminders(memorial.id, selection);
     const isSubscribed = selection.birthday || selection.anniversary;
     showToast(isSubscribed ? 'We’ll email you on the day.' : 'Reminders are off.');
-    goBack();
+    if (navigation.isFocused()) goBack();
   });
   const options = [
     {

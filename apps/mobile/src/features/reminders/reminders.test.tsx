@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fakeServer, pressButton, renderApp } from '../../../dev/testing/render-app';
+import {
+  delayNextResponse,
+  fakeServer,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing/render-app';
 
 async function openFromMenu() {
   await pressButton('More');
@@ -38,6 +43,18 @@ test('shows the saved selection when opened again', async () => {
   await openFromMenu();
 
   expect(await screen.findByRole('checkbox', { name: /^Their birthday/ })).toBeChecked();
+});
+
+test('a save that ends after Back does not close the memorial', async () => {
+  await openRemindersScreen();
+  await screen.findByText('Days to remember');
+  const releaseResponse = delayNextResponse();
+  await pressButton('Save');
+  await pressButton('Back');
+
+  await releaseResponse();
+
+  expect(screen.getByRole('button', { name: 'Share QR' })).toBeVisible();
 });
 
 test('explains why a date without a day has no reminder', async () => {

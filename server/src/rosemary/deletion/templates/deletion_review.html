@@ -22,7 +22,7 @@
 <p class="caption">Its link and QR code will stop working.</p>
 {% endif %}
 {% if memorial.offer_recipient_name %}
-<p class="caption">Your offer to <bdi>{{ memorial.offer_recipient_name }}</bdi> stays open. If they accept within 30 days, it comes back online.</p>
+<p class="caption">Your offer to <bdi>{{ memorial.offer_recipient_name }}</bdi> stays open. If they accept within {{ recovery_days }} days, it comes back online.</p>
 {% endif %}
 {% if memorial.successor_name %}
 <p class="caption">We’ll write to <bdi>{{ memorial.successor_name }}</bdi>, who can ask to take it over.</p>

@@ -2,7 +2,7 @@
 {% from "components.html" import hero %}
 {% block title %}Stop these reminders{% endblock %}
 {% block content %}
-{% call hero("Stop these reminders?") %}
+{% call hero("Stop these reminders") %}
 <p>We will no longer write to you on the birthday or the anniversary. The memorial stays as it is.</p>
 {% endcall %}
 <form class="actions" method="post"><button class="button">Stop reminders</button></form>
