@@ -1,16 +1,17 @@
 import { test } from '@playwright/test';
 
-import { createMemorial, createVerifiedSession, PASSWORD } from '../support/api';
+import {
+  CJK_NAME,
+  createMemorial,
+  createVerifiedSession,
+  LONG_NAME,
+  PASSWORD,
+  RTL_NAME,
+} from '../support/api';
 import { captureMail, captureScreen, captureScreenWithText } from '../support/capture';
 import { submitDeletionLogin } from '../support/deletion-page';
 import { apiOrigin } from '../support/environment';
 import { subscribeToPlus } from '../support/plan';
-
-const FULL_NAMES = [
-  '山田 太郎',
-  'فاطمة الزهراء بنت محمد',
-  'María de los Ángeles Wilhelmina Featherstonehaugh-Cholmondeley y Ruiz de Alarcón',
-];
 
 test('legal pages and deletion sign-in', async ({ page }) => {
   for (const name of ['privacy', 'terms', 'delete-account']) {
@@ -21,14 +22,16 @@ test('legal pages and deletion sign-in', async ({ page }) => {
 
 test('account deletion on the web', async ({ page }) => {
   const session = await createVerifiedSession();
-  for (const fullName of FULL_NAMES) await createMemorial(session, { fullName });
+  for (const fullName of [CJK_NAME, RTL_NAME, LONG_NAME])
+    await createMemorial(session, { fullName });
   await subscribeToPlus(session);
 
   await submitDeletionLogin(page, session.user.email, 'not the password');
   await captureScreenWithText(page, 'web-delete-account-error', 'don’t match');
 
   await submitDeletionLogin(page, session.user.email, PASSWORD);
-  await captureScreenWithText(page, 'web-delete-account-review', 'Before you go');
+  await page.getByText('Step 2 of 2').waitFor();
+  await captureScreen(page, 'web-delete-account-review', { fullPage: true });
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await captureScreenWithText(page, 'web-delete-account-closed', 'If you change your mind');

@@ -1,11 +1,20 @@
 import { test } from '@playwright/test';
 
-import { createEmailAddress, createVerifiedSession, PASSWORD } from '../support/api';
+import {
+  createEmailAddress,
+  createVerifiedSession,
+  findInMail,
+  PASSWORD,
+  requestApi,
+  RTL_NAME,
+} from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureScreen, captureScreenWithText } from '../support/capture';
+import { captureMail, captureScreen, captureScreenWithText } from '../support/capture';
 
 test('profile, email address and password', async ({ page }) => {
-  await openApp(page, '/account/profile', await createVerifiedSession());
+  await openApp(page, '/account/profile', await createVerifiedSession(RTL_NAME));
+  await captureScreenWithText(page, 'profile', 'Your name');
+
   await pressButton(page, /^Change email/);
   await fillField(page, 'New email', createEmailAddress());
   await fillField(page, 'Password', PASSWORD);
@@ -18,4 +27,17 @@ test('profile, email address and password', async ({ page }) => {
 
   await pressButton(page, 'Change password');
   await captureScreenWithText(page, 'change-password', 'Change your password');
+});
+
+test('notices of changed credentials', async ({ page }) => {
+  const session = await createVerifiedSession();
+  const email = createEmailAddress();
+  await requestApi('PATCH', '/me', { session, body: { email, currentPassword: PASSWORD } });
+  const code = await findInMail(email, /\b\d{6}\b/);
+  await requestApi('POST', '/auth/verify', { session, body: { code } });
+  await captureMail(page, 'mail-email-changed', session.user.email, /address was changed/);
+
+  const body = { currentPassword: PASSWORD, newPassword: 'a new password' };
+  await requestApi('POST', '/me/password', { session, body });
+  await captureMail(page, 'mail-password-changed', email, /password was changed/);
 });

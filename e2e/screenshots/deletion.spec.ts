@@ -5,12 +5,24 @@ import {
   createSeedSession,
   createVerifiedSession,
   findSeedMemorial,
+  LONG_NAME,
   PASSWORD,
   requestApi,
+  RTL_NAME,
 } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureScreenWithText } from '../support/capture';
-import { deleteAccountInApp } from '../support/ownership';
+import { captureMail, captureRequestStates, captureScreenWithText } from '../support/capture';
+import { apiOrigin } from '../support/environment';
+import { sendPurgeWarning } from '../support/jobs';
+import { createOrder, enterCard, TEST_CARDS } from '../support/orders';
+import {
+  closeAccount,
+  createMemorialWithMember,
+  createOffer,
+  deleteAccountInApp,
+  nominateSuccessor,
+} from '../support/ownership';
+import { signInAsStaff } from '../support/staff';
 
 test('deletion reviews', async ({ page }) => {
   const session = await createSeedSession();
@@ -27,6 +39,33 @@ test('deletion reviews', async ({ page }) => {
   await captureScreenWithText(page, 'delete-account-password', 'Confirm it’s you');
 });
 
+test('request states of the deletion reviews', async ({ page }) => {
+  const session = await createSeedSession();
+  await openApp(page, `/memorials/${(await findSeedMemorial(session)).id}/delete`, session);
+  await captureRequestStates(page, 'delete-memorial', '**/deletion-preview');
+
+  await openApp(page, '/account/delete');
+  await captureRequestStates(page, 'delete-account', '**/deletion-preview');
+});
+
+test('deletion with long and right-to-left names', async ({ page }) => {
+  const scenario = await createMemorialWithMember({ fullName: LONG_NAME, memberName: RTL_NAME });
+  await createOffer(scenario);
+  await nominateSuccessor(scenario);
+  await openApp(page, `${scenario.route}/delete`, scenario.owner);
+  await pressButton(page, 'Delete this memorial');
+  await captureScreenWithText(page, 'delete-memorial-dialog', 'Keep it');
+
+  await openApp(page, '/account/delete');
+  await page.getByText('Hand it over instead').scrollIntoViewIfNeeded();
+  await captureScreenWithText(page, 'delete-account-transfers', 'stays open');
+
+  await pressButton(page, 'Continue');
+  await fillField(page, 'Password', 'not the password');
+  await pressButton(page, 'Delete my account');
+  await captureScreenWithText(page, 'delete-account-password-error', 'isn’t your password');
+});
+
 test('recently deleted', async ({ page }) => {
   const session = await createVerifiedSession();
   const memorial = await createMemorial(session);
@@ -36,6 +75,7 @@ test('recently deleted', async ({ page }) => {
 
   await pressButton(page, /^Restore/);
   await captureScreenWithText(page, 'recently-deleted-empty', 'No deleted memorials');
+  await captureRequestStates(page, 'recently-deleted', '**/deleted-memorials');
 });
 
 test('closed account', async ({ page }) => {
@@ -47,4 +87,42 @@ test('closed account', async ({ page }) => {
   await fillField(page, 'Password', PASSWORD);
   await pressButton(page, 'Sign in');
   await captureScreenWithText(page, 'account-restore', 'Restore my account');
+});
+
+test('purge warnings', async ({ page }) => {
+  const session = await createVerifiedSession();
+  const { id, email } = session.user;
+  const memorial = await createMemorial(session, { fullName: RTL_NAME });
+  await requestApi('DELETE', `/memorials/${memorial.id}`, { session });
+  sendPurgeWarning('memorials', memorial.id);
+  await captureMail(page, 'mail-memorial-purge-warning', email, /You deleted the memorial/);
+
+  await closeAccount(session);
+  sendPurgeWarning('users', id);
+  await captureMail(page, 'mail-account-purge-warning', email, /still time.*account is closed/s);
+});
+
+test('notice to the buyer of a deleted memorial’s plaque', async ({ page }) => {
+  const { owner, member: buyer, memorial, route } = await createMemorialWithMember();
+  const { items: products } = await requestApi('GET', '/products');
+  const design = {
+    productId: products[0].id,
+    font: 'roman',
+    artworkId: 'sprig',
+    engravingText: 'Edith',
+  };
+  await requestApi('POST', '/cart/items', {
+    session: buyer,
+    body: { ...design, memorialId: memorial.id },
+  });
+  const order = await createOrder(buyer);
+  await page.goto(new URL(order.paymentUrl, apiOrigin).href);
+  await enterCard(page, TEST_CARDS.approved);
+  await signInAsStaff(page);
+  await page.getByRole('link', { name: `Order ${order.number}` }).click();
+  await pressButton(page, 'Start production');
+  await page.getByText('Mark as shipped').waitFor();
+
+  await requestApi('DELETE', route, { session: owner });
+  await captureMail(page, 'mail-memorial-removed', buyer.user.email, /You ordered a plaque/);
 });

@@ -1,7 +1,14 @@
 import { test } from '@playwright/test';
 
-import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
-import { openApp } from '../support/app';
+import {
+  CJK_NAME,
+  createMemorial,
+  createVerifiedSession,
+  LONG_NAME,
+  requestApi,
+  RTL_NAME,
+} from '../support/api';
+import { openApp, pressButton } from '../support/app';
 import {
   captureMail,
   captureRequestStates,
@@ -17,7 +24,7 @@ import {
 
 test('reminders and their request states', async ({ page }) => {
   const session = await createVerifiedSession();
-  const { id } = await createMemorial(session, { fullName: 'فاطمة عبد الرحمن' });
+  const { id } = await createMemorial(session, { fullName: RTL_NAME });
   await openApp(page, `/memorials/${id}/reminders`, session);
   await page.getByRole('checkbox', { name: 'Their birthday' }).click();
   await captureScreen(page, 'reminders');
@@ -27,7 +34,7 @@ test('reminders and their request states', async ({ page }) => {
 test('reminders without an exact day', async ({ page }) => {
   const session = await createVerifiedSession();
   const { id } = await createMemorial(session, {
-    fullName: 'Maria de los Ángeles Featherstonehaugh-Montgomery y Fernández de Córdoba Harker',
+    fullName: LONG_NAME,
     birthDate: '1931-01-01',
     birthDatePrecision: 'year',
   });
@@ -37,11 +44,15 @@ test('reminders without an exact day', async ({ page }) => {
 
 test('reminder mail and unsubscribe page', async ({ page }) => {
   const session = await createVerifiedSession();
-  const { id } = await createMemorialWithBirthdayToday(session, { fullName: '山田 花子' });
+  const { id } = await createMemorialWithBirthdayToday(session, { fullName: CJK_NAME });
   const body = { birthday: true, anniversary: false, timeZone: noonTimeZone };
   await requestApi('PUT', `/memorials/${id}/reminders`, { session, body });
 
   await page.goto(await sendDueReminders(session.user.email));
   await captureScreen(page, 'web-unsubscribe');
+  await pressButton(page, 'Stop reminders');
+  await captureScreenWithText(page, 'web-unsubscribed', 'have stopped');
+  await page.goto(`${apiOrigin}/unsubscribe/unknown`);
+  await captureScreen(page, 'web-unsubscribe-unknown');
   await captureMail(page, 'mail-reminder', session.user.email, /birthday/);
 });

@@ -9,6 +9,8 @@ import { apiOrigin } from './environment';
 export const PASSWORD = 'rosemary-dev';
 export const LONG_NAME =
   'María de los Ángeles Wolfeschlegelsteinhausen-Featherstonehaugh y Fernández Ruiz';
+export const RTL_NAME = 'فاطمة عبد الرحمن';
+export const CJK_NAME = '山田 花子';
 
 export function getSeedPhotoPath(name) {
   return path.resolve(__dirname, `../../server/dev/seed/media/${name}.jpg`);

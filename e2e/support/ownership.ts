@@ -2,20 +2,21 @@ import { expect, type Page } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession, findInMail, PASSWORD, requestApi } from './api';
 import { fillField, openApp, pressButton } from './app';
+import { acceptInvite, createInvite } from './comments-and-invites';
 
 /** Returns a public memorial, its route, and the sessions of its owner and of one invited member. */
-export async function createMemorialWithMember(fields = {}) {
+export async function createMemorialWithMember({
+  ownerName = 'Ruth Harker',
+  memberName = 'Daniel Harker',
+  ...fields
+} = {}) {
   const [owner, member] = await Promise.all([
-    createVerifiedSession('Ruth Harker'),
-    createVerifiedSession('Daniel Harker'),
+    createVerifiedSession(ownerName),
+    createVerifiedSession(memberName),
   ]);
   const memorial = await createMemorial(owner, fields);
   const route = `/memorials/${memorial.id}`;
-  const { token } = await requestApi('POST', `${route}/invites`, {
-    session: owner,
-    body: { email: member.user.email },
-  });
-  await requestApi('POST', '/invites/accept', { session: member, body: { token } });
+  await acceptInvite(member, await createInvite(owner, memorial, member.user.email));
   return { owner, member, memorial, route };
 }
 
