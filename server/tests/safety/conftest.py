@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import insert, select, update
 
+from dev.store import FakePurchaseCreate, create_fake_purchase
 from rosemary.accounts.models import User
 from rosemary.backoffice.dependencies import COOKIE_NAME, create_csrf_token
 from rosemary.core.database import get_current_time
@@ -56,6 +57,24 @@ def send_request(client, users):
         response.raise_for_status()
 
     return send_request
+
+
+@pytest.fixture
+async def reset_code(users, send_request, inbox):
+    email = users["non_member"].email
+    await send_request("non_member", "POST", "/auth/password-reset", email=email)
+    return inbox.get_latest_code(email)
+
+
+@pytest.fixture
+async def verification_codes(users, send_request, inbox):
+    """Start a change of address for each user, and return its code by actor."""
+    codes = {}
+    for actor in users:
+        email = f"new-{actor}@example.com"
+        await send_request(actor, "PATCH", "/me", email=email, currentPassword=PASSWORD)
+        codes[actor] = inbox.get_latest_code(email)
+    return codes
 
 
 @pytest.fixture
@@ -127,19 +146,31 @@ async def shop_values(
     await create_cart_item(owner, memorial, engraving_text=engraving_text)
     order = await buy_cart(buyer)
     await transition_order(order, "in_production")
+    order_item_id = (await execute_statement(select(OrderItem.id))).scalar_one()
+    await create_cart_item(owner, memorial, engraving_text=engraving_text)
+    paid_order = await buy_cart(buyer)
     cart_item = await create_cart_item(owner, memorial, engraving_text=engraving_text)
     return {
         "address_id": buyer.address_id,
         "artwork_id": "sprig",
         "item_id": cart_item.id,
         "order_id": order["id"],
-        "order_item_id": (await execute_statement(select(OrderItem.id))).scalar_one(),
+        "order_item_id": order_item_id,
+        "paid_order_id": paid_order["id"],
     }
 
 
 @pytest.fixture
 def issue_credentials(
-    memorial, users, invites, claim_signature, staff, settings, execute_statement
+    context,
+    memorial,
+    users,
+    invites,
+    verification_codes,
+    claim_signature,
+    staff,
+    settings,
+    execute_statement,
 ):
     """Return a function that gives an actor every token that they could once have been issued."""
     expires_at = get_current_time() + timedelta(days=1)
@@ -155,7 +186,10 @@ def issue_credentials(
             await execute_statement(
                 insert(ExportLink).values(token_hash=hash_token(export_token), **link)
             )
+        purchase = create_fake_purchase(FakePurchaseCreate(account_token=viewer_id), context)
         return {
+            "verification_code": verification_codes.get(actor, "000000"),
+            "transaction_id": purchase.transaction_id,
             "bearer_token": user and user.token,
             "own_email": user.email if user else MARKUP,
             "cookie_token": cookie_token,
@@ -189,6 +223,7 @@ async def scenario(
     invites,
     content_values,
     shop_values,
+    reset_code,
     unsubscribe_token,
     issue_credentials,
     delete_memorial,
@@ -199,6 +234,7 @@ async def scenario(
         "markup": MARKUP,
         "password": PASSWORD,
         "login_email": users["non_member"].email,
+        "reset_code": reset_code,
         "editor_id": users["editor"].id,
         "invite_id": invites["pending"]["id"],
         "pending_invite_token": invites["pending"]["token"],

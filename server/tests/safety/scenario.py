@@ -19,6 +19,7 @@ VALUE_NAME_BY_PATH_PART = {
     "/i/{token}": "/i/{pending_invite_token}",
     "/exports/{token}": "/exports/{export_token}",
     "/unsubscribe/{token}": "/unsubscribe/{unsubscribe_token}",
+    "{order_id}/cancel": "{paid_order_id}/cancel",
     "{item_id}/production-file": "{order_item_id}/production-file",
 }
 

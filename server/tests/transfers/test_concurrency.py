@@ -3,7 +3,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, text, update
+from sqlalchemy import select, update
 
 from rosemary.accounts.closure import RECOVERY_PERIOD
 from rosemary.core.database import get_current_time
@@ -12,21 +12,15 @@ from rosemary.memorials.models import Memorial
 from rosemary.memorials.succession import CLAIM_WAITING_PERIOD, Succession
 from rosemary.transfers.tasks import advance_pending_claims
 
-BLOCKED_CONNECTION_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
 
 @pytest.fixture
-def run_in_lock_order(context, execute_statement):
+def run_in_lock_order(context, count_blocked_connections):
     """Return a function that queues operations on the memorial's lock, then releases it."""
 
     async def wait_until_blocked(connection_count):
         async with asyncio.timeout(30):
-            while True:
-                if (await execute_statement(BLOCKED_CONNECTION_COUNT)).scalar() >= connection_count:
-                    return
+            while await count_blocked_connections() < connection_count:
+                pass
 
     async def run_in_lock_order(*operations):
         async with asyncio.TaskGroup() as tasks, context.session_factory.begin() as session:

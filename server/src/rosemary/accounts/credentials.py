@@ -2,10 +2,11 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.accounts.closure import lock_open_account
+from rosemary.accounts.locking import lock_user_by_email
 from rosemary.accounts.mail import build_password_change_notice
 from rosemary.accounts.models import User
 from rosemary.accounts.passwords import check_password, hash_password
-from rosemary.accounts.registration import lock_user_by_email
 from rosemary.accounts.schemas import LoginRequest, PasswordChange
 from rosemary.accounts.tokens import decode_token_id, revoke_all_tokens
 from rosemary.core.settings import Settings
@@ -13,7 +14,7 @@ from rosemary.core.tasks import enqueue_mail
 
 
 async def authenticate_credentials(session: AsyncSession, request: LoginRequest) -> User | None:
-    """Return the open or closed account that `request` matches, with its address locked."""
+    """Lock and return the open or closed account that `request` matches."""
     user = await lock_user_by_email(session, request.email)
     return user if await check_password(session, request.email, user, request.password) else None
 
@@ -23,8 +24,7 @@ async def replace_password(
 ) -> bool:
     """Set the password and keep only `token`; return False if the current password is wrong."""
     # The lock keeps a concurrent login with the old password from outliving the revocation.
-    await lock_user_by_email(session, user.email)
-    await session.refresh(user)
+    await lock_open_account(session, user)
     if not await check_password(session, user.email, user, request.current_password):
         return False
     user.password_hash = await hash_password(request.new_password)

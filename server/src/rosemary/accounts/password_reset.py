@@ -4,9 +4,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.codes import consume_code, count_code_request, send_code
 from rosemary.accounts.limits import PASSWORD_ATTEMPTS_PER_EMAIL
+from rosemary.accounts.locking import lock_user_by_email
 from rosemary.accounts.models import CodePurpose, User
 from rosemary.accounts.passwords import hash_password
-from rosemary.accounts.registration import lock_user_by_email
 from rosemary.accounts.schemas import PasswordResetConfirmation
 from rosemary.accounts.tokens import revoke_all_tokens
 from rosemary.core.rate_limits import reset_attempts

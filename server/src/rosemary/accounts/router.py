@@ -1,8 +1,8 @@
 from fastapi import APIRouter, Depends, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rosemary.accounts import password_reset, registration
-from rosemary.accounts.closure import RECOVERY_PERIOD
+from rosemary.accounts import password_reset, registration, verification
+from rosemary.accounts.closure import RECOVERY_PERIOD, lock_open_account
 from rosemary.accounts.credentials import authenticate_credentials, replace_password
 from rosemary.accounts.dependencies import BearerToken, CurrentUser
 from rosemary.accounts.errors import (
@@ -13,7 +13,6 @@ from rosemary.accounts.errors import (
 )
 from rosemary.accounts.limits import AUTH_REQUESTS_PER_IP
 from rosemary.accounts.models import User
-from rosemary.accounts.passwords import check_password
 from rosemary.accounts.schemas import (
     AuthResponse,
     LoginRequest,
@@ -74,14 +73,15 @@ async def log_out(token: BearerToken, session: DatabaseSession, context: Context
 async def verify_email(
     body: VerifyEmailRequest, user: CurrentUser, session: DatabaseSession, context: Context
 ) -> User | Response:
-    if not await registration.confirm_email(session, context.settings, user, body.code):
+    if not await verification.confirm_email(session, context.settings, user, body.code):
         return InvalidCodeError().build_response()
     return user
 
 
 @router.post("/auth/resend-code", status_code=204, dependencies=[ip_limit])
 async def resend_code(user: CurrentUser, session: DatabaseSession, context: Context) -> None:
-    await registration.send_verification_code(session, context.settings, user)
+    await lock_open_account(session, user)
+    await verification.send_verification_code(session, context.settings, user)
 
 
 @router.post("/auth/password-reset", status_code=204, dependencies=[ip_limit])
@@ -110,11 +110,10 @@ async def get_profile(user: CurrentUser) -> User:
 async def update_profile(
     body: UserUpdate, user: CurrentUser, session: DatabaseSession, context: Context
 ) -> User | Response:
-    if body.email is not None:
-        password = body.current_password or ""
-        if user.email_verified and not await check_password(session, user.email, user, password):
-            return WrongPasswordError("currentPassword").build_response()
-        await registration.request_email_change(session, context.settings, user, body.email)
+    if body.email is not None and not await verification.request_email_change(
+        session, context.settings, user, body.email, body.current_password or ""
+    ):
+        return WrongPasswordError("currentPassword").build_response()
     if body.display_name is not None:
         user.display_name = body.display_name
     return user
@@ -124,7 +123,7 @@ async def update_profile(
 async def cancel_email_change(
     user: CurrentUser, session: DatabaseSession, context: Context
 ) -> User:
-    await registration.cancel_email_change(session, context.settings, user)
+    await verification.cancel_email_change(session, context.settings, user)
     return user
 
 

@@ -1,23 +1,28 @@
 """Bearer tokens: a signed reference to an `AuthToken` row."""
 
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from rosemary.accounts.errors import UnauthenticatedError
 from rosemary.accounts.models import AuthToken, User
+from rosemary.accounts.tasks import (
+    RENEW_TOKEN_JOB,
+    TOKEN_LIFETIME,
+    TokenRenewal,
+    is_renewal_due,
+    renew_token,
+)
 from rosemary.core.database import AnyRow, get_current_time
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.core.jobs import enqueue_job
 from rosemary.core.settings import Settings
 
 JWT_ALGORITHM = "HS256"
-TOKEN_LIFETIME = timedelta(days=180)
-RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_USER_QUERY = (
-    select(User, AuthToken.expires_at)
+    select(User, AuthToken.id.label("token_id"), AuthToken.expires_at)
     .join(AuthToken)
     .where(
         AuthToken.id == bindparam("token_id"),
@@ -51,32 +56,35 @@ def decode_token_id(settings: Settings, token: str) -> UUID:
 async def load_token_row(
     session: AsyncSession | AsyncConnection, settings: Settings, token: str
 ) -> AnyRow:
-    """Return the row of `TOKEN_USER_QUERY` for `token`, and renew its lifetime."""
-    token_id = decode_token_id(settings, token)
-    now = get_current_time()
-    result = await session.execute(TOKEN_USER_QUERY, {"token_id": token_id, "now": now})
-    row = result.one_or_none()
+    """Return the row of `TOKEN_USER_QUERY` for `token`."""
+    parameters = {"token_id": decode_token_id(settings, token), "now": get_current_time()}
+    row = (await session.execute(TOKEN_USER_QUERY, parameters)).one_or_none()
     if row is None:
         raise UnauthenticatedError("The bearer token is expired or revoked.")
-    if row.expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
-        await session.execute(
-            update(AuthToken)
-            .where(AuthToken.id == token_id)
-            .values(expires_at=now + TOKEN_LIFETIME)
-        )
     return row
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
-    user: User = (await load_token_row(session, settings, token)).User
+    """Return the user of `token`, and renew the token after `session` commits."""
+    row = await load_token_row(session, settings, token)
+    if is_renewal_due(row.expires_at):
+        # An update in this transaction would lock the token before its user.
+        enqueue_job(session, RENEW_TOKEN_JOB, TokenRenewal(token_id=row.token_id))
+    user: User = row.User
     return user
 
 
 async def identify_viewer(
     connection: AsyncConnection, settings: Settings, token: str | None
 ) -> UUID | None:
-    """Return the user id of `token`, without the cost of a session and a `User` object."""
-    return (await load_token_row(connection, settings, token)).id if token else None
+    """Return the user id of `token` on an autocommit `connection`, without a `User` object."""
+    if token is None:
+        return None
+    row = await load_token_row(connection, settings, token)
+    if is_renewal_due(row.expires_at):
+        await renew_token(connection, row.token_id)
+    user_id: UUID = row.id
+    return user_id
 
 
 def notify_token_revocation(session: AsyncSession, user_id: UUID) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rosemary.accounts.closure import RECOVERY_PERIOD, lock_open_account
+from rosemary.accounts.closure import RECOVERY_PERIOD
 from rosemary.accounts.models import User
 from rosemary.accounts.tokens import revoke_all_tokens
 from rosemary.comments.closure import recalculate_commented_memorials
@@ -15,6 +15,7 @@ from rosemary.core.database import get_current_time
 from rosemary.core.rate_limits import count_attempt
 from rosemary.core.settings import Settings
 from rosemary.core.tasks import enqueue_mail
+from rosemary.deletion.locking import lock_open_orders, lock_related_memorials
 from rosemary.deletion.mail import build_closure_confirmation
 from rosemary.deletion.memorials import (
     DELETIONS_PER_RESOURCE,
@@ -28,14 +29,17 @@ from rosemary.memorials.models import MEMORIAL_IS_AVAILABLE, Memorial
 from rosemary.subscriptions.entitlement import get_effective_status
 
 
+async def list_owned_memorials(
+    session: AsyncSession, owner_id: UUID, condition: ColumnElement[bool]
+) -> Sequence[Memorial]:
+    query = select(Memorial).where(Memorial.owner_id == owner_id, condition)
+    return (await session.scalars(query.order_by(Memorial.created_at.desc()))).all()
+
+
 async def build_account_preview(
     session: AsyncSession, settings: Settings, user: User
 ) -> AccountDeletionPreview:
-    memorials = await session.scalars(
-        select(Memorial)
-        .where(Memorial.owner_id == user.id, MEMORIAL_IS_AVAILABLE)
-        .order_by(Memorial.created_at.desc())
-    )
+    memorials = await list_owned_memorials(session, user.id, MEMORIAL_IS_AVAILABLE)
     return AccountDeletionPreview(
         memorials=[
             await build_memorial_preview(session, settings, memorial) for memorial in memorials
@@ -44,32 +48,22 @@ async def build_account_preview(
     )
 
 
-async def lock_owned_memorials(
-    session: AsyncSession, owner_id: UUID, condition: ColumnElement[bool]
-) -> Sequence[Memorial]:
-    memorials = await session.scalars(
-        select(Memorial)
-        .where(Memorial.owner_id == owner_id, condition)
-        .order_by(Memorial.id)
-        .with_for_update(key_share=True)
-    )
-    return memorials.all()
-
-
 async def delete_owned_memorials(
     session: AsyncSession, settings: Settings, owner_id: UUID, deleted_at: datetime
 ) -> None:
-    """Start the recovery period of each memorial of `owner_id` that is not yet deleted."""
+    """Start the recovery period of each locked memorial of `owner_id` that is not yet deleted."""
     purge_at = deleted_at + RECOVERY_PERIOD
-    for memorial in await lock_owned_memorials(session, owner_id, Memorial.deleted_at.is_(None)):
+    memorials = await list_owned_memorials(session, owner_id, Memorial.deleted_at.is_(None))
+    await lock_open_orders(session, memorials)
+    for memorial in memorials:
         memorial.deleted_with_account = True
         await mark_memorial_deleted(session, settings, memorial, deleted_at)
         await enqueue_transfer_notices(session, memorial, purge_at)
 
 
 async def close_account(session: AsyncSession, settings: Settings, user: User) -> datetime:
-    """Close the account of `user` and return the time of its purge."""
-    await lock_open_account(session, user)
+    """Close the account of the locked `user` and return the time of its purge."""
+    await lock_related_memorials(session, user.id)
     await count_attempt(session, DELETIONS_PER_RESOURCE, user.id)
     user.deleted_at = get_current_time()
     user.pending_email = None
@@ -83,13 +77,13 @@ async def close_account(session: AsyncSession, settings: Settings, user: User) -
 
 
 async def restore_account(session: AsyncSession, user: User) -> None:
-    """Reopen `user`, if closed. The caller holds the lock of its email address."""
+    """Reopen the account of the locked `user`, if it is closed."""
     if user.deleted_at is None:
         return
+    await lock_related_memorials(session, user.id)
     user.clear_deletion()
-    # A login that was concurrent with the closure can have left a token.
     await revoke_all_tokens(session, user)
     await recalculate_commented_memorials(session, user.id)
     is_restorable = Memorial.deleted_with_account.is_(True)
-    for memorial in await lock_owned_memorials(session, user.id, is_restorable):
+    for memorial in await list_owned_memorials(session, user.id, is_restorable):
         await mark_memorial_restored(session, memorial)

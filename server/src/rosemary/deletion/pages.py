@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.closure import RECOVERY_PERIOD
 from rosemary.accounts.credentials import authenticate_credentials
+from rosemary.accounts.locking import lock_user
 from rosemary.accounts.models import User
 from rosemary.accounts.router import ip_limit
 from rosemary.accounts.schemas import LoginRequest
@@ -53,7 +54,7 @@ async def lock_confirmed_user(session: AsyncSession, settings: Settings, token: 
     try:
         user_id, expiry, signature = token.split(".")
         is_expired = int(expiry) < get_current_time().timestamp()
-        user = await session.get(User, UUID(user_id), with_for_update={"key_share": True})
+        user = await lock_user(session, User.id == UUID(user_id))
     except ValueError:
         return None
     if user is None or is_expired:

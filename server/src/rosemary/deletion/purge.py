@@ -6,8 +6,8 @@ from sqlalchemy import ColumnElement, and_, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.closure import RECOVERY_PERIOD
+from rosemary.accounts.locking import lock_user
 from rosemary.accounts.models import User
-from rosemary.accounts.registration import lock_user_by_email
 from rosemary.comments.purge import delete_user_comments
 from rosemary.core.database import get_current_time
 from rosemary.core.models import Job
@@ -15,6 +15,7 @@ from rosemary.core.settings import Settings
 from rosemary.core.storage import enqueue_file_deletion
 from rosemary.core.tasks import SEND_MAIL_JOB
 from rosemary.deletion.accounts import delete_owned_memorials
+from rosemary.deletion.locking import lock_related_memorials
 from rosemary.invites.membership import delete_user_invites
 from rosemary.invites.successor_loss import enqueue_successor_loss_mail
 from rosemary.memorials.models import Memorial
@@ -46,19 +47,12 @@ async def purge_memorial(session: AsyncSession, memorial_id: UUID) -> None:
         enqueue_file_deletion(session, memorial_id)
 
 
-async def lock_expired_account(session: AsyncSession, user_id: UUID) -> User | None:
-    """Take the lock that a restore takes; return the user if still due for the purge."""
-    email_query = select(User.email).where(User.id == user_id, build_expiry_condition(User))
-    email = await session.scalar(email_query)
-    user = await lock_user_by_email(session, email) if email else None
-    return user if await session.scalar(email_query) else None
-
-
 async def purge_account(session: AsyncSession, settings: Settings, user_id: UUID) -> None:
     """Delete the user and their data, unless they were restored or still own a memorial."""
-    user = await lock_expired_account(session, user_id)
+    user = await lock_user(session, User.id == user_id, build_expiry_condition(User))
     if user is None:
         return
+    await lock_related_memorials(session, user_id)
     # A memorial that was transferred to the closed account gets a full recovery period.
     await delete_owned_memorials(session, settings, user_id, get_current_time())
     if await session.scalar(select(exists().where(Memorial.owner_id == user_id))):

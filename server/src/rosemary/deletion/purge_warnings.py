@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import TypeVar
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.closure import RECOVERY_PERIOD
@@ -26,12 +26,17 @@ async def claim_due_warnings(
     """Mark the rows of `model` whose warning is due, and return each with its purge time."""
     now = get_current_time()
     expired_before = now - RECOVERY_PERIOD
-    rows = await session.scalars(
-        update(model)
+    due_ids = (
+        select(model.id)
         .where(
             model.deleted_at.between(expired_before, expired_before + WARNING_PERIOD),
             model.purge_warning_sent_at.is_(None),
         )
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    rows = await session.scalars(
+        update(model)
+        .where(model.id.in_(due_ids))
         .values(purge_warning_sent_at=now)
         .returning(model)
     )

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
+from rosemary.accounts.closure import lock_open_account
 from rosemary.accounts.credentials import authenticate_credentials
 from rosemary.accounts.dependencies import CurrentUser, VerifiedUser
 from rosemary.accounts.errors import InvalidCredentialsError, WrongPasswordError
@@ -73,6 +74,7 @@ async def delete_account(
     body: AccountDeletionRequest, user: CurrentUser, session: DatabaseSession, context: Context
 ) -> AccountDeletionResponse | Response:
     """Close the account, revoke its tokens and make its memorials unavailable."""
+    await lock_open_account(session, user)
     if not await check_password(session, user.email, user, body.password):
         return WrongPasswordError("password").build_response()
     purge_at = await accounts.close_account(session, context.settings, user)

@@ -49,8 +49,8 @@ class UploadHandler:
     background_tasks: BackgroundTasks
 
     async def handle_upload(self, upload: Upload) -> MediaItemResponse:
-        await count_attempt(self.session, UPLOADS_PER_USER, upload.user_id)
         item = await authorize_upload(self.session, upload, upload.declared_kind)
+        await count_attempt(self.session, UPLOADS_PER_USER, upload.user_id)
         memorial = await self.session.get_one(Memorial, upload.memorial_id)
         # Releases the locks and the connection before the body is read.
         await self.session.commit()

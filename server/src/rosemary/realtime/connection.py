@@ -7,13 +7,13 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from fastapi import WebSocket, WebSocketException
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rosemary.accounts.errors import UnauthenticatedError
-from rosemary.accounts.tokens import authenticate_token
+from rosemary.accounts.tokens import identify_viewer
+from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.errors import ApiError
 from rosemary.core.events import LiveEvent, build_memorial_topic, build_user_topic
-from rosemary.core.transactions import open_autocommit_session
 from rosemary.memorials.access import Permission, require_permission
 from rosemary.realtime.broker import EventBroker, Subscriber
 from rosemary.realtime.protocol import (
@@ -66,10 +66,10 @@ class LiveConnection:
 
     async def replace_subscription(self, request: SubscriptionRequest) -> None:
         self.token = request.token
-        async with self.open_authenticated_session() as session:
+        async with self.open_authenticated_connection() as connection:
             # Subscribing before the check means that no later loss of access goes unnoticed.
             self.set_memorial_ids(set(request.memorial_ids))
-            content_versions = await self.drop_refused_memorials(session, self.memorial_ids)
+            content_versions = await self.drop_refused_memorials(connection, self.memorial_ids)
         for memorial_id in set(request.memorial_ids) - self.memorial_ids:
             await self.send_event(LiveEvent(resource="refused", id=memorial_id))
         confirmation = SubscriptionConfirmation(content_versions=content_versions)
@@ -83,8 +83,8 @@ class LiveConnection:
         if not events:
             return
         changed_ids = self.memorial_ids.intersection(event.id for event in events)
-        async with self.open_authenticated_session() as session:
-            await self.drop_refused_memorials(session, changed_ids)
+        async with self.open_authenticated_connection() as connection:
+            await self.drop_refused_memorials(connection, changed_ids)
         for event in events:
             await self.send_event(event)
 
@@ -92,28 +92,28 @@ class LiveConnection:
         await self.websocket.send_text(event.model_dump_json(exclude_none=True))
 
     @asynccontextmanager
-    async def open_authenticated_session(self) -> AsyncIterator[AsyncSession]:
-        """Yield a database session after setting `user_id` from `token`."""
+    async def open_authenticated_connection(self) -> AsyncIterator[AsyncConnection]:
+        """Yield a database connection after setting `user_id` from `token`."""
         context = self.broker.context
-        async with self.broker.access_check_semaphore, open_autocommit_session(context) as session:
-            self.user_id = None
-            if self.token is not None:
-                try:
-                    user = await authenticate_token(session, context.settings, self.token)
-                except UnauthenticatedError as error:
-                    raise WebSocketException(CloseCode.UNAUTHENTICATED, str(error)) from error
-                self.user_id = user.id
-            yield session
+        async with (
+            self.broker.access_check_semaphore,
+            open_autocommit_connection(context) as connection,
+        ):
+            try:
+                self.user_id = await identify_viewer(connection, context.settings, self.token)
+            except UnauthenticatedError as error:
+                raise WebSocketException(CloseCode.UNAUTHENTICATED, str(error)) from error
+            yield connection
 
     async def drop_refused_memorials(
-        self, session: AsyncSession, memorial_ids: set[UUID]
+        self, connection: AsyncConnection, memorial_ids: set[UUID]
     ) -> dict[UUID, int]:
         """Unsubscribe from the refused `memorial_ids`, and return the others' content versions."""
         content_versions = {}
         for memorial_id in memorial_ids:
             with suppress(ApiError):
                 access = await require_permission(
-                    session, memorial_id, self.user_id, Permission.VIEW
+                    connection, memorial_id, self.user_id, Permission.VIEW
                 )
                 content_versions[memorial_id] = access.content_version
         refused_ids = memorial_ids.difference(content_versions)

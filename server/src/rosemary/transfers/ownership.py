@@ -30,7 +30,7 @@ def notify_transfer_change(session: AsyncSession, memorial: Memorial, recipient_
 
 
 async def load_invited_member(session: AsyncSession, memorial: Memorial, user_id: UUID) -> User:
-    """Return the user, locked so that their account stays open until the transaction ends."""
+    """Return the user. Their account stays open, because a closure also locks `memorial`."""
     user = await session.scalar(
         select(User)
         .join(MemorialMember)
@@ -40,7 +40,6 @@ async def load_invited_member(session: AsyncSession, memorial: Memorial, user_id
             User.id == user_id,
             User.deleted_at.is_(None),
         )
-        .with_for_update(read=True, of=User)
     )
     if user is None:
         raise RecipientNotMemberError(
