@@ -18,6 +18,12 @@ class Rendition(StrEnum):
     AUDIO = "audio.m4a"
 
 
+IMAGE_RENDITIONS = (Rendition.SMALL, Rendition.MEDIUM, Rendition.LARGE)
+RENDITIONS_BY_KIND = {
+    MediaKind.PHOTO: IMAGE_RENDITIONS,
+    MediaKind.VIDEO: (*IMAGE_RENDITIONS, Rendition.VIDEO),
+    MediaKind.AUDIO: (Rendition.AUDIO,),
+}
 MAIN_RENDITION_BY_KIND = {
     MediaKind.PHOTO: Rendition.LARGE,
     MediaKind.VIDEO: Rendition.VIDEO,
