@@ -18,7 +18,10 @@ import { parseTypedCode } from '../memorials/memorial-link';
 import { createSlugQueryOptions } from '../memorials/memorial-queries';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
-import { FOREIGN_CODE_MESSAGE } from './viewfinder';
+import { FOREIGN_CODE_MESSAGE } from './use-scan-handler';
+
+// The whole code fits the field on a small phone.
+const MAX_CODE_SCALE = 1.3;
 
 const schema = z.object({
   slug: z
@@ -61,6 +64,8 @@ export default function EnterCodeScreen(): ReactNode {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
+          keyboardType="ascii-capable"
+          maxFontSizeMultiplier={MAX_CODE_SCALE}
           enterKeyHint="go"
           onSubmitEditing={submission.submit}
           style={styles.code}

@@ -43,7 +43,7 @@ export default function ScannerScreen(): ReactNode {
     return (
       <CameraMessage
         title="Scan with your camera"
-        message="Rosemary uses it only to read the code on a plaque or card."
+        message="It reads the code on a plaque or card. No picture is kept."
       >
         <Button label="Continue" onPress={() => runAction(requestPermission)} />
       </CameraMessage>

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   fakeServer,
@@ -18,6 +20,12 @@ function scanMemorial(fields) {
     `${services.appOrigin}/m/${fakeServer.memorials.createMemorial(fields).qrSlug}`,
   );
 }
+
+function setIsInForeground(isInForeground) {
+  return act(() => focusManager.setFocused(isInForeground));
+}
+
+beforeEach(() => focusManager.setFocused(true));
 
 test('a scan opens the memorial with one request', async () => {
   await scanMemorial({ bio: 'A teacher.' });
@@ -96,4 +104,42 @@ test('the torch button turns the torch on', async () => {
   await fireEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
 
   expect(screen.getByTestId('camera')).toHaveProp('isTorchOn', true);
+});
+
+test('releases the camera in the background', async () => {
+  await renderApp({ initialUrl: '/scan' });
+  await screen.findByTestId('camera');
+
+  await setIsInForeground(false);
+
+  expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+test('releases the camera under another screen', async () => {
+  await renderApp({ initialUrl: '/scan' });
+  await screen.findByTestId('camera');
+
+  await act(() => router.push('/sign-in'));
+
+  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+});
+
+test('starts the camera on return from Settings with the permission granted', async () => {
+  services.qrCamera.getPermission.mockResolvedValueOnce({ granted: false, canAskAgain: false });
+  await renderApp({ initialUrl: '/scan' });
+  await screen.findByText('The camera is turned off');
+
+  await setIsInForeground(false);
+  await setIsInForeground(true);
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('Retry restarts a camera that failed', async () => {
+  await renderApp({ initialUrl: '/scan' });
+  await fireEvent(await screen.findByTestId('camera'), 'error');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
