@@ -9,6 +9,7 @@ import { Button } from '../../shared/components/button';
 import { ButtonRow } from '../../shared/components/button-row';
 import { Card } from '../../shared/components/card';
 import { StackHeader } from '../../shared/components/headers';
+import { heroCorners } from '../../shared/components/hero-card';
 import { IconButton } from '../../shared/components/icon-button';
 import { Notice } from '../../shared/components/notice';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../shared/components/screen';
@@ -28,7 +29,7 @@ export default function ShareScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const skeleton = (
     <>
-      <Skeleton height={490} />
+      <Skeleton height={490} {...heroCorners} />
       <Skeleton height={sizes.control} />
     </>
   );
@@ -49,7 +50,7 @@ function ShareContent({ memorial }: { memorial: MemorialDetail }): ReactNode {
 
   async function copyLink(): Promise<void> {
     await setStringAsync(link);
-    showToast('Link copied.');
+    showToast('Link copied');
   }
 
   async function shareImage(): Promise<void> {
@@ -65,7 +66,7 @@ function ShareContent({ memorial }: { memorial: MemorialDetail }): ReactNode {
     if (!isGranted || !card.current) return;
     await fileSharing.saveImage(await fileSharing.captureView(card.current));
     playSuccessHaptic();
-    showToast('Saved to your photos.');
+    showToast('Saved to your photos');
   }
 
   function showShareOptions(): void {
