@@ -4,13 +4,14 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '../../infrastructure/api/api-error';
+import { describeError } from '../../infrastructure/api/error-messages';
 import { Button } from '../../shared/components/button';
-import { Card, ListCard } from '../../shared/components/card';
+import { ListCard } from '../../shared/components/card';
 import { ListCardSegment } from '../../shared/components/list-card-segment';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
-import { ScreenScrollView, useContentPadding } from '../../shared/components/screen';
+import { useContentPadding } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
-import { SprigDivider } from '../../shared/components/sprig';
 import { Text } from '../../shared/components/text';
 import { formatCount } from '../../shared/formatting/text';
 import { useAnnouncement } from '../../shared/hooks/use-announcement';
@@ -19,6 +20,7 @@ import type { MemorialSummary } from '../memorials/memorial';
 import { MemorialRow } from '../memorials/memorial-row';
 import { NextPageFooter, requestNextPage } from '../requests/next-page-footer';
 import { QueryView } from '../requests/query-view';
+import { SearchMessage } from './search-message';
 import { useMemorialSearch, type SearchCriteria } from './search-queries';
 
 interface SearchResultsProps {
@@ -35,27 +37,19 @@ export function SearchResults({ criteria, onClearYears }: SearchResultsProps): R
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [name, birthYear, deathYear]);
 
-  const skeleton = (
-    <>
-      <Skeleton height={20} width={120} />
-      <ListCard>
-        {[170, 130, 150].map((width) => (
-          <View key={width} style={styles.skeletonRow}>
-            <Skeleton
-              width={52}
-              height={65}
-              borderRadius={radii.small}
-              borderTopLeftRadius={26}
-              borderTopRightRadius={26}
-            />
-            <Skeleton width={width} height={20} />
-          </View>
-        ))}
-      </ListCard>
-    </>
-  );
+  if (query.isLoadingError) {
+    const isOffline = hasErrorCode(query.error, 'network_error');
+    return (
+      <SearchMessage
+        title={isOffline ? 'No connection' : 'This didn’t load'}
+        message={describeError(query.error)}
+      >
+        <Button label="Retry" icon="retry" onPress={query.refetch} />
+      </SearchMessage>
+    );
+  }
   return (
-    <QueryView query={query} skeleton={skeleton}>
+    <QueryView query={query} skeleton={<ResultsSkeleton />}>
       {(memorials) =>
         memorials.length === 0 ? (
           <NoResults onClearYears={(birthYear ?? deathYear) ? onClearYears : undefined} />
@@ -90,25 +84,36 @@ export function SearchResults({ criteria, onClearYears }: SearchResultsProps): R
   );
 }
 
-/** Starts at the top, unlike `MessageState`, so that it is readable above the keyboard. */
-function NoResults({ onClearYears }: { onClearYears: (() => void) | undefined }): ReactNode {
-  const title = 'No memorials match';
-  useAnnouncement(title);
+function ResultsSkeleton(): ReactNode {
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag">
-      <Card style={styles.noResults}>
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-        <SprigDivider />
-        <Text color="textSecondary" isCentered>
-          Try part of the name, or another name they were known by. Private memorials aren’t listed.
-        </Text>
-        {onClearYears && (
-          <Button label="Search all years" variant="secondary" onPress={onClearYears} />
-        )}
-      </Card>
-    </ScreenScrollView>
+    <>
+      <Skeleton height={20} width={120} />
+      <ListCard>
+        {[170, 130, 150].map((width) => (
+          <View key={width} style={styles.skeletonRow}>
+            <Skeleton
+              width={52}
+              height={65}
+              borderRadius={radii.small}
+              borderTopLeftRadius={26}
+              borderTopRightRadius={26}
+            />
+            <Skeleton width={width} height={20} />
+          </View>
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function NoResults({ onClearYears }: { onClearYears: (() => void) | undefined }): ReactNode {
+  const advice = onClearYears ? '' : 'Try part of the name, or another name they were known by. ';
+  return (
+    <SearchMessage title="No memorials match" message={`${advice}Private memorials aren’t listed.`}>
+      {onClearYears && (
+        <Button label="Search all years" variant="secondary" onPress={onClearYears} />
+      )}
+    </SearchMessage>
   );
 }
 
@@ -135,7 +140,6 @@ function ResultCount({ count, hasMore, isOutdated }: ResultCountProps): ReactNod
 const styles = StyleSheet.create({
   count: { minHeight: 20, marginBottom: spacing.md, flexDirection: 'row', alignItems: 'center' },
   countLabel: { flex: 1 },
-  noResults: { padding: spacing.xl, gap: spacing.md },
   skeletonRow: {
     paddingVertical: spacing.md,
     flexDirection: 'row',

@@ -10,6 +10,7 @@ import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
 import { SearchInput } from '../../shared/components/search-input';
 import { countCharacters } from '../../shared/formatting/text';
+import { SearchMessage } from './search-message';
 import { SearchResults } from './search-results';
 import { parseYear, YearField } from './year-field';
 
@@ -27,8 +28,7 @@ export default function SearchScreen(): ReactNode {
     if (criteria.name === '') return <IdleState />;
     if (countCharacters(criteria.name) > MAX_NAME_LENGTH) {
       return (
-        <MessageState
-          icon="search"
+        <SearchMessage
           title="That is too long for a name"
           message="A first name and a surname are enough."
         />
