@@ -91,7 +91,7 @@ test('the pending count changes in an open menu', async ({ page }) => {
 
   await createComment(visitor, memorial, TEXT);
 
-  await expect(page.getByRole('button', { name: 'Moderation' })).toContainText('1 waiting');
+  await expect(page.getByRole('button', { name: 'Moderation 1 waiting' })).toBeVisible();
 });
 
 test('scrolling loads every page of comments', async ({ page }) => {

@@ -4,7 +4,7 @@ import { confirmAction, showToast } from '../../shared/feedback/feedback';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { refreshMemorial } from '../memorials/memorial-queries';
 import { runAction } from '../requests/run-action';
-import type { BlockedAuthor, Comment } from './comment-queries';
+import { deleteComment, type BlockedAuthor, type Comment } from './comment-queries';
 
 const PATH_BY_STATUS = {
   approved: '/comments/{comment_id}/approve',
@@ -51,8 +51,7 @@ export async function confirmDeleteComment(comment: Comment): Promise<void> {
   });
   if (!isConfirmed) return;
   await runAction(async () => {
-    const params = { path: { comment_id: comment.id } };
-    await callApi((api) => api.DELETE('/comments/{comment_id}', { params }));
+    await deleteComment(comment.id);
     await refreshMemorial(comment.memorialId);
     showToast('Tribute deleted');
   });
@@ -71,17 +70,17 @@ export async function confirmBlockAuthor(comment: Comment): Promise<void> {
     const params = { path: { comment_id: comment.id } };
     await callApi((api) => api.POST('/comments/{comment_id}/block-author', { params }));
     await refreshMemorial(comment.memorialId);
-    showToast(`${comment.authorName} is blocked`);
+    showToast('They can’t write here any more');
   });
 }
 
-export function unblockAuthor({ memorialId, authorId, authorName }: BlockedAuthor): Promise<void> {
+export function unblockAuthor({ memorialId, authorId }: BlockedAuthor): Promise<void> {
   return runAction(async () => {
     const params = { path: { memorial_id: memorialId, author_id: authorId } };
     await callApi((api) =>
       api.DELETE('/memorials/{memorial_id}/blocked-authors/{author_id}', { params }),
     );
     await refreshMemorial(memorialId);
-    showToast(`${authorName} can write here again`);
+    showToast('They can write here again');
   });
 }

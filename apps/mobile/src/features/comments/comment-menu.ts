@@ -22,7 +22,7 @@ export function showCommentMenu(comment: Comment, memorial: MemorialDetail, isOw
     },
     canModerate &&
       comment.authorId !== memorial.ownerId && {
-        label: `Block ${comment.authorName}`,
+        label: 'Block this person',
         icon: 'block',
         isDestructive: true,
         onPress: () => confirmBlockAuthor(comment),

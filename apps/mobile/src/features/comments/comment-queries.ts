@@ -100,3 +100,8 @@ export function useBlockedAuthors(memorialId: string): UseQueryResult<BlockedAut
 export function usePendingCommentCount(memorialId: string): number {
   return useMemorialList().data?.find(({ id }) => id === memorialId)?.pendingCommentCount ?? 0;
 }
+
+export async function deleteComment(commentId: string): Promise<void> {
+  const params = { path: { comment_id: commentId } };
+  await callApi((api) => api.DELETE('/comments/{comment_id}', { params }));
+}

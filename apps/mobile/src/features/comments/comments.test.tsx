@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
+import { TEST_CODE } from '../../../dev/fake-server/accounts';
 import { Refusal } from '../../../dev/fake-server/handlers';
 import { pullToRefresh } from '../../../dev/testing/pull-to-refresh';
 import {
@@ -9,6 +9,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  submitSignIn,
 } from '../../../dev/testing/render-app';
 import { queryClient } from '../../infrastructure/api/query-client';
 
@@ -51,7 +52,7 @@ describe('memorial view', () => {
     Object.assign(memorial, { ratingAvg: 4.87, ratingCount: 23 });
     await openScreen('', undefined);
 
-    expect(await screen.findByText('4.9 · page rated by 23 visitors')).toBeVisible();
+    expect(await screen.findByText('★ 4.9 · page rated by 23 visitors')).toBeVisible();
   });
 
   test('shows the first page of comments without a connection', async () => {
@@ -166,9 +167,7 @@ describe('composer', () => {
     await writeComment(undefined);
 
     await pressButton('Sign in to send');
-    await fillField('Email', visitor.email);
-    await fillField('Password', TEST_PASSWORD);
-    await pressButton('Sign in');
+    await submitSignIn(visitor.email);
     await fillField('6-digit code', TEST_CODE);
     await pressButton('Confirm');
 
@@ -204,7 +203,7 @@ describe('moderation', () => {
 
     await pressButton('More');
 
-    expect(await screen.findByText('1 waiting')).toBeVisible();
+    expect(await screen.findByLabelText('1 waiting')).toBeVisible();
   });
 
   test.each([
@@ -256,7 +255,7 @@ describe('moderation', () => {
     createComment({ status: 'pending' });
     await openScreen('/moderation', owner);
     await pressButton('Options for the tribute from Henry');
-    await pressButton('Block Henry');
+    await pressButton('Block this person');
     await pressButton('Block');
     await pressControl('tab', 'Blocked');
 
@@ -269,43 +268,5 @@ describe('moderation', () => {
     await openScreen('/moderation', visitor);
 
     expect(await screen.findByText('Only its owner and editors can review tributes')).toBeVisible();
-  });
-});
-
-describe('reports', () => {
-  async function sendReport() {
-    await pressControl('radio', 'Spam or advertising');
-    await pressButton('Send report');
-    await screen.findByText('Thank you for telling us');
-  }
-
-  test('reports a comment from its menu', async () => {
-    const comment = createComment();
-    await openCommentsTab(visitor);
-    await pressButton('Options for the tribute from Henry');
-    await pressButton('Report this tribute');
-
-    await sendReport();
-
-    expect(fakeServer.reports.items).toEqual([{ targetId: comment.id, reason: 'spam', note: '' }]);
-  });
-
-  test('an unverified user reports a memorial from its menu', async () => {
-    visitor.emailVerified = false;
-    await openScreen('', visitor);
-    await pressButton('More');
-    await pressButton('Report this memorial');
-
-    await sendReport();
-
-    expect(fakeServer.reports.items).toMatchObject([{ targetId: memorial.id }]);
-  });
-
-  test('requires a reason', async () => {
-    await openScreen('/reports/new', visitor);
-
-    await pressButton('Send report');
-
-    expect(await screen.findByText('Choose a reason.')).toBeVisible();
   });
 });

@@ -6,8 +6,6 @@ import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { callApi } from '../../infrastructure/api/client';
-import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
 import { useCurrentUser, type User } from '../../infrastructure/session/session-store';
 import { Button } from '../../shared/components/button';
 import { FormLayout } from '../../shared/components/form-layout';
@@ -27,6 +25,7 @@ import { MemorialQueryView } from '../memorials/memorial-query-view';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
 import type { Comment } from './comment-queries';
+import { createComment } from './create-comment';
 import { RatingField } from './rating-field';
 
 const MAX_COMMENT_LENGTH = 2000;
@@ -61,29 +60,25 @@ export default function ComposerScreen(): ReactNode {
 /** Holds the form outside `MemorialQueryView`, whose children unmount when the account changes. */
 function Composer({ memorialId }: { memorialId: string }): ReactNode {
   const user = useCurrentUser();
-  const getIdempotencyHeader = useIdempotencyKey();
   const [createdComment, setCreatedComment] = useState<Comment>();
-  const { form, isRestored, discardDraft } = useDraftForm(
+  const { form, isRestored, discardDraft, createOnce } = useDraftForm(
     `${memorialId}/comment`,
     EMPTY_VALUES,
     zodResolver(schema),
   );
   const submission = useSubmit(form, async (body) => {
     if (!user?.emailVerified) return router.navigate(user ? '/verify-email' : '/sign-in');
-    const params = { path: { memorial_id: memorialId }, header: getIdempotencyHeader(body) };
-    setCreatedComment(
-      await callApi((api) => api.POST('/memorials/{memorial_id}/comments', { params, body })),
-    );
+    setCreatedComment(await createComment(memorialId, body, createOnce));
     discardDraft();
     playSuccessHaptic();
     await refreshMemorial(memorialId);
   });
-  if (createdComment) return <Confirmation isPending={createdComment.status === 'pending'} />;
+  if (createdComment) return <Confirmation isPending={createdComment.status !== 'approved'} />;
 
   const skeleton = (
     <>
       <Skeleton height={62} width="60%" />
-      <Skeleton height={240} />
+      <Skeleton height={186} />
       <Skeleton height={sizes.control} width="60%" />
     </>
   );
@@ -131,5 +126,5 @@ function Confirmation({ isPending }: { isPending: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { ...textStyles.reading, minHeight: 200 },
+  text: { ...textStyles.reading, minHeight: 160 },
 });

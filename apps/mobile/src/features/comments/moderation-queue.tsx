@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../shared/components/button';
 import { ButtonRow } from '../../shared/components/button-row';
 import { MessageState } from '../../shared/components/message-state';
-import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { goBack } from '../../shared/navigation';
 import type { MemorialDetail } from '../memorials/memorial';
@@ -14,6 +13,7 @@ import { QueryView } from '../requests/query-view';
 import { approveComment, rejectComment } from './comment-actions';
 import { CommentList } from './comment-list';
 import { useCommentPages, type Comment, type QueueStatus } from './comment-queries';
+import { QueueSkeleton } from './queue-skeleton';
 
 interface ModerationQueueProps {
   memorial: MemorialDetail;
@@ -46,16 +46,6 @@ export function ModerationQueue({ memorial, status }: ModerationQueueProps): Rea
         )
       }
     </QueryView>
-  );
-}
-
-export function QueueSkeleton(): ReactNode {
-  return (
-    <>
-      <Skeleton height={44} marginTop={spacing.sm} />
-      <Skeleton height={210} />
-      <Skeleton height={210} />
-    </>
   );
 }
 
@@ -93,6 +83,7 @@ function DecisionButtons({ comment }: { comment: Comment }): ReactNode {
           icon="close"
           variant="secondary"
           onPress={() => rejectComment(comment)}
+          style={styles.button}
         />
       )}
       <Button
@@ -101,6 +92,7 @@ function DecisionButtons({ comment }: { comment: Comment }): ReactNode {
         icon="check"
         variant={isPending ? 'primary' : 'secondary'}
         onPress={() => approveComment(comment)}
+        style={styles.button}
       />
     </ButtonRow>
   );
@@ -108,4 +100,5 @@ function DecisionButtons({ comment }: { comment: Comment }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { marginBottom: spacing.lg },
+  button: { paddingHorizontal: spacing.sm },
 });

@@ -12,7 +12,8 @@ import { canEditMemorial, type MemorialDetail } from '../memorials/memorial';
 import { MemorialQueryView } from '../memorials/memorial-query-view';
 import { BlockedAuthors } from './blocked-authors';
 import { usePendingCommentCount, type QueueStatus } from './comment-queries';
-import { ModerationQueue, QueueSkeleton } from './moderation-queue';
+import { ModerationQueue } from './moderation-queue';
+import { QueueSkeleton } from './queue-skeleton';
 
 export default function ModerationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,18 +1,30 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Badge } from '../../shared/components/badge';
 import type { ListRowProps } from '../../shared/components/list-row';
 import { usePendingCommentCount } from './comment-queries';
 
+function formatPendingCount(count: number): string {
+  return `${count.toLocaleString()} waiting`;
+}
+
 export function PendingCountBadge({ count }: { count: number | null }): ReactNode {
   if (!count) return null;
-  return <Badge label={`${count.toLocaleString()} waiting`} icon="clock" tone="accent" />;
+  return <Badge label={formatPendingCount(count)} icon="clock" tone="accent" />;
 }
 
 /** Subscribes to the count itself, because an open action sheet keeps the props that it got. */
 function LivePendingCountBadge({ memorialId }: { memorialId: string }): ReactNode {
-  return <PendingCountBadge count={usePendingCommentCount(memorialId)} />;
+  const count = usePendingCommentCount(memorialId);
+  if (count === 0) return null;
+  // At large text sizes, only the number fits beside the row's label.
+  return (
+    <View role="img" aria-label={formatPendingCount(count)}>
+      <Badge label={count.toLocaleString()} icon="clock" tone="accent" />
+    </View>
+  );
 }
 
 export function createModerationMenuAction(memorialId: string): ListRowProps {

@@ -47,7 +47,12 @@ export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   stars: { flexDirection: 'row', marginStart: -6 },
   star: {
     width: sizes.touchTarget,

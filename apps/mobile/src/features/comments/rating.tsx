@@ -1,4 +1,4 @@
-import { spacing, type ColorName } from '@rosemary/tokens';
+import { spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -14,11 +14,10 @@ const STAR_PATH = 'M12 2l2.7 7 7.5.4-5.8 4.7 1.9 7.3-6.3-4.1-6.3 4.1 1.9-7.3-5.8
 interface StarProps {
   size: number;
   isFilled: boolean;
-  color?: ColorName;
 }
 
-export function Star({ size, isFilled, color = 'accentText' }: StarProps): ReactNode {
-  const tint = useColors()[color];
+export function Star({ size, isFilled }: StarProps): ReactNode {
+  const tint = useColors().accentText;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path
@@ -56,29 +55,22 @@ export function AverageRating({ memorial }: { memorial: MemorialDetail }): React
   });
   const attribution = `page rated by ${formatCount(memorial.ratingCount, 'visitor')}`;
   return (
-    <View style={styles.average}>
-      <Star size={14} isFilled color="heroAccent" />
-      <Text
-        aria-label={`${average} out of 5, ${attribution}`}
-        variant="caption"
-        color="onHero"
-        isCentered
-        style={styles.averageText}
-      >
-        {average} · {attribution}
-      </Text>
-    </View>
+    <Text
+      aria-label={`${average} out of 5, ${attribution}`}
+      variant="caption"
+      color="onHero"
+      isCentered
+      style={styles.average}
+    >
+      <Text variant="caption" color="heroAccent">
+        ★
+      </Text>{' '}
+      {average} · {attribution}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   stars: { flexDirection: 'row', gap: 1 },
-  average: {
-    marginTop: spacing.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
-  averageText: { flexShrink: 1 },
+  average: { marginTop: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
+import { TEST_CODE } from '../../../dev/fake-server/accounts';
 import { Refusal } from '../../../dev/fake-server/handlers';
 import { pullToRefresh } from '../../../dev/testing/pull-to-refresh';
 import {
@@ -10,6 +10,7 @@ import {
   pressButton,
   renderApp,
   services,
+  submitSignIn,
 } from '../../../dev/testing/render-app';
 
 let owner;
@@ -37,12 +38,6 @@ function openInviteLink(user) {
 async function sendInvite() {
   await fillField('Their email', recipient.email);
   await pressButton('Send invitation');
-}
-
-async function signInAsRecipient() {
-  await fillField('Email', recipient.email);
-  await fillField('Password', TEST_PASSWORD);
-  await pressButton('Sign in');
 }
 
 describe('owner', () => {
@@ -171,7 +166,7 @@ describe('link', () => {
     await openInviteLink(undefined);
 
     await pressButton('Sign in');
-    await signInAsRecipient();
+    await submitSignIn(recipient.email);
 
     expect(await screen.findByText('In loving memory')).toBeVisible();
   });
@@ -197,7 +192,7 @@ describe('link', () => {
 
     await pressButton('Switch account');
     await pressButton('Sign out');
-    await signInAsRecipient();
+    await submitSignIn(recipient.email);
 
     expect(await screen.findByText('In loving memory')).toBeVisible();
     expect(memorial.roleByUserId).toEqual({ [recipient.id]: 'viewer' });

@@ -1,14 +1,12 @@
-/** The owner's operations on an invite, and the menu that offers them. */
+/** The owner's operations on an invite. */
 import { Share } from 'react-native';
 
 import { callApi, resolveUrl } from '../../infrastructure/api/client';
 import type { Schemas } from '../../infrastructure/api/types';
-import type { ListRowProps } from '../../shared/components/list-row';
-import { confirmAction, showActionSheet, showToast } from '../../shared/feedback/feedback';
+import { confirmAction, showToast } from '../../shared/feedback/feedback';
 import { playSuccessHaptic } from '../../shared/haptics';
 import type { MemorialDetail } from '../memorials/memorial';
 import { refreshMemorial } from '../memorials/memorial-queries';
-import { runAction } from '../requests/run-action';
 import type { SentInvite } from './invite-queries';
 import { OPTION_BY_ROLE } from './invite-roles';
 
@@ -26,21 +24,27 @@ export async function sendInvite(
   void refreshMemorial(memorialId);
 }
 
-async function resendInvite(invite: SentInvite): Promise<void> {
+export async function resendInvite(invite: SentInvite): Promise<void> {
   const params = { path: { invite_id: invite.id } };
   await callApi((api) => api.POST('/invites/{invite_id}/resend', { params }));
   showToast(`Invitation sent again to ${invite.email}`);
   await refreshMemorial(invite.memorialId);
 }
 
-function shareInviteLink({ email, token }: SentInvite, memorial: MemorialDetail): Promise<unknown> {
+export function shareInviteLink(
+  { email, token }: SentInvite,
+  memorial: MemorialDetail,
+): Promise<unknown> {
   const link = resolveUrl(`/i/${token}`);
   return Share.share({
     message: `Join me in remembering ${memorial.fullName}. Open this link and sign in as ${email}: ${link}`,
   });
 }
 
-async function changeInviteRole(invite: SentInvite, role: SentInvite['role']): Promise<void> {
+export async function changeInviteRole(
+  invite: SentInvite,
+  role: SentInvite['role'],
+): Promise<void> {
   const params = { path: { invite_id: invite.id } };
   await callApi((api) => api.PATCH('/invites/{invite_id}', { params, body: { role } }));
   showToast(`Role changed to ${OPTION_BY_ROLE[role].label.toLowerCase()}`);
@@ -56,7 +60,10 @@ function describeRevocation(invite: SentInvite, memorial: MemorialDetail): strin
   return `${invite.displayName ?? invite.email} ${consequence}. Any plan to pass it on to them is cancelled. Their tributes stay.`;
 }
 
-async function confirmRevokeInvite(invite: SentInvite, memorial: MemorialDetail): Promise<void> {
+export async function confirmRevokeInvite(
+  invite: SentInvite,
+  memorial: MemorialDetail,
+): Promise<void> {
   const isConfirmed = await confirmAction({
     title: 'Revoke this invitation?',
     message: describeRevocation(invite, memorial),
@@ -69,44 +76,4 @@ async function confirmRevokeInvite(invite: SentInvite, memorial: MemorialDetail)
   await callApi((api) => api.DELETE('/invites/{invite_id}', { params }));
   showToast('Invitation revoked');
   await refreshMemorial(invite.memorialId);
-}
-
-export function showInviteMenu(invite: SentInvite, memorial: MemorialDetail): void {
-  const { email, role, status } = invite;
-  const otherRole = OPTION_BY_ROLE[role === 'editor' ? 'viewer' : 'editor'];
-  const actions: (ListRowProps | false)[] = [
-    status === 'pending' && {
-      label: 'Resend the email',
-      icon: 'mail',
-      onPress: () => runAction(() => resendInvite(invite)),
-    },
-    status === 'pending' && {
-      label: 'Share the link',
-      detail: 'It works only with this email address',
-      icon: 'share',
-      onPress: () => runAction(() => shareInviteLink(invite, memorial)),
-    },
-    status !== 'revoked' && {
-      label: `Change to ${otherRole.label.toLowerCase()}`,
-      detail: otherRole.description,
-      icon: otherRole.icon,
-      onPress: () => runAction(() => changeInviteRole(invite, otherRole.value)),
-    },
-    status !== 'revoked' && {
-      label: 'Revoke',
-      icon: 'block',
-      isDestructive: true,
-      onPress: () => runAction(() => confirmRevokeInvite(invite, memorial)),
-    },
-    status === 'revoked' && {
-      label: 'Invite again',
-      detail: 'Sends a new, view-only invitation',
-      icon: 'mail',
-      onPress: () => runAction(() => sendInvite(memorial.id, { email, role: 'viewer' })),
-    },
-  ];
-  showActionSheet({
-    title: invite.displayName ?? email,
-    actions: actions.filter((action) => action !== false),
-  });
 }

@@ -11,7 +11,7 @@ import { formatTimestampDate } from '../../shared/formatting/timestamps';
 import type { MemorialDetail } from '../memorials/memorial';
 import type { SentInvite } from './invite-queries';
 import { OPTION_BY_ROLE } from './invite-roles';
-import { showInviteMenu } from './sender-actions';
+import { showInviteMenu } from './invite-menu';
 
 const BADGE_BY_STATUS = {
   pending: { label: 'Pending', icon: 'clock', tone: 'accent' },
@@ -32,7 +32,12 @@ export function SentInviteRow({ invite, memorial }: SentInviteRowProps): ReactNo
       <Avatar name={name} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{name}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={invite.displayName ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
           {invite.displayName
             ? invite.email
             : `Sent ${formatTimestampDate(invite.lastSentAt ?? invite.createdAt)}`}

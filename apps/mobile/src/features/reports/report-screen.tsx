@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { callApi } from '../../infrastructure/api/client';
 import type { Schemas } from '../../infrastructure/api/types';
 import { Button } from '../../shared/components/button';
 import { ChoiceField, type ChoiceOption } from '../../shared/components/choice-field';
+import { FieldError } from '../../shared/components/field-error';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
@@ -35,7 +37,7 @@ const REASON_OPTIONS: ChoiceOption<ReportReason>[] = [
 ];
 
 const schema = z.object({
-  reason: z.custom<ReportReason | null>(Boolean, 'Choose a reason.'),
+  reason: z.custom<ReportReason | null>(),
   note: createTextSchema(MAX_NOTE_LENGTH),
 });
 const EMPTY_VALUES: z.infer<typeof schema> = { reason: null, note: '' };
@@ -69,9 +71,11 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
     EMPTY_VALUES,
     zodResolver(schema),
   );
+  const selectedReason = useWatch({ control: form.control, name: 'reason' });
+  const isReasonMissing = form.formState.isSubmitted && !selectedReason;
   const submission = useSubmit(form, async ({ reason, note }) => {
-    // `schema` has refused a null reason.
-    await sendReport(target, { reason: reason as ReportReason, note });
+    if (!reason) return;
+    await sendReport(target, { reason, note });
     discardDraft();
     setIsSent(true);
   });
@@ -87,8 +91,15 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
       </MessageState>
     );
   }
+  // Under the last option, the error would be off screen on a small phone.
+  const footer = (
+    <>
+      {isReasonMissing && <FieldError message="Choose a reason." />}
+      <SubmitButton label="Send report" submission={submission} />
+    </>
+  );
   return (
-    <FormLayout footer={<SubmitButton label="Send report" submission={submission} />}>
+    <FormLayout footer={footer}>
       <PageTitle
         overline="Tell Rosemary"
         title={target.commentId ? 'Report a tribute' : 'Report a memorial'}
