@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
-import { decodeQrImage, fillField, openApp } from '../support/app';
+import { decodeQrImage, fillField, openApp, pressButton } from '../support/app';
 import { apiOrigin } from '../support/environment';
 import { addPlaqueToCart, getPreview, waitForPreviewText } from '../support/shop';
 
@@ -46,4 +46,14 @@ test('a refusal, its field and the preview fit above the keyboard of a small pho
   await expect(page.getByRole('textbox', { name: 'Engraving' })).toBeInViewport({ ratio: 1 });
   await expect(getPreview(page)).toBeInViewport({ ratio: 1 });
   expect((await getPreview(page).boundingBox()).height).toBeGreaterThan(100);
+});
+
+test('Done restores Add to cart in a split-screen window', async ({ page }) => {
+  await openAsOwner(page, '/products/brass-150x100');
+  await page.setViewportSize({ width: 390, height: 400 });
+  await fillField(page, 'Engraving', 'Edith');
+
+  await pressButton(page, 'Done');
+
+  await expect(page.getByRole('button', { name: 'Add to cart' })).toBeInViewport({ ratio: 1 });
 });

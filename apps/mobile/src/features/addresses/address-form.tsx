@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { ApiError } from '../../infrastructure/api/api-error';
-import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
 import { Checkbox } from '../../shared/components/checkbox';
 import { FormLayout } from '../../shared/components/form-layout';
 import { Notice } from '../../shared/components/notice';
@@ -51,8 +50,7 @@ export function AddressForm({
   }
 
   const navigation = useNavigation();
-  const getIdempotencyHeaders = useIdempotencyKey();
-  const { form, isRestored, discardDraft, markSaved } = useDraftForm<AddressValues>(
+  const { form, isRestored, discardDraft, markSaved, createOnce } = useDraftForm<AddressValues>(
     getAddressDraftKey(address),
     address ? getAddressValues(address) : createEmptyValues(countries, isFirstAddress),
     (values, ...options) =>
@@ -66,7 +64,7 @@ export function AddressForm({
     const body = clearHiddenFields(values, country);
     try {
       if (address) await updateAddress(address.id, body);
-      else await createAddress(body, getIdempotencyHeaders(body));
+      else await createAddress(body, createOnce);
     } catch (error) {
       const isInvalidPostcode =
         error instanceof ApiError && error.fieldErrors.postcode === 'invalid_value';

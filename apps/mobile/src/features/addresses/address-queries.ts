@@ -3,7 +3,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '../../infrastructure/api/client';
 import { queryClient } from '../../infrastructure/api/query-client';
 import type { Schemas } from '../../infrastructure/api/types';
+import type { CreateOnce } from '../../infrastructure/api/use-create-once';
 import { refreshCart } from '../cart/cart-queries';
+import { confirmReuse } from '../editor/confirm-reuse';
 import type { Address, Country } from './address';
 
 export function useAddresses(): UseQueryResult<Address[]> {
@@ -28,9 +30,16 @@ export async function refreshAddresses(): Promise<void> {
 
 export async function createAddress(
   body: Schemas['AddressCreate'],
-  headers: { 'Idempotency-Key': string },
+  createOnce: CreateOnce,
 ): Promise<void> {
-  await callApi((api) => api.POST('/addresses', { body, headers }));
+  await createOnce({
+    postResource: (headers) => callApi((api) => api.POST('/addresses', { body, headers })),
+    async reuseResource(address, isRestored) {
+      if (isRestored && !(await confirmReuse('address', address.line1, body.line1))) return false;
+      await updateAddress(address.id, body);
+      return true;
+    },
+  });
   await refreshAddresses();
 }
 

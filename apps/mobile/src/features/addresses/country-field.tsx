@@ -21,7 +21,12 @@ export function CountryField({
   const styles = useStyles();
   return (
     <Field label="Country" error={error}>
-      <Touchable aria-label={`Country, ${countryName}`} onPress={onPress} style={styles.control}>
+      <Touchable
+        aria-label={`Country, ${countryName}`}
+        onPress={onPress}
+        accessibilityHint={error}
+        style={[styles.control, error !== undefined && styles.invalid]}
+      >
         <Icon name="globe" size={22} />
         <Text style={styles.name}>{countryName}</Text>
         <Icon name="forward" size={20} color="textSecondary" />
@@ -42,5 +47,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  invalid: { borderColor: colors.danger },
   name: { flex: 1 },
 }));

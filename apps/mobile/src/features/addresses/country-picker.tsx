@@ -13,6 +13,12 @@ import { SearchInput } from '../../shared/components/search-input';
 import type { Country } from './address';
 import { filterCountries } from './country-search';
 
+const SELECTED_MARK = (
+  <View role="img" aria-label="Selected">
+    <Icon name="check" size={20} />
+  </View>
+);
+
 interface CountryPickerProps {
   countries: Country[];
   selectedCode: string;
@@ -48,7 +54,7 @@ export function CountryPicker({
             <ListCardSegment index={index} rowCount={matches.length}>
               <ListRow
                 label={name}
-                trailing={code === selectedCode ? <Icon name="check" size={20} /> : null}
+                trailing={code === selectedCode ? SELECTED_MARK : null}
                 onPress={() => onSelect(code)}
               />
             </ListCardSegment>

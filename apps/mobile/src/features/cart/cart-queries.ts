@@ -24,9 +24,10 @@ export function refreshCart(): Promise<void> {
 export async function addCartItem(
   body: Schemas['CartItemCreate'],
   headers: { 'Idempotency-Key': string },
-): Promise<void> {
-  await callApi((api) => api.POST('/cart/items', { body, headers }));
+): Promise<CartItem> {
+  const item = await callApi((api) => api.POST('/cart/items', { body, headers }));
   await refreshCart();
+  return item;
 }
 
 export async function updateCartItem(

@@ -2,6 +2,7 @@ import { spacing } from '@rosemary/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { describeErrorCode } from '../../infrastructure/api/error-messages';
 import { Button } from '../../shared/components/button';
 import { FieldError } from '../../shared/components/field-error';
 import { StackHeader } from '../../shared/components/headers';
@@ -11,6 +12,7 @@ import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { AccountGate } from '../accounts/account-gate';
+import { PlaqueSummarySkeleton } from '../plaques/plaque-summary';
 import { QueryView } from '../requests/query-view';
 import { CartItemCard } from './cart-item-card';
 import { useCart, type Cart } from './cart-queries';
@@ -20,7 +22,7 @@ export default function CartScreen(): ReactNode {
   const query = useCart();
   const skeleton = (
     <>
-      <Skeleton height={300} />
+      <PlaqueSummarySkeleton />
       <Skeleton height={150} />
     </>
   );
@@ -72,9 +74,7 @@ function CartContent({ cart, onRefresh }: CartContentProps): ReactNode {
 
 function CheckoutAction({ cart }: { cart: Cart }): ReactNode {
   if (!cart.orderingAvailable) {
-    return (
-      <Notice icon="clock" message="Ordering is not open yet. We’ll keep your cart for you." />
-    );
+    return <Notice icon="clock" message={describeErrorCode('payments_unavailable')} />;
   }
   const hasProblem = cart.items.some(({ problem }) => problem !== null);
   return (

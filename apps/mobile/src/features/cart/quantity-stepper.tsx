@@ -28,11 +28,13 @@ export function QuantityStepper({ quantity, onChange }: QuantityStepperProps): R
         disabled={quantity <= 1 || isIncreasing}
         onPress={decreaseQuantity}
       />
-      <View aria-live="polite" style={styles.value}>
+      <View style={styles.value}>
         {isDecreasing || isIncreasing ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
-          <Text variant="bodyStrong">{quantity}</Text>
+          <Text aria-label={`Quantity ${quantity}`} variant="bodyStrong">
+            {quantity}
+          </Text>
         )}
       </View>
       <IconButton

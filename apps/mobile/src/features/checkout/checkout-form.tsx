@@ -1,7 +1,13 @@
 import { spacing } from '@rosemary/tokens';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { describeErrorCode } from '../../infrastructure/api/error-messages';
 import { Button } from '../../shared/components/button';
@@ -18,9 +24,13 @@ import type { Cart } from '../cart/cart-queries';
 import { PriceSummary } from '../cart/price-summary';
 import { PlaqueSummary } from '../plaques/plaque-summary';
 import { PrivateMemorialNotice } from '../plaques/private-memorial-notice';
-import { AddressSection, type AddressSelection } from './address-section';
+import { AddressSection } from './address-section';
 import { buildOrderRequest } from './checkout-request';
+import type { AddressSelection } from './use-address-selection';
 import type { Payment } from './use-payment';
+
+// Scrolling to the confirmation leaves this part of the window for the notices above it.
+const CONFIRMATION_POSITION_RATIO = 0.45;
 
 interface CheckoutFormProps {
   cart: Cart;
@@ -43,6 +53,7 @@ export function CheckoutForm({
   payment,
 }: CheckoutFormProps): ReactNode {
   const scrollView = useRef<ScrollViewInstance>(null);
+  const windowHeight = useWindowDimensions().height;
   const confirmationOffset = useRef(0);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { selectedAddress, addAddress } = addressSelection;
@@ -51,12 +62,16 @@ export function CheckoutForm({
   async function submitOrder(addressId: string): Promise<void> {
     setIsSubmitted(true);
     if (isConfirmed) await payment.payForCart(buildOrderRequest(cart, addressId));
-    else scrollView.current?.scrollTo({ y: confirmationOffset.current - spacing.xxxl });
+    else
+      scrollView.current?.scrollTo({
+        y: confirmationOffset.current - windowHeight * CONFIRMATION_POSITION_RATIO,
+      });
   }
 
   function renderFooter(): ReactNode {
-    if (!cart.orderingAvailable)
-      return <Notice message={describeErrorCode('payments_unavailable')} />;
+    if (!cart.orderingAvailable) {
+      return <Notice icon="clock" message={describeErrorCode('payments_unavailable')} />;
+    }
     if (cart.items.some(({ problem }) => problem)) {
       return (
         <>
@@ -90,8 +105,15 @@ export function CheckoutForm({
         <AddressSection {...addressSelection} />
         <SectionTitle title="Check the engraving" />
         {cart.items.map((item) => (
-          <PlaqueSummary key={item.id} item={item} hasFullWidthProof />
+          <PlaqueSummary key={item.id} item={item} currency={currency} hasFullWidthProof />
         ))}
+        {[...memorialById].map(
+          ([id, memorial]) => memorial && <PrivateMemorialNotice key={id} memorial={memorial} />,
+        )}
+        <Notice
+          tone="neutral"
+          message="A cemetery may require permission before a plaque is fixed. It is worth asking them first."
+        />
         <Card
           onLayout={(event) => (confirmationOffset.current = event.nativeEvent.layout.y)}
           style={styles.confirmation}
@@ -105,13 +127,6 @@ export function CheckoutForm({
             <FieldError message={describeErrorCode('engraving_not_confirmed')} />
           )}
         </Card>
-        {[...memorialById].map(
-          ([id, memorial]) => memorial && <PrivateMemorialNotice key={id} memorial={memorial} />,
-        )}
-        <Notice
-          tone="neutral"
-          message="A cemetery may require permission before a plaque is fixed. It is worth asking them first."
-        />
         <SectionTitle title="Payment" />
         <PriceSummary amounts={cart} currency={currency} />
         <View style={styles.assurance}>

@@ -14,9 +14,9 @@ import type { Address } from '../addresses/address';
 import { useAddresses } from '../addresses/address-queries';
 import { useCart, type Cart } from '../cart/cart-queries';
 import { QueryView } from '../requests/query-view';
-import { useAddressSelection } from './address-section';
 import { CheckoutForm } from './checkout-form';
 import { listExpectedItems } from './checkout-request';
+import { useAddressSelection } from './use-address-selection';
 import { usePayment } from './use-payment';
 
 const SKELETON = (

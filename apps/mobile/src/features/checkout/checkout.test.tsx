@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/fake-server/handlers';
 import {
@@ -31,11 +31,14 @@ async function confirmAndPay() {
   await fireEvent.press(await screen.findByRole('button', { name: /^Pay/, busy: false }));
 }
 
+/** Returns a function that closes the payment page. */
 async function leavePaymentPageOpen() {
-  services.openPaymentPage.mockReturnValue(new Promise(() => undefined));
+  let closePage;
+  services.openPaymentPage.mockReturnValue(new Promise((resolve) => (closePage = resolve)));
   await openCheckout();
   await confirmAndPay();
   await screen.findByText('Finishing your payment');
+  return () => act(async () => closePage());
 }
 
 function listRequestBodies(operationId) {
@@ -144,6 +147,16 @@ test('does not confirm the payment while its page is open', async () => {
   await leavePaymentPageOpen();
 
   expect(listRequestBodies('confirm_order_payment')).toEqual([]);
+});
+
+test('reports a decline to a buyer who has left Checkout', async () => {
+  fakeServer.orders.paymentResult = 'payment_failed';
+  const closePaymentPage = await leavePaymentPageOpen();
+  await pressButton('Back');
+
+  await closePaymentPage();
+
+  expect(await screen.findByText(/^Your card was declined/)).toBeOnTheScreen();
 });
 
 test('the router ignores only the return link of the open payment page', async () => {

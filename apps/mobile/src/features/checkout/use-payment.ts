@@ -5,6 +5,8 @@ import { ApiError } from '../../infrastructure/api/api-error';
 import { describeError } from '../../infrastructure/api/error-messages';
 import type { Schemas } from '../../infrastructure/api/types';
 import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
+import { reportUnexpectedError } from '../../infrastructure/crash-reports';
+import { showToast } from '../../shared/feedback/feedback';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { refreshAddresses } from '../addresses/address-queries';
 import { createOrder, type Order } from '../orders/order-queries';
@@ -35,6 +37,8 @@ export function usePayment(): Payment {
   function showFailure(message: string, isRetryable: boolean): void {
     setFailure({ message, isRetryable });
     setIsAwaitingResult(false);
+    // The buyer can leave the screen while a slow request is running.
+    if (!navigation.isFocused()) showToast(message);
   }
 
   async function payForCart(request: Schemas['OrderCreate']): Promise<void> {
@@ -55,6 +59,7 @@ export function usePayment(): Payment {
         openOrder(order);
       }
     } catch (error) {
+      reportUnexpectedError(error);
       const isRetryable = !(error instanceof ApiError) || error.isRetryable;
       // A refusal means that the displayed cart or address is out of date.
       if (!isRetryable) await refreshAddresses();

@@ -10,7 +10,6 @@ import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { showToast } from '../../shared/feedback/feedback';
-import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { runAction } from '../requests/run-action';
 import { confirmPayment, type Order } from './order-queries';
 import { describeOrderStatus, formatStatusDay, STATUS_PRESENTATION } from './order-status';
@@ -30,7 +29,6 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
   const { label, headline } = STATUS_PRESENTATION[status];
   const changedAt = order.statusHistory.at(-1)?.at ?? order.createdAt;
   const description = describeOrderStatus(order);
-  useAnnouncement(headline);
   return (
     <HeroCard hasWatermark={trackingNumber === null}>
       <View style={styles.text}>

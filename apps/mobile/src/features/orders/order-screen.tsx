@@ -17,14 +17,16 @@ import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { confirmAction } from '../../shared/feedback/feedback';
 import { formatPrice } from '../../shared/formatting/prices';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { AccountGate } from '../accounts/account-gate';
 import { AddressText } from '../addresses/address-text';
 import { PriceSummary } from '../cart/price-summary';
-import { PlaqueSummary } from '../plaques/plaque-summary';
+import { PlaqueSummary, PlaqueSummarySkeleton } from '../plaques/plaque-summary';
 import { QueryView } from '../requests/query-view';
 import { runAction } from '../requests/run-action';
 import { OrderHero } from './order-hero';
 import { cancelOrder, useOrder, type Order } from './order-queries';
+import { NOTICE_BY_REFUND_STATUS, STATUS_PRESENTATION } from './order-status';
 import { OrderTimeline } from './order-timeline';
 
 async function confirmCancellation(order: Order): Promise<void> {
@@ -44,7 +46,7 @@ export default function OrderScreen(): ReactNode {
     <>
       <Skeleton height={120} {...heroCorners} />
       <Skeleton height={180} />
-      <Skeleton height={224} />
+      <PlaqueSummarySkeleton />
     </>
   );
   return (
@@ -78,14 +80,17 @@ function OrderDetails({
   order: Order;
   onRefresh: () => Promise<unknown>;
 }): ReactNode {
+  const { headline } = STATUS_PRESENTATION[order.status];
+  const refundNotice = order.refundStatus && NOTICE_BY_REFUND_STATUS[order.refundStatus];
+  useAnnouncement(refundNotice ? `${headline}. ${refundNotice.message}` : headline);
   return (
     // The key scrolls back to the hero when the status changes.
     <ScreenScrollView key={order.status} refreshControl={<PullToRefresh onRefresh={onRefresh} />}>
       <OrderHero order={order} />
-      <RefundNotice status={order.refundStatus} />
+      {refundNotice && <Notice {...refundNotice} />}
       <OrderTimeline order={order} />
       {order.items.map((item) => (
-        <PlaqueSummary key={item.id} item={item} orderId={order.id} />
+        <PlaqueSummary key={item.id} item={item} orderId={order.id} currency={order.currency} />
       ))}
       <ListCard>
         <View style={styles.row}>
@@ -109,36 +114,6 @@ function OrderDetails({
       )}
     </ScreenScrollView>
   );
-}
-
-function RefundNotice({ status }: { status: Order['refundStatus'] }): ReactNode {
-  switch (status) {
-    case 'pending':
-      return (
-        <Notice
-          icon="clock"
-          message="Your refund is on its way. It can take up to 10 working days to reach your card."
-        />
-      );
-    case 'succeeded':
-      return (
-        <Notice
-          tone="primary"
-          icon="check"
-          message="Refunded in full. Your bank can take up to 10 working days to show it."
-        />
-      );
-    case 'failed':
-      return (
-        <Notice
-          tone="danger"
-          icon="error"
-          message="Your refund didn’t go through. You are still owed the full amount, and we will send it again."
-        />
-      );
-    default:
-      return null;
-  }
 }
 
 const styles = StyleSheet.create({

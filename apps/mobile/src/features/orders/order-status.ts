@@ -26,6 +26,25 @@ export const STATUS_PRESENTATION: Record<
   },
 };
 
+export const NOTICE_BY_REFUND_STATUS = {
+  pending: {
+    tone: 'accent',
+    icon: 'clock',
+    message: 'Your refund is on its way. It can take up to 10 working days to reach your card.',
+  },
+  succeeded: {
+    tone: 'primary',
+    icon: 'check',
+    message: 'Refunded in full. Your bank can take up to 10 working days to show it.',
+  },
+  failed: {
+    tone: 'danger',
+    icon: 'error',
+    message:
+      'Your refund didn’t go through. You are still owed the full amount, and we will send it again.',
+  },
+} as const;
+
 const MESSAGE_BY_FAILURE_REASON: Record<Schemas['PaymentFailureReason'], string> = {
   declined: 'Your card was declined.',
   abandoned: 'The payment wasn’t finished.',

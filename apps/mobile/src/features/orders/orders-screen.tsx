@@ -41,8 +41,8 @@ function OrderList(): ReactNode {
   const padding = useContentPadding();
   const skeleton = (
     <>
-      <Skeleton height={146} />
-      <Skeleton height={146} />
+      <OrderCardSkeleton />
+      <OrderCardSkeleton />
     </>
   );
   return (
@@ -105,6 +105,20 @@ function OrderCard({ order }: { order: OrderSummary }): ReactNode {
         </View>
       </Card>
     </Touchable>
+  );
+}
+
+function OrderCardSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Skeleton width={110} height={16} />
+      <Skeleton width="55%" height={20} />
+      <Skeleton width="70%" height={16} />
+      <View style={styles.row}>
+        <Skeleton width={80} height={24} />
+        <Skeleton width={70} height={20} />
+      </View>
+    </Card>
   );
 }
 

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
 
 import { Refusal } from '../../../dev/fake-server/handlers';
+import { pullToRefresh } from '../../../dev/testing/pull-to-refresh';
 import { fakeServer, pressButton, renderApp } from '../../../dev/testing/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -60,6 +62,19 @@ test('a cancelled order shows its refund', async () => {
   await pressButton('Cancel and refund');
 
   expect(await screen.findByText(/Your refund is on its way/)).toBeVisible();
+});
+
+test('announces a changed refund status', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const order = await openOrder('paid', 'cancelled');
+  await screen.findByText('This order is cancelled');
+  order.refundStatus = 'succeeded';
+
+  await pullToRefresh('This order is cancelled');
+
+  await waitFor(() =>
+    expect(announce).toHaveBeenCalledWith(expect.stringContaining('Refunded in full')),
+  );
 });
 
 test('a cancellation that loses to production shows the new status', async () => {

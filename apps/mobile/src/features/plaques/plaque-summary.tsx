@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '../../infrastructure/api/types';
 import { Card } from '../../shared/components/card';
 import { Icon } from '../../shared/components/icon';
+import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatPrice } from '../../shared/formatting/prices';
@@ -20,6 +21,7 @@ interface PlaqueSummaryProps {
   item: Schemas['CartItemResponse'] | Schemas['OrderItemResponse'];
   /** Required for an order item. */
   orderId?: string;
+  currency: string;
   hasFullWidthProof?: boolean;
   /** Shown above the engraving text. */
   warning?: ReactNode;
@@ -29,6 +31,7 @@ interface PlaqueSummaryProps {
 export function PlaqueSummary({
   item,
   orderId,
+  currency,
   hasFullWidthProof = false,
   warning,
   children,
@@ -72,15 +75,30 @@ export function PlaqueSummary({
               For {memorialName}
             </Text>
           ) : null}
-          {isCartItem && (
-            <Text variant="bodyStrong">{formatPrice(item.totalCents, item.product.currency)}</Text>
-          )}
+          <Text variant="bodyStrong">{formatPrice(item.totalCents, currency)}</Text>
         </View>
       </View>
       {warning}
       <EngravingText text={item.engravingText} />
-      {isCartItem && <WhitespaceNotice notices={item.notices} />}
+      {isCartItem && !item.problem && <WhitespaceNotice notices={item.notices} />}
       {children}
+    </Card>
+  );
+}
+
+export function PlaqueSummarySkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Skeleton width={THUMBNAIL_WIDTH} aspectRatio={1.5} borderRadius={radii.small} />
+        <View style={styles.title}>
+          <Skeleton width="80%" height={20} marginBottom={spacing.sm} />
+          <Skeleton width="55%" height={16} />
+        </View>
+      </View>
+      <Skeleton width="60%" height={16} />
+      <Skeleton height={90} />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../infrastructure/api/types';
 import { Notice } from '../../shared/components/notice';
 
-export type EngravingNotice = Schemas['EngravingNotice'];
+type EngravingNotice = Schemas['EngravingNotice'];
 
 const DESCRIPTION_BY_KIND: Record<EngravingNotice['kind'], string> = {
   leading_space: 'starts with a space',

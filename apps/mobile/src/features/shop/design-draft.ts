@@ -17,6 +17,13 @@ export interface PlaqueOptions {
 
 export type DesignValues = Partial<Omit<PlaqueOptions, 'productId'> & { engravingText: string }>;
 
+export type SubmittedDesign = PlaqueOptions & { memorialId: string; engravingText: string };
+
+interface DesignDraft extends DesignValues {
+  /** The key of an attempt to add the design to the cart, while its outcome is unknown. */
+  idempotencyKey?: string;
+}
+
 /** A design without its current text, so that typing does not change it. */
 export interface Design {
   draftKey: string;
@@ -35,23 +42,23 @@ export interface DesignSource {
 }
 
 export const useDesignStore = createPersistedStore<{
-  drafts: Record<string, DesignValues | undefined>;
+  drafts: Record<string, DesignDraft | undefined>;
 }>({ drafts: {} }, { name: 'plaque-designs', version: 1 });
 
 function formatDefaultText(memorial: MemorialSummary | undefined): string {
   return memorial ? `${memorial.fullName}\n${formatLifeYears(memorial)}` : TEXT_WITHOUT_MEMORIAL;
 }
 
-export function getDesignDraft(draftKey: string): DesignValues | undefined {
+export function getDesignDraft(draftKey: string): DesignDraft | undefined {
   return useDesignStore.getState().drafts[draftKey];
 }
 
 /** Stores `draft`, or deletes the draft when it is undefined. */
-export function setDesignDraft(draftKey: string, draft: DesignValues | undefined): void {
+export function setDesignDraft(draftKey: string, draft: DesignDraft | undefined): void {
   useDesignStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
 }
 
-export function changeDesign({ draftKey }: Design, values: DesignValues): void {
+export function changeDesign({ draftKey }: Design, values: DesignDraft): void {
   setDesignDraft(draftKey, { ...getDesignDraft(draftKey), ...values });
 }
 

@@ -21,6 +21,8 @@ const MIN_PREVIEW_HEIGHT = 142;
 const PREVIEW_TO_WINDOW_HEIGHT_RATIO = 0.25;
 // Below this height, the header and footer would leave no room for a legible preview.
 const MIN_FULL_LAYOUT_HEIGHT = 420;
+// The caption has one line, and does not scroll.
+const MAX_CAPTION_SCALE = 1.3;
 
 interface DesignerLayoutProps {
   title: string;
@@ -44,8 +46,11 @@ export function DesignerLayout(props: PropsWithChildren<DesignerLayoutProps>): R
   const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, windowHeight * PREVIEW_TO_WINDOW_HEIGHT_RATIO);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [isCompact, setIsCompact] = useState(false);
+  const [isShort, setIsShort] = useState(false);
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
   const [fieldFrame, setFieldFrame] = useState({ y: 0, height: 0 });
+  // A split-screen window is short without a keyboard, and still needs its header and footer.
+  const isCompact = isShort && isFieldFocused;
   const isTyping = isKeyboardVisible || isCompact;
 
   useEffect(() => {
@@ -68,7 +73,7 @@ export function DesignerLayout(props: PropsWithChildren<DesignerLayoutProps>): R
     >
       <View
         onLayout={({ nativeEvent: { layout } }) =>
-          setIsCompact(layout.height - insets.top - insets.bottom < MIN_FULL_LAYOUT_HEIGHT)
+          setIsShort(layout.height - insets.top - insets.bottom < MIN_FULL_LAYOUT_HEIGHT)
         }
         style={[styles.fill, isCompact && { paddingBottom: insets.bottom }]}
       >
@@ -88,6 +93,7 @@ export function DesignerLayout(props: PropsWithChildren<DesignerLayoutProps>): R
               color="textSecondary"
               isCentered
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CAPTION_SCALE}
               style={styles.caption}
             >
               {props.caption}
@@ -102,7 +108,11 @@ export function DesignerLayout(props: PropsWithChildren<DesignerLayoutProps>): R
           contentContainerStyle={styles.fields}
         >
           {props.introduction}
-          <View onLayout={(event) => setFieldFrame(event.nativeEvent.layout)}>
+          <View
+            onFocus={() => setIsFieldFocused(true)}
+            onBlur={() => setIsFieldFocused(false)}
+            onLayout={(event) => setFieldFrame(event.nativeEvent.layout)}
+          >
             {props.textField}
           </View>
           {props.children}

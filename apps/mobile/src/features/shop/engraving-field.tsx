@@ -5,6 +5,7 @@ import { ApiError } from '../../infrastructure/api/api-error';
 import { describeError } from '../../infrastructure/api/error-messages';
 import { Notice } from '../../shared/components/notice';
 import { TextField } from '../../shared/components/text-field';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { WhitespaceNotice } from '../plaques/whitespace-notice';
 import { changeEngravingText, useEngravingText, type Design } from './design-draft';
 import { usePlaqueLayout } from './shop-queries';
@@ -44,14 +45,15 @@ export function EngravingField({ design }: { design: Design }): ReactNode {
 /** Separate from the field, whose height would otherwise change with each typed space. */
 export function EngravingNotices({ design }: { design: Design }): ReactNode {
   const { layout, error, refetch } = usePlaqueLayout(design.options, useEngravingText(design));
-  if (!error) return <WhitespaceNotice notices={layout?.notices ?? []} />;
-  if (isTextRefusal(error)) return null;
-  return (
-    <Notice
-      message={`The preview isn’t up to date. ${describeError(error)}`}
-      action={{ label: 'Retry', onPress: refetch }}
-    />
-  );
+  const failureMessage =
+    error && !isTextRefusal(error)
+      ? `The preview isn’t up to date. ${describeError(error)}`
+      : undefined;
+  useAnnouncement(failureMessage);
+  if (failureMessage) {
+    return <Notice message={failureMessage} action={{ label: 'Retry', onPress: refetch }} />;
+  }
+  return !error && <WhitespaceNotice notices={layout?.notices ?? []} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,8 @@ import { changeDesign, type Design } from './design-draft';
 
 // Sizes at which the four names look equally large.
 const FONT_SIZES: Record<PlaqueFont, number> = { roman: 17, classic: 19, script: 24, modern: 16 };
+// Larger names no longer share one row.
+const MAX_NAME_SCALE = 1.2;
 
 export function FontPicker({ design }: { design: Design }): ReactNode {
   const areFontsLoaded = usePlaqueFonts();
@@ -27,7 +29,11 @@ export function FontPicker({ design }: { design: Design }): ReactNode {
               onPress={() => changeDesign(design, { font })}
               style={styles.choice}
             >
-              <Text isCentered style={areFontsLoaded && fontStyle}>
+              <Text
+                isCentered
+                maxFontSizeMultiplier={MAX_NAME_SCALE}
+                style={areFontsLoaded && fontStyle}
+              >
                 {name}
               </Text>
             </Choice>

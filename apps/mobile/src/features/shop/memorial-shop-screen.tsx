@@ -33,5 +33,10 @@ export default function MemorialShopScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  name: { marginTop: -spacing.xs, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  name: {
+    flexShrink: 0,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+  },
 });

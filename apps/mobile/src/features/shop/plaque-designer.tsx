@@ -3,6 +3,7 @@ import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCreateOnce, type CreateOnce } from '../../infrastructure/api/use-create-once';
 import { useCurrentUser, type User } from '../../infrastructure/session/session-store';
 import { Button, type ButtonProps } from '../../shared/components/button';
 import { Notice } from '../../shared/components/notice';
@@ -13,12 +14,13 @@ import { PrivateMemorialNotice } from '../plaques/private-memorial-notice';
 import { runAction } from '../requests/run-action';
 import { ArtworkPicker } from './artwork-picker';
 import {
+  changeDesign,
   getDesignDraft,
   getEngravingText,
   setDesignDraft,
   useDesign,
   type DesignSource,
-  type PlaqueOptions,
+  type SubmittedDesign,
 } from './design-draft';
 import { DesignerLayout } from './designer-layout';
 import { EngravingField, EngravingNotices } from './engraving-field';
@@ -30,9 +32,7 @@ import { ProductFacts } from './product-facts';
 
 interface PlaqueDesignerProps extends DesignSource {
   submitLabel: string;
-  saveDesign: (
-    values: PlaqueOptions & { memorialId: string; engravingText: string },
-  ) => Promise<void>;
+  saveDesign: (values: SubmittedDesign, createOnce: CreateOnce) => Promise<void>;
   onSaved: () => void;
 }
 
@@ -61,14 +61,20 @@ export function PlaqueDesigner({
       ? getDesignDraft(draftKey) !== undefined
       : getEngravingText(design) !== design.defaultText,
   );
+  const { createOnce, clearPendingKey } = useCreateOnce(
+    getDesignDraft(draftKey)?.idempotencyKey,
+    (idempotencyKey) => changeDesign(design, { idempotencyKey }),
+  );
 
   function discardDraft(): void {
+    clearPendingKey();
     setDesignDraft(draftKey, undefined);
     setIsRestored(false);
   }
 
   async function submitDesign(memorialId: string): Promise<void> {
-    await saveDesign({ ...design.options, memorialId, engravingText: getEngravingText(design) });
+    const values = { ...design.options, memorialId, engravingText: getEngravingText(design) };
+    await saveDesign(values, createOnce);
     playSuccessHaptic();
     // The user can leave the screen while a slow request is running.
     if (navigation.isFocused()) onSaved();
@@ -101,7 +107,7 @@ export function PlaqueDesigner({
       textField={<EngravingField design={design} />}
       footer={
         <View style={styles.footer}>
-          <Text variant="title" style={styles.price}>
+          <Text variant="display" style={styles.price}>
             {formatProductPrice(product)}
           </Text>
           <Button {...button} style={styles.button} />
@@ -119,6 +125,6 @@ export function PlaqueDesigner({
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
-  price: { paddingTop: spacing.xs },
+  price: { paddingTop: spacing.xs, fontSize: 24, lineHeight: 28 },
   button: { flexGrow: 1 },
 });

@@ -41,7 +41,14 @@ export function ProductGrid({ memorialId }: { memorialId?: string }): ReactNode 
   const skeleton = (
     <View style={styles.grid}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <Skeleton key={index} width={cardWidth} height={cardWidth + 80} />
+        <View key={index} style={[styles.card, { width: cardWidth }]}>
+          <View style={styles.picture} />
+          <View style={[styles.details, { gap: spacing.md }]}>
+            <Skeleton width="85%" height={20} />
+            <Skeleton width="65%" height={14} />
+            <Skeleton width="40%" height={16} />
+          </View>
+        </View>
       ))}
     </View>
   );

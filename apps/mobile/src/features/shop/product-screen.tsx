@@ -1,11 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
 import { Screen } from '../../shared/components/screen';
-import { addCartItem } from '../cart/cart-queries';
 import type { MemorialSummary } from '../memorials/memorial';
 import { useMemorial } from '../memorials/memorial-queries';
+import { addToCart } from './add-to-cart';
 import { DesignerFallback, DesignerLoader } from './designer-loader';
 import { PlaqueDesigner } from './plaque-designer';
 
@@ -34,7 +33,6 @@ interface NewPlaqueProps {
 }
 
 function NewPlaque({ productId, memorial }: NewPlaqueProps): ReactNode {
-  const getIdempotencyHeader = useIdempotencyKey();
   return (
     <DesignerLoader productId={productId} defaultMemorial={memorial}>
       {(source) => (
@@ -42,9 +40,7 @@ function NewPlaque({ productId, memorial }: NewPlaqueProps): ReactNode {
           {...source}
           draftKey={`plaque:${memorial?.id ?? 'shop'}`}
           submitLabel="Add to cart"
-          saveDesign={(values) =>
-            addCartItem({ ...values, quantity: 1 }, getIdempotencyHeader(values))
-          }
+          saveDesign={(values, createOnce) => addToCart(source.product, values, createOnce)}
           onSaved={() => router.replace('/cart')}
         />
       )}

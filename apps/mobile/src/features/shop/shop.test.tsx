@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/fake-server/handlers';
@@ -7,6 +8,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  submitSignIn,
 } from '../../../dev/testing/render-app';
 import { hasUnsentUserData } from '../../application/user-data';
 import * as touchableModule from '../../shared/components/touchable';
@@ -25,25 +27,6 @@ async function openProduct(memorialFields = {}) {
   await renderApp({ initialUrl: PRODUCT_URL, user: owner.user });
   await waitForPreviewLine(owner.memorial.fullName);
   return owner;
-}
-
-async function openCart(itemFields = {}) {
-  const { user, memorial } = createOwner();
-  const item = fakeServer.cart.createItem({
-    userId: user.id,
-    memorialId: memorial.id,
-    ...itemFields,
-  });
-  await renderApp({ initialUrl: '/cart', user });
-  await screen.findByText('Brushed brass');
-  return item;
-}
-
-async function openProof() {
-  await openCart();
-  await pressButton('Enlarge the proof');
-  await screen.findByRole('button', { name: 'Look closer' });
-  return screen.getByRole('img', { name: 'Proof of the plaque' });
 }
 
 function getPreviewLines() {
@@ -155,6 +138,15 @@ describe('product', () => {
     expect(screen.getByRole('radio', { name: 'Dove' })).toBeChecked();
   });
 
+  test('restores a design that version 1.0.0 stored', async () => {
+    const drafts = { 'plaque:shop': { engravingText: VERBATIM_TEXT } };
+    await AsyncStorage.setItem('plaque-designs', JSON.stringify({ state: { drafts }, version: 1 }));
+
+    await renderApp({ initialUrl: PRODUCT_URL });
+
+    expect(await screen.findByLabelText('Engraving')).toHaveProp('value', VERBATIM_TEXT);
+  });
+
   test('discards restored text on request', async () => {
     await openProduct();
     await fillField('Engraving', VERBATIM_TEXT);
@@ -199,9 +191,7 @@ describe('product', () => {
     await fillField('Engraving', VERBATIM_TEXT);
 
     await pressButton('Sign in to order');
-    await fillField('Email', user.email);
-    await fillField('Password', 'rosemary-dev');
-    await pressButton('Sign in');
+    await submitSignIn(user.email);
 
     await screen.findByRole('button', { name: 'Add to cart' });
     expect(screen.getByLabelText('Engraving')).toHaveProp('value', VERBATIM_TEXT);
@@ -248,80 +238,5 @@ describe('product', () => {
 
     expect(await screen.findByText(/“This memorial is private”/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Make public' })).toBeNull();
-  });
-});
-
-describe('cart', () => {
-  test('the enlarged proof passes every outline to the native views', async () => {
-    const proof = await openProof();
-
-    const paths = proof.queryAll(({ type }) => type === 'RNSVGPath').map(({ props }) => props.d);
-
-    const { proofSvg } = fakeServer.plaques.products[0];
-    expect(paths).toEqual([...proofSvg.matchAll(/ d="(.*?)"/g)].map((match) => match[1]));
-  });
-
-  test('the plate of a proof refers to its own gradient', async () => {
-    const proof = await openProof();
-
-    const [gradient] = proof.queryAll(({ type }) => type === 'RNSVGLinearGradient');
-    const plate = proof.queryAll(({ type }) => type === 'RNSVGRect').at(-1);
-
-    expect(plate.props.fill).toEqual({ type: 1, brushRef: gradient.props.name });
-  });
-
-  test('stops the quantity at 10', async () => {
-    await openCart({ quantity: 9 });
-
-    await pressButton('Increase quantity');
-
-    expect(await screen.findByText(/Quantity\s10/)).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Increase quantity' })).toBeDisabled();
-  });
-
-  test('Undo restores a removed item', async () => {
-    const fields = { engravingText: VERBATIM_TEXT, artworkId: null, quantity: 2 };
-    await openCart(fields);
-    await pressButton('Remove Brushed brass');
-    await screen.findByText('Your cart is empty');
-
-    await pressButton('Undo');
-
-    await screen.findByText('Brushed brass');
-    expect(fakeServer.cart.items).toMatchObject([fields]);
-  });
-
-  test('editing changes the text and keeps the other fields', async () => {
-    const fields = { font: 'classic', artworkId: null, quantity: 2 };
-    await openCart(fields);
-
-    await pressButton('Edit Brushed brass');
-    await fillField('Engraving', 'At rest');
-    await pressButton('Save changes');
-
-    await screen.findByRole('button', { name: 'Checkout' });
-    expect(fakeServer.cart.items).toMatchObject([{ ...fields, engravingText: 'At rest' }]);
-  });
-
-  test('points out spaces that may be unintended', async () => {
-    await openCart({ notices: [{ kind: 'trailing_space', line: 2 }] });
-
-    expect(screen.getByText(/Line 2 ends with a space/)).toBeVisible();
-  });
-
-  test('an item with a problem disables Checkout', async () => {
-    await openCart({ problem: 'product_unavailable' });
-
-    expect(screen.getByText('We no longer make this plaque.')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Checkout' })).toBeDisabled();
-  });
-
-  test('has no Checkout while ordering is unavailable', async () => {
-    fakeServer.cart.orderingAvailable = false;
-
-    await openCart();
-
-    expect(screen.getByText(/Ordering is not open yet/)).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Checkout' })).toBeNull();
   });
 });
