@@ -6,7 +6,7 @@ ol { display: grid; gap: 12px; padding-inline-start: 28px; font-size: 1.0625rem 
 li::marker { color: var(--accentText); font: 500 .9375rem var(--mono) }
 {% endblock %}
 {% block content %}
-{% call hero("You are invited to a memorial", "Your invitation") %}
+{% call hero("You are invited to a memorial") %}
 <p>Someone would like to share the story of a life with you.</p>
 {% endcall %}
 <div class="actions"><a class="button" href="rosemary://i/{{ invite.token }}">Open in Rosemary</a></div>

@@ -20,7 +20,7 @@
     <p class="caption"><bdi>{{ item.memorial_name }}</bdi></p>
     {% endfor %}
   </td>
-  <td>
+  <td data-label="Deliver to">
     {% if address_lines %}
     <p><bdi>{{ order.address_snapshot.name }}</bdi></p><p class="caption">{{ address_lines|last }}</p>
     {% else %}

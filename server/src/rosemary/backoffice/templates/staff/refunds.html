@@ -8,7 +8,7 @@
 {% call(order) table(orders, ["Order", "Payment", "Attempts", "Placed", "Total"], "No refund has failed") %}
   <td><a class="row-link" href="/staff/orders/{{ order.id }}">Order {{ order.number }}</a></td>
   <td class="identifier">{{ order.payment_id }}</td>
-  <td>{{ order.refund_attempt_count }}</td>
+  <td data-label="Attempts">{{ order.refund_attempt_count }}</td>
   <td class="numeric">{{ order.created_at|format_time }}</td>
   <td class="amount">{{ order.total_cents|format_amount(order.currency) }}</td>
 {% endcall %}

@@ -11,7 +11,7 @@
 {% call(row) table(rows, ["Kind", "Memorial", "Reasons", "Reports", "First reported"], "No reports waiting", pagination) %}
   {{ content_cells(row) }}
   <td class="reasons">{% for reason in row.reasons|unique|sort %}<p>{{ report_reason_labels[reason] }}</p>{% endfor %}</td>
-  <td>{{ row.reasons|length }}</td>
+  <td data-label="Reports">{{ row.reasons|length }}</td>
   <td class="numeric">{{ row.first_reported_at|format_time }}</td>
 {% endcall %}
 {% endblock %}

@@ -17,6 +17,7 @@
 .staff-header .count { background: var(--heroButton); color: var(--onHeroButton) }
 
 .heading { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 12px 20px }
+.heading h1 { margin-top: 4px }
 .heading > * { min-width: 0 }
 .search { display: flex; gap: 8px }
 .search > * { margin: 0 }
@@ -35,7 +36,7 @@
 .table tbody tr { position: relative }
 .table tbody tr:last-child td { border-bottom: 0 }
 .table td { vertical-align: middle }
-.table :is(.numeric, .reasons), .table td:first-child .row-link { white-space: nowrap }
+td:is(.numeric, .reasons), td:first-child .row-link { white-space: nowrap }
 .row-link { font-weight: 600 }
 .row-link::after { position: absolute; inset: 0; content: "" }
 .amount { text-align: end }
@@ -63,6 +64,21 @@ summary.routine { color: var(--primary) }
   .staff-header .tabs { order: 1; width: 100% }
   .staff-header .tabs a { min-height: 48px }
   .staff-header form span { display: none }
-  .table table { min-width: 40rem }
+  .staff-header .wordmark { min-height: 56px; padding-top: 4px }
+  .table thead, .table td:empty { display: none }
+  .table :is(table, tbody) { display: block }
+  .table tbody tr { display: grid; gap: 6px; padding: 14px 8px }
+  .table tr + tr { border-top: 1px solid var(--border) }
+  .table td { padding: 0; border: 0; overflow-wrap: anywhere; text-align: start; white-space: normal }
+  .table [data-label]::before { color: var(--textSecondary); content: attr(data-label) " " }
+}
+@media (max-width: 30rem) {
+  h1 { font-size: 1.75rem }
+  .staff-header .tabs { justify-content: space-between; column-gap: 8px }
+  .search { width: 100% }
+  .search .field { flex: 1 }
+  main .tabs { gap: 8px; border: 0 }
+  main .tabs a { min-height: 44px; padding: 0 12px; border: 1px solid var(--border); border-radius: var(--pillRadius); background: var(--surface); font-size: .875rem }
+  main .tabs a[aria-current] { border-color: var(--primary); background: var(--primaryMuted) }
 }
 @media print { .staff-header, .site-footer, .controls, .button { display: none } }
