@@ -5,13 +5,18 @@ import {
   createSeedSession,
   createVerifiedSession,
   findSeedMemorial,
+  LONG_NAME,
 } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureMail, captureRequestStates, captureScreen } from '../support/capture';
+import {
+  captureMail,
+  captureRequestStates,
+  captureScreen,
+  captureScreenWithText,
+} from '../support/capture';
 import { createComment } from '../support/comments-and-invites';
 import { apiOrigin } from '../support/environment';
-
-const LONG_NAME = 'María de los Ángeles Featherstonehaugh y Fernández Ruiz de la Torre Montenegro';
+import { disconnectApi } from '../support/network';
 
 test('published and pending comments', async ({ page }) => {
   const session = await createSeedSession();
@@ -53,6 +58,9 @@ test('composer and report', async ({ page }) => {
 
   await pressButton(page, 'Options for the tribute from Ruth Quill');
   await pressButton(page, 'Report this tribute');
+  await pressButton(page, 'Send report');
+  await captureScreenWithText(page, 'report-error', 'Choose a reason');
+
   await page.getByRole('radio', { name: 'Shares private details' }).click();
   await captureScreen(page, 'report');
 
@@ -72,7 +80,9 @@ test('blocking an author with a long name', async ({ page }) => {
   await pressButton(page, `Options for the tribute from ${LONG_NAME}`);
   await captureScreen(page, 'comment-menu');
 
-  await pressButton(page, `Block ${LONG_NAME}`);
+  await pressButton(page, 'Block this person');
+  await captureScreenWithText(page, 'comment-block', 'their waiting tributes');
+
   await pressButton(page, 'Block');
   await expect(page.getByText('No comments waiting')).toBeVisible();
   await captureScreen(page, 'moderation-empty');
@@ -98,4 +108,34 @@ test('right-to-left and CJK comments, and the moderation mail', async ({ page })
   await captureScreen(page, 'moderation-scripts');
 
   await captureMail(page, 'mail-moderation', owner.user.email, /to read for/);
+});
+
+test('composer, signed out and without a connection', async ({ page }) => {
+  const owner = await createVerifiedSession();
+  const memorial = await createMemorial(owner, { fullName: LONG_NAME });
+  const route = `/memorials/${memorial.id}/comments/new`;
+  await openApp(page, route);
+  await pressButton(page, 'Sign in to send');
+  await captureScreenWithText(page, 'composer-signed-out', 'Write a few words first');
+  await captureRequestStates(page, 'composer', `${apiOrigin}/memorials/*`);
+
+  await openApp(page, route, owner);
+  await fillField(page, 'Your tribute', 'كانت جارة طيبة، ولن ننسى ابتسامتها كل صباح.');
+  await disconnectApi(page);
+  await pressButton(page, 'Send tribute');
+  await captureScreenWithText(page, 'composer-unsent', 'connection');
+});
+
+test('empty lists of moderation, and a visitor’s refusal', async ({ page }) => {
+  const owner = await createVerifiedSession();
+  const route = `/memorials/${(await createMemorial(owner)).id}/moderation`;
+  await openApp(page, route, await createVerifiedSession());
+  await captureScreenWithText(page, 'moderation-denied', 'Only its owner and editors');
+
+  await openApp(page, route, owner);
+  await page.getByRole('tab', { name: 'Rejected' }).click();
+  await captureScreenWithText(page, 'moderation-rejected-empty', 'Nothing rejected');
+
+  await page.getByRole('tab', { name: 'Blocked' }).click();
+  await captureScreenWithText(page, 'moderation-blocked-empty', 'Nobody is blocked');
 });

@@ -4,12 +4,19 @@ import {
   createEmailAddress,
   createMemorial,
   createVerifiedSession,
+  LONG_NAME,
   requestApi,
 } from '../support/api';
-import { openApp, pressButton } from '../support/app';
-import { captureMail, captureRequestStates, captureScreen } from '../support/capture';
+import { fillField, openApp, pressButton } from '../support/app';
+import {
+  captureMail,
+  captureRequestStates,
+  captureScreen,
+  captureScreenWithText,
+} from '../support/capture';
 import { acceptInvite, createInvite } from '../support/comments-and-invites';
 import { apiOrigin } from '../support/environment';
+import { nominateSuccessor } from '../support/ownership';
 
 let owner;
 let recipient;
@@ -88,4 +95,39 @@ test('invite mail and web page', async ({ page }) => {
   await requestApi('DELETE', `/invites/${invite.id}`, { session: owner });
   await page.reload();
   await captureScreen(page, 'web-invite-revoked');
+});
+
+test('refused email address', async ({ page }) => {
+  await openApp(page, `/memorials/${memorial.id}/invites`, owner);
+  await fillField(page, 'Their email', 'tom.harker');
+  await pressButton(page, 'Send invitation');
+  await captureScreenWithText(page, 'invites-refused', 'look like an email address');
+});
+
+test('member who is not the owner', async ({ page }) => {
+  await acceptInvite(recipient, await createInvite(owner, memorial, recipient.user.email));
+  await openApp(page, `/memorials/${memorial.id}/invites`, recipient);
+  await captureScreenWithText(page, 'invites-denied', 'Only its owner can invite');
+});
+
+test('editor invite with a right-to-left sender and a long name', async ({ page }) => {
+  const sender = await createVerifiedSession('فاطمة منصور');
+  const { email } = recipient.user;
+  await createInvite(
+    sender,
+    await createMemorial(sender, { fullName: LONG_NAME }),
+    email,
+    'editor',
+  );
+  await openApp(page, '/', recipient);
+  await captureScreenWithText(page, 'home-invite-long-name', 'has invited you');
+  await captureMail(page, 'mail-invite-editor', email, /has invited you/);
+});
+
+test('mail after a successor leaves', async ({ page }) => {
+  const route = `/memorials/${memorial.id}`;
+  await acceptInvite(recipient, await createInvite(owner, memorial, recipient.user.email));
+  await nominateSuccessor({ owner, member: recipient, route });
+  await requestApi('POST', `${route}/leave`, { session: recipient });
+  await captureMail(page, 'mail-successor-left', owner.user.email, /has left the memorial/);
 });

@@ -1,48 +1,25 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '@playwright/test';
 
-import { createSeedSession, createVerifiedSession } from '../support/api';
+import { createSeedSession, LONG_NAME, requestApi } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureMail, captureRequestStates, captureScreen } from '../support/capture';
+import {
+  captureMail,
+  captureRequestStates,
+  captureScreen,
+  captureScreenWithText,
+} from '../support/capture';
 import { apiOrigin } from '../support/environment';
 import {
   createAddress,
   createBuyerSession,
-  fillAddress,
+  createPaidOrder,
   payWithCard,
   submitCard,
   TEST_CARDS,
 } from '../support/orders';
-
-test('addresses', async ({ page }) => {
-  const session = await createVerifiedSession();
-  await openApp(page, '/addresses', session);
-  await expect(page.getByText('No saved addresses')).toBeVisible();
-  await captureScreen(page, 'addresses-empty');
-
-  await pressButton(page, 'Add an address');
-  await pressButton(page, 'Country, United Kingdom');
-  await captureScreen(page, 'address-country');
-
-  await pressButton(page, 'United Kingdom');
-  await fillAddress(page, '123');
-  await pressButton(page, 'Save address');
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'address-error');
-
-  await createAddress(session, {
-    name: 'Thomas Quill',
-    line2: 'Apartment 4',
-    city: 'Salem',
-    region: 'MA',
-    postcode: '01970',
-    country: 'US',
-  });
-  await fillField(page, 'Postcode', 'LE14 4QN');
-  await pressButton(page, 'Save address');
-  await expect(page.getByText('Thomas Quill')).toBeVisible();
-  await captureScreen(page, 'addresses');
-  await captureRequestStates(page, 'addresses', `${apiOrigin}/addresses`);
-});
+import { openStaffPage } from '../support/staff';
 
 test('checkout', async ({ page }) => {
   test.slow();
@@ -116,4 +93,90 @@ test('shipped order', async ({ page }) => {
   await expect(page.getByText('On its way')).toBeVisible();
   await captureScreen(page, 'order-shipped');
   await captureRequestStates(page, 'order', `${apiOrigin}/orders/*`);
+});
+
+test('checkout with a long name, several addresses, and a problem', async ({ page }) => {
+  const session = await createBuyerSession(['María', ''], { fullName: LONG_NAME });
+  await createAddress(session, { name: LONG_NAME });
+  await createAddress(session, { line1: '4 Harbour Row' });
+  await openApp(page, '/cart', session);
+  await captureScreenWithText(page, 'cart-long-name', 'No words are engraved');
+
+  await pressButton(page, 'Checkout');
+  await pressButton(page, 'Choose another');
+  await captureScreen(page, 'checkout-addresses');
+
+  await page.route(`${apiOrigin}/orders`, (route) => route.abort());
+  await page.getByRole('checkbox').check();
+  await pressButton(page, /^Pay/);
+  await captureScreenWithText(page, 'checkout-retry', 'Retry');
+
+  const { items } = await requestApi('GET', '/cart', { session });
+  await requestApi('DELETE', `/memorials/${items[0].memorialId}`, { session });
+  await page.reload();
+  await captureScreenWithText(page, 'checkout-problem', 'Review your cart');
+});
+
+test('order from production to delivery', async ({ page, context }) => {
+  const session = await createBuyerSession(['María', 'Abuela'], { fullName: LONG_NAME });
+  const order = await createPaidOrder(page, session);
+  const staffPage = await context.newPage();
+  await openStaffPage(staffPage, `orders/${order.id}`);
+  await pressButton(staffPage, 'Start production');
+  await openApp(page, `/orders/${order.id}`, session);
+  await captureScreenWithText(page, 'order-in-production', 'Being engraved');
+
+  await fillField(staffPage, 'Tracking number', 'RM 111 GB');
+  await pressButton(staffPage, 'Mark as shipped');
+  await staffPage.getByText('Correct the tracking number').click();
+  await fillField(staffPage, 'Tracking number', 'RM 222 GB');
+  await pressButton(staffPage, 'Save and tell the buyer');
+  await pressButton(staffPage, 'Mark as delivered');
+  await captureScreenWithText(page, 'order-delivered', 'It has arrived');
+
+  await page.getByText('Including tax').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'order-payment');
+  await captureMail(page, 'mail-tracking-corrected', session.user.email, /instead of the one/);
+});
+
+test('order cancelled by staff, whose refund fails', async ({ page }) => {
+  const session = await createBuyerSession(['Edith Harker']);
+  const order = await createPaidOrder(page, session, TEST_CARDS.failingRefund);
+  await openStaffPage(page, `orders/${order.id}`);
+  await page.getByText('Cancel this order').click();
+  await pressButton(page, 'Cancel and refund');
+  await page.getByText('Staff cancelled this order').waitFor();
+  await openApp(page, `/orders/${order.id}`, session);
+  await captureScreenWithText(page, 'order-refund-failed', 'Your refund didn’t go through');
+
+  await page.goto(`${apiOrigin}/staff/refunds`);
+  await captureScreen(page, 'staff-refunds-failed');
+  await captureMail(
+    page,
+    'mail-order-cancelled-by-staff',
+    session.user.email,
+    /could not complete/,
+  );
+});
+
+test('order cancelled with its memorial', async ({ page }) => {
+  const session = await createBuyerSession(['Edith Harker']);
+  const order = await createPaidOrder(page, session);
+  await requestApi('DELETE', `/memorials/${order.items[0].memorialId}`, { session });
+  await captureMail(page, 'mail-order-memorial-removed', session.user.email, /would not open/);
+});
+
+test('charge of the wrong amount', async ({ page }) => {
+  const session = await createBuyerSession(['Edith Harker']);
+  await createPaidOrder(page, session, TEST_CARDS.wrongAmount);
+  await captureMail(page, 'mail-order-charge-refunded', session.user.email, /went wrong/);
+});
+
+test('order link without its account', async ({ page }) => {
+  const route = `/orders/${randomUUID()}`;
+  await openApp(page, route);
+  await captureScreenWithText(page, 'order-signed-out', 'Sign in to continue');
+
+  await openApp(page, route, await createSeedSession());
+  await captureScreenWithText(page, 'order-not-found', 'We can’t find this order');
 });

@@ -9,6 +9,8 @@ test('search', async ({ page }) => {
   const session = await createVerifiedSession();
   await createMemorial(session, { fullName: 'Henrietta Quillfeather-Montgomery of Saltby' });
   await createMemorial(session, { fullName: 'José Quillán' });
+  await createMemorial(session, { fullName: '山田 花子 Quill' });
+  await createMemorial(session, { fullName: 'فاطمة Quill' });
   await openApp(page, '/search');
   await expect(page.getByText('Who are you looking for?')).toBeVisible();
   await captureScreen(page, 'search-idle');
@@ -27,6 +29,13 @@ test('search', async ({ page }) => {
   await page.route(`${apiOrigin}/search?*`, () => undefined);
   await page.getByRole('searchbox').fill('Ad');
   await captureScreen(page, 'search-loading');
+
+  await page.route(`${apiOrigin}/search?*`, (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.getByRole('searchbox').fill('Edith');
+  await expect(page.getByText('This didn’t load')).toBeVisible();
+  await captureScreen(page, 'search-error');
 
   await page.route(`${apiOrigin}/search?*`, (route) => route.abort());
   await page.getByRole('searchbox').fill('Ada');

@@ -4,10 +4,16 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
+import { createMemorial, createVerifiedSession, LONG_NAME, requestApi } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureRequestStates, captureScreen, OUTPUT_DIRECTORY } from '../support/capture';
+import {
+  captureRequestStates,
+  captureScreen,
+  captureScreenWithText,
+  OUTPUT_DIRECTORY,
+} from '../support/capture';
 import { apiOrigin } from '../support/environment';
+import { disconnectApi } from '../support/network';
 import { addPlaqueToCart, getPreview, selectOption, waitForPreviewText } from '../support/shop';
 
 async function createOwner(memorialFields = {}) {
@@ -36,6 +42,32 @@ test('shop and product, signed out', async ({ page }) => {
   await openApp(page, '/products/porcelain-150x100');
   await waitForPreviewText(page, 'In loving');
   await captureScreen(page, 'product-signed-out');
+  await captureRequestStates(page, 'product', `${apiOrigin}/products`);
+});
+
+test('empty shop', async ({ page }) => {
+  await page.route(`${apiOrigin}/products`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+  );
+  await openApp(page, '/shop');
+  await captureScreenWithText(page, 'shop-empty', 'No plaques just now');
+});
+
+test('product for names that cannot be engraved as they are', async ({ page }) => {
+  const { session, memorial } = await createOwner({ fullName: LONG_NAME });
+  await createMemorial(session, { fullName: '山田 花子' });
+  await openApp(page, `/products/slate-150x100?memorialId=${memorial.id}`, session);
+  await captureScreenWithText(page, 'product-long-name', 'too long');
+
+  await pressButton(page, /^Change the memorial/);
+  await captureScreenWithText(page, 'product-memorials', 'Who is this plaque for?');
+
+  await pressButton(page, /^山田 花子/);
+  await captureScreenWithText(page, 'product-cjk-name', '“山”');
+
+  await disconnectApi(page);
+  await fillField(page, 'Engraving', 'Hanako Yamada');
+  await captureScreenWithText(page, 'product-preview-outdated', 'The preview isn’t up to date');
 });
 
 test('product for a memorial', async ({ page }) => {
@@ -80,6 +112,11 @@ test('cart', async ({ page }) => {
   await captureScreen(page, 'proof');
   await pressButton(page, 'Look closer');
   await captureScreen(page, 'proof-zoomed');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Edit Brushed brass');
+  await waitForPreviewText(page, 'Forever loved');
+  await captureScreen(page, 'cart-item-edit');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Back');

@@ -8,6 +8,8 @@ export const TEST_CARDS = {
   approved: '4242 4242 4242 4242',
   declined: '4000 0000 0000 0002',
   slow: '4000 0000 0000 0077',
+  wrongAmount: '4000 0000 0000 0101',
+  failingRefund: '4000 0000 0000 5126',
 };
 
 export function createAddress(session, fields = {}) {
@@ -53,6 +55,14 @@ export async function enterCard(paymentPage: Page, cardNumber) {
   await pressButton(paymentPage, /^Pay/);
   const isDeclined = cardNumber === TEST_CARDS.declined;
   await paymentPage.getByText(isDeclined ? /card was declined/ : /Continue in the app/).waitFor();
+}
+
+/** Orders the cart and pays for it on `page`, without the app. */
+export async function createPaidOrder(page: Page, session, cardNumber = TEST_CARDS.approved) {
+  const order = await createOrder(session);
+  await page.goto(order.paymentUrl);
+  await enterCard(page, cardNumber);
+  return requestApi('POST', `/orders/${order.id}/confirm-payment`, { session });
 }
 
 export async function fillAddress(page: Page, postcode = 'le144qn') {

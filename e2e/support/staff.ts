@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession, PASSWORD, requestApi } from './api';
 import { fillField, pressButton } from './app';
+import { createComment } from './comments-and-invites';
 import { apiOrigin } from './environment';
 import { createBuyerSession, createOrder, enterCard, TEST_CARDS } from './orders';
 
@@ -17,11 +18,16 @@ export async function signInAsStaff(page: Page) {
   await page.getByRole('heading', { name: 'Orders', exact: true }).waitFor();
 }
 
+export async function openStaffPage(page: Page, path) {
+  await signInAsStaff(page);
+  await page.goto(`${apiOrigin}/staff/${path}`);
+}
+
 /** Pays for and ships a new order, calling `inspectPage` on each web page. Returns the buyer. */
 export async function visitOrderPages(page: Page, inspectPage) {
   const session = await createBuyerSession(['  Forever Loved\nada '], { fullName: LONG_NAME });
   const order = await createOrder(session, { name: 'ليلى حداد' });
-  await page.goto(new URL(order.paymentUrl, apiOrigin).href);
+  await page.goto(order.paymentUrl);
   await inspectPage('payment-page');
   await enterCard(page, TEST_CARDS.declined);
   await inspectPage('payment-page-declined');
@@ -49,10 +55,7 @@ export async function visitOrderPages(page: Page, inspectPage) {
 export async function visitReportPages(page: Page, inspectPage) {
   const [owner, reporter] = await Promise.all([createVerifiedSession(), createVerifiedSession()]);
   const memorial = await createMemorial(owner, { fullName: LONG_NAME, bio: 'Cheap watches' });
-  const comment = await requestApi('POST', `/memorials/${memorial.id}/comments`, {
-    session: owner,
-    body: { text: 'اشترِ الآن' },
-  });
+  const comment = await createComment(owner, memorial, 'اشترِ الآن');
   const contentPaths = { memorial: `memorials/${memorial.id}`, comment: `comments/${comment.id}` };
   for (const path of Object.values(contentPaths)) {
     const body = { reason: 'spam', note: 'This is an advertisement.' };
