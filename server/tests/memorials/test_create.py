@@ -54,6 +54,7 @@ async def test_concurrent_requests_with_one_idempotency_key_create_one_memorial(
         ("birthDate", "1950-02-30", "invalid_value"),
         ("birthDate", 0, "invalid_value"),
         ("fullName", " \n ", "too_short"),
+        ("fullName", "\u200b \ufeff", "too_short"),
         ("bio", "a" * 501, "too_long"),
         ("obituary", "a" * 20_001, "too_long"),
         ("obituary", "a\x00b", "invalid_characters"),

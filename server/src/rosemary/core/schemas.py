@@ -1,6 +1,7 @@
 """Base model and text types of the API's requests and responses."""
 
 import re
+import unicodedata
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
@@ -32,12 +33,24 @@ def reject_unstorable_characters(text: str) -> str:
     return text
 
 
+def clear_invisible_text(text: str) -> str:
+    """Return "" if `text` holds only whitespace and format characters, such as U+200B."""
+    is_invisible = all(
+        character.isspace() or unicodedata.category(character) == "Cf" for character in text
+    )
+    return "" if is_invisible else text
+
+
 def collapse_whitespace(value: object) -> object:
-    return " ".join(value.split()) if isinstance(value, str) else value
+    return " ".join(clear_invisible_text(value).split()) if isinstance(value, str) else value
 
 
 def normalize_line_breaks(value: object) -> object:
-    return LINE_BREAK.sub("\n", value).strip() if isinstance(value, str) else value
+    return (
+        LINE_BREAK.sub("\n", clear_invisible_text(value)).strip()
+        if isinstance(value, str)
+        else value
+    )
 
 
 def normalize_email(email: str) -> str:
