@@ -8,6 +8,10 @@ import {
 } from './api';
 import { apiOrigin } from './environment';
 
+function encodeCursor(sortKey) {
+  return encodeURIComponent(btoa(JSON.stringify(sortKey)));
+}
+
 async function getSeedPageUrl() {
   const { qrSlug } = await findSeedMemorial(await createSeedSession());
   return `${apiOrigin}/m/${qrSlug}`;
@@ -24,6 +28,9 @@ async function createPageUrl(fields, { isDeleted = false } = {}) {
 export const URL_FACTORY_BY_PAGE = {
   memorial: getSeedPageUrl,
   photo: async () => `${await getSeedPageUrl()}#photo-2`,
+  'more-photos': async () => `${await getSeedPageUrl()}?galleryCursor=${encodeCursor(0)}`,
+  'earlier-tributes': async () =>
+    `${await getSeedPageUrl()}?commentCursor=${encodeCursor([new Date(), crypto.randomUUID()])}`,
   'long-name': () =>
     createPageUrl({
       fullName: LONG_NAME,

@@ -2,6 +2,7 @@
 
 import re
 from datetime import datetime
+from functools import lru_cache
 
 from rosemary.core.templating import DESIGN_TOKENS
 from rosemary.media.paths import Rendition
@@ -43,21 +44,27 @@ def choose_initial_color(name: str) -> str:
     return colors[sum(map(ord, name)) % len(colors)]
 
 
+def select_kind(items: list[MediaItemResponse], kind: str) -> list[MediaItemResponse]:
+    return [item for item in items if item.kind == kind]
+
+
+@lru_cache(maxsize=1024)
+def calculate_square_widths(width: int, height: int) -> tuple[int, ...]:
+    """Return the short edge of each rendition, from the largest. Most photos share a few sizes."""
+    renditions = (Rendition.LARGE, Rendition.MEDIUM, Rendition.SMALL)
+    return tuple(
+        min(calculate_rendition_size(width, height, rendition)) for rendition in renditions
+    )
+
+
 def build_square_srcset(item: MediaItemResponse) -> str:
     """List the renditions of `item` by the width that each has when cropped to a square."""
     if not (item.image and item.width and item.height):
         return ""
-    url_by_rendition = {
-        Rendition.LARGE: item.image.large_url,
-        Rendition.MEDIUM: item.image.medium_url,
-        Rendition.SMALL: item.image.small_url,
-    }
+    urls = (item.image.large_url, item.image.medium_url, item.image.small_url)
     # A small original gives renditions of equal width, and srcset allows each width once.
-    url_by_width = {
-        min(calculate_rendition_size(item.width, item.height, rendition)): url
-        for rendition, url in url_by_rendition.items()
-    }
-    return ", ".join(f"{url} {width}w" for width, url in url_by_width.items())
+    url_by_width = dict(zip(calculate_square_widths(item.width, item.height), urls, strict=True))
+    return ", ".join([f"{url} {width}w" for width, url in url_by_width.items()])
 
 
 FILTERS = {
@@ -70,6 +77,7 @@ FILTERS = {
         format_count,
         get_initial,
         choose_initial_color,
+        select_kind,
         build_square_srcset,
     )
 }

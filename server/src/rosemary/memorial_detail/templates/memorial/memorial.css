@@ -1,4 +1,4 @@
-html { scroll-padding-top: 52px }
+html { scroll-padding-top: calc(30px + 1.375rem) }
 .memorial { width: 100%; max-width: 42.5rem; margin: 0 auto; padding: 0 20px 20px }
 .memorial > section { padding: 20px 0 }
 .multiline { white-space: pre-line }
@@ -6,8 +6,11 @@ html { scroll-padding-top: 52px }
 .section-heading, figcaption { display: flex; align-items: baseline; justify-content: space-between; gap: 12px }
 .section-heading { margin-bottom: 12px }
 figcaption > :first-child { min-width: 0 }
-.icon { width: 22px; fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round }
 .icon-button { display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 50%; outline-color: var(--heroAccent); background: {{ tokens.fixedColors.heroOverlay }}; color: var(--onHero) }
+{# Each icon is a filled square, clipped to its outline. #}
+.icon-button::before { content: ""; width: 22px; height: 22px; background: currentColor; forced-color-adjust: preserve-parent-color; clip-path: polygon(35% 23%, 40% 18%, 72% 50%, 40% 82%, 35% 77%, 61% 50%) }
+.icon-button.previous::before { transform: scaleX(-1) }
+.icon-button.close::before { clip-path: polygon(22% 27.5%, 27.5% 22%, 50% 44.5%, 72.5% 22%, 78% 27.5%, 55.5% 50%, 78% 72.5%, 72.5% 78%, 50% 55.5%, 27.5% 78%, 22% 72.5%, 44.5% 50%) }
 .icon-button:active { opacity: .75 }
 
 .compact-hero { padding: 12px 20px; text-align: start }
@@ -20,11 +23,11 @@ figcaption > :first-child { min-width: 0 }
 .tabs { position: sticky; z-index: 1; top: 0; display: flex; justify-content: safe center; overflow-x: auto; padding: 0 8px; background: var(--background); box-shadow: inset 0 -1px var(--border); scroll-target-group: auto }
 {# The tabs would shift if they were painted while only some of them had arrived. #}
 .tabs:not(:has(+ main)) { display: none }
-.tabs a { flex: 1 0 auto; max-width: 10rem; padding: 15px 4px 13px; border-bottom: 2px solid transparent; outline-offset: -4px; color: var(--textSecondary); font-weight: 500; text-align: center; text-decoration: none }
-.tabs a:hover { color: var(--primary) }
+.tabs a { flex: 1 0 auto; max-width: 10rem; padding: 15px .5em 13px; border-bottom: 2px solid transparent; outline-offset: -4px; color: var(--textSecondary); font-weight: 500; text-align: center; text-decoration: none }
+@media (hover: hover) { .tabs a:hover { color: var(--primary) } }
 .tabs a:target-current { border-color: var(--primary); color: var(--primary) }
 
-.biography { font: italic 1.3125rem/1.43 var(--serif) }
+.biography { font: italic 1.3125rem/1.43 var(--serif); font-synthesis-style: none }
 .ornament { display: flex; align-items: center; gap: 12px; margin: 16px 0 }
 .ornament::before, .ornament::after { content: ""; flex: 1; border-top: 1px solid var(--border) }
 .ornament .sprig { fill: var(--accent) }
@@ -60,7 +63,7 @@ body:has(.viewer:target) { visibility: hidden; overflow: hidden }
 .viewer picture { position: relative; grid-area: photo; background: var(--smallImage) center / contain no-repeat }
 @media (scripting: none) { .viewer img { content: var(--largeImage) } }
 .viewer img { position: absolute; width: 100%; height: 100%; object-fit: contain; color: transparent }
-.viewer p { grid-area: caption; justify-self: center; max-width: min(100%, 42rem); padding: 16px 20px 0; text-align: center }
+.viewer p { grid-area: caption; justify-self: center; max-width: min(100%, 42rem); padding: 16px 20px 0; text-align: center; text-wrap: balance }
 .viewer a { margin: 16px }
 .viewer .close { grid-area: close; justify-self: end }
 .viewer .previous { grid-area: previous; justify-self: end }
@@ -70,7 +73,7 @@ body:has(.viewer:target) { visibility: hidden; overflow: hidden }
 .comment header div { flex: 1 1 7rem; min-width: 0 }
 .comment h3 { font: 600 1rem/1.4 var(--sans) }
 .comment > p { margin-top: 10px }
-.initial { display: grid; place-items: center; width: 40px; height: 40px; padding-top: 3px; border-radius: 50%; color: {{ tokens.colors.light.onHero }}; font: 20px/1 var(--serif) }
+.initial { display: grid; place-items: center; width: 2em; height: 2em; padding-top: .15em; border-radius: 50%; color: {{ tokens.colors.light.onHero }}; font: 1.25rem/1 var(--serif) }
 .comment-prompt { margin-top: 12px; padding: 28px 20px 20px; border-radius: var(--smallRadius) var(--heroRadius); background: var(--primaryMuted); text-align: center; scroll-margin-top: 20px }
 .comment-prompt .sprig { height: 44px }
 .comment-prompt :is(h3, p) { max-width: 24rem; margin: 8px auto 0; text-wrap: balance }
