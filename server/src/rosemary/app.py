@@ -1,5 +1,6 @@
 """Builds the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -32,7 +33,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         with create_celery(settings) as celery:
             async with open_context(settings, services, engine, celery) as context:
                 app.state.context = context
+                # Each full collection would otherwise scan every imported module, while all
+                # requests wait.
+                gc.freeze()
                 yield
+                gc.unfreeze()
 
     app = FastAPI(
         title="Rosemary",

@@ -1,12 +1,12 @@
 """Response bodies that are compressed and hashed once, and can then be sent many times."""
 
-import gzip
 import hashlib
 import re
 from collections.abc import Mapping
 from dataclasses import dataclass
 
 from fastapi import Request, Response
+from zlib_ng import gzip_ng
 
 GZIP_LEVEL = 6
 # Matches "gzip" in Accept-Encoding unless its quality is zero.
@@ -38,6 +38,6 @@ def encode_body(text: str) -> EncodedBody:
     content = text.encode()
     return EncodedBody(
         content=content,
-        gzip_content=gzip.compress(content, GZIP_LEVEL, mtime=0),
+        gzip_content=gzip_ng.compress(content, GZIP_LEVEL, mtime=0),
         content_hash=hashlib.sha256(content).hexdigest()[:32],
     )

@@ -1,15 +1,16 @@
 """This process's cache of rendered memorials. It is read only after an access check."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable
 from dataclasses import replace
+from typing import NamedTuple
 
 from cachetools import LRUCache
-from sqlalchemy.ext.asyncio import AsyncConnection
 
-from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext
 from rosemary.core.encoded_bodies import EncodedBody, encode_body
+from rosemary.memorial_detail.schemas import MemorialDetail
+from rosemary.memorial_detail.service import FIRST_PAGES, PageCursors, load_memorial_detail
 from rosemary.memorials.access import MemorialAccess
 from rosemary.memorials.batched_access import require_view_permission
 from rosemary.memorials.models import Visibility
@@ -20,8 +21,13 @@ ENTRY_OVERHEAD_BYTES = 1024
 # Compressing a shorter text takes less time than a switch to a thread.
 MIN_THREADED_TEXT_LENGTH = 4096
 
-CacheKey = tuple[str | None, MemorialAccess]
-TextRenderer = Callable[[AsyncConnection], Awaitable[str]]
+CacheKey = tuple[str, MemorialAccess, PageCursors]
+TextRenderer = Callable[[MemorialDetail], str]
+
+
+class Rendering(NamedTuple):
+    body: EncodedBody
+    content_version: int
 
 
 def measure_entry(body: EncodedBody) -> int:
@@ -30,46 +36,46 @@ def measure_entry(body: EncodedBody) -> int:
 
 body_cache: LRUCache[CacheKey, EncodedBody] = LRUCache(MAX_CACHE_BYTES, measure_entry)
 # After an edit, all current visitors miss at once. They wait for the same rendering.
-pending_renderings: dict[CacheKey, asyncio.Task[EncodedBody]] = {}
+pending_renderings: dict[CacheKey, asyncio.Task[Rendering]] = {}
 
 
-async def render_body(context: AppContext, render_text: TextRenderer) -> EncodedBody:
-    async with open_autocommit_connection(context) as connection:
-        text = await render_text(connection)
+async def render_body(
+    context: AppContext, access: MemorialAccess, cursors: PageCursors, render_text: TextRenderer
+) -> Rendering:
+    detail = await load_memorial_detail(context, access, cursors)
+    text = render_text(detail)
     is_short = len(text) < MIN_THREADED_TEXT_LENGTH
-    return encode_body(text) if is_short else await asyncio.to_thread(encode_body, text)
+    body = encode_body(text) if is_short else await asyncio.to_thread(encode_body, text)
+    return Rendering(body, detail.content_version)
 
 
 async def load_body(
     context: AppContext,
     access: MemorialAccess,
-    cache_name: str | None,
+    format_name: str,
     render_text: TextRenderer,
+    cursors: PageCursors = FIRST_PAGES,
 ) -> EncodedBody:
-    """Return the result of `render_text`, cached under `cache_name` unless that is None.
+    """Return the memorial as `render_text` writes it, which `format_name` identifies.
 
-    `access` is the rest of the key, because it holds everything that a body varies with: content
+    `access` is part of the key, because it holds everything that a body varies with: content
     version, visibility, owner, plan, role and, for a private memorial's signed URLs, the viewer.
     """
-    key = (cache_name, access)
+    key = (format_name, access, cursors)
     if access.user_id and access.visibility is Visibility.PUBLIC:
-        key = (cache_name, replace(access, user_id=None))
+        key = (format_name, replace(access, user_id=None), cursors)
     if cached_body := body_cache.get(key):
         return cached_body
 
-    rendering = pending_renderings.get(key)
-    starts_shared_rendering = rendering is None and cache_name is not None
-    rendering = rendering or asyncio.create_task(render_body(context, render_text))
-    if starts_shared_rendering:
-        pending_renderings[key] = rendering
-    try:
-        body = await asyncio.shield(rendering)
-        # A write may have committed since `access` was read. Each viewer must still be
-        # permitted, and a body that may combine two versions must not be cached.
-        latest_access = await require_view_permission(context, access.memorial_id, access.user_id)
-        if cache_name is not None and latest_access == access:
-            body_cache[key] = body
-        return body
-    finally:
-        if starts_shared_rendering:
-            del pending_renderings[key]
+    if key not in pending_renderings:
+        task = asyncio.create_task(render_body(context, access, cursors, render_text))
+        task.add_done_callback(lambda _: pending_renderings.pop(key))
+        pending_renderings[key] = task
+    body, content_version = await asyncio.shield(pending_renderings[key])
+    # Clients choose cursors, so caching further pages would let one client fill the cache.
+    if cursors == FIRST_PAGES and content_version == access.content_version:
+        body_cache[key] = body
+    else:
+        # The body may be newer than the access check, so the viewer must still be permitted.
+        await require_view_permission(context, access.memorial_id, access.user_id)
+    return body

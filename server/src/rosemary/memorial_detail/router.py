@@ -2,13 +2,11 @@ from typing import Any
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rosemary.accounts.dependencies import CurrentUser, OptionalToken
 from rosemary.core.context import AppContext, Context
 from rosemary.core.pagination import Page
 from rosemary.core.transactions import DatabaseSession
-from rosemary.memorial_detail import service
 from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.member_list import list_member_memorials
 from rosemary.memorial_detail.schemas import MemorialDetail, MemorialListItem
@@ -27,12 +25,7 @@ async def build_detail_response(
 ) -> Response:
     user_id = await identify_token_user(context, token)
     access = await require_view_permission(context, id_or_slug, user_id)
-
-    async def render_json(connection: AsyncConnection) -> str:
-        detail = await service.load_memorial_detail(connection, context.settings, access)
-        return detail.model_dump_json()
-
-    body = await load_body(context, access, "json", render_json)
+    body = await load_body(context, access, "json", MemorialDetail.model_dump_json)
     return body.build_response(request, "application/json", DETAIL_HEADERS)
 
 

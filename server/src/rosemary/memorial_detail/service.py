@@ -1,7 +1,8 @@
 """Loads everything that a memorial shows when it opens."""
 
+from typing import NamedTuple
+
 from sqlalchemy import bindparam, func, select, true
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rosemary.comments.models import CommentCounter, CommentStatus
 from rosemary.comments.queries import (
@@ -10,6 +11,9 @@ from rosemary.comments.queries import (
     build_status_filter,
     list_approved_comments,
 )
+from rosemary.core.connections import open_autocommit_connection
+from rosemary.core.context import AppContext
+from rosemary.core.database import AnyRow
 from rosemary.core.json_rows import aggregate_json_rows
 from rosemary.core.settings import Settings
 from rosemary.media.listing import (
@@ -22,7 +26,7 @@ from rosemary.media.listing import (
 from rosemary.media.models import MEDIA_IS_LISTED, MediaItem, MediaKind
 from rosemary.memorial_detail.schemas import MemorialDetail
 from rosemary.memorials.access import MemorialAccess
-from rosemary.memorials.media_urls import create_media_url_builder
+from rosemary.memorials.media_urls import MediaUrlBuilder, create_media_url_builder
 from rosemary.memorials.models import Memorial, MemorialIdParameter
 from rosemary.memorials.responses import MEMORIAL_RESPONSE_COLUMNS, build_profile_photo
 from rosemary.timeline.service import build_timeline_query
@@ -52,17 +56,17 @@ DETAIL_QUERY = (
 )
 
 
-async def load_memorial_detail(
-    connection: AsyncConnection,
-    settings: Settings,
-    access: MemorialAccess,
-    *,
-    gallery_cursor: str | None = None,
-    comment_cursor: str | None = None,
+class PageCursors(NamedTuple):
+    gallery: str | None
+    comments: str | None
+
+
+FIRST_PAGES = PageCursors(None, None)
+
+
+def convert_detail_row(
+    settings: Settings, row: AnyRow, access: MemorialAccess, urls: MediaUrlBuilder
 ) -> MemorialDetail:
-    """Load the memorial with one page each of its gallery and comments, by default the first."""
-    row = (await connection.execute(DETAIL_QUERY, {"memorial_id": access.memorial_id})).one()
-    urls = create_media_url_builder(settings, row.id, row.visibility, access.user_id)
     derived_fields = {
         "photo": build_profile_photo(settings, row, access.user_id),
         "plus_enabled": access.plus_enabled,
@@ -72,9 +76,19 @@ async def load_memorial_detail(
         "gallery": build_gallery_page(row.gallery_rows, urls),
         "comments": build_comment_page(row.comment_rows),
     }
-    detail = MemorialDetail.model_validate(row._asdict() | derived_fields)
-    if gallery_cursor:
-        detail.gallery = await list_gallery_items(connection, row.id, urls, gallery_cursor)
-    if comment_cursor:
-        detail.comments = await list_approved_comments(connection, row.id, comment_cursor)
+    return MemorialDetail.model_validate(row._asdict() | derived_fields)
+
+
+async def load_memorial_detail(
+    context: AppContext, access: MemorialAccess, cursors: PageCursors
+) -> MemorialDetail:
+    """Load the memorial with one page each of its gallery and comments."""
+    async with open_autocommit_connection(context) as connection:
+        row = (await connection.execute(DETAIL_QUERY, {"memorial_id": access.memorial_id})).one()
+        urls = create_media_url_builder(context.settings, row.id, row.visibility, access.user_id)
+        detail = convert_detail_row(context.settings, row, access, urls)
+        if cursors.gallery:
+            detail.gallery = await list_gallery_items(connection, row.id, urls, cursors.gallery)
+        if cursors.comments:
+            detail.comments = await list_approved_comments(connection, row.id, cursors.comments)
     return detail

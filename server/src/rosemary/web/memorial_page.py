@@ -4,7 +4,6 @@ from urllib.parse import urlencode
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rosemary.core.context import AppContext, Context
 from rosemary.core.encoded_bodies import EncodedBody
@@ -14,7 +13,7 @@ from rosemary.core.static_files import build_static_url
 from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.page import PageView, ServerLinks, render_memorial_page
 from rosemary.memorial_detail.schemas import MemorialDetail
-from rosemary.memorial_detail.service import load_memorial_detail
+from rosemary.memorial_detail.service import PageCursors
 from rosemary.memorials.batched_access import require_view_permission
 from rosemary.memorials.errors import (
     MemorialNotFoundError,
@@ -48,40 +47,30 @@ def build_server_links(memorial: MemorialDetail) -> ServerLinks:
     )
 
 
-async def load_page_body(
-    context: AppContext, qr_slug: str, gallery_cursor: str | None, comment_cursor: str | None
-) -> EncodedBody:
+async def load_page_body(context: AppContext, qr_slug: str, cursors: PageCursors) -> EncodedBody:
     view = PageView.MEMORIAL
-    if gallery_cursor:
+    if cursors.gallery:
         view = PageView.GALLERY
-    elif comment_cursor:
+    elif cursors.comments:
         view = PageView.COMMENTS
 
-    access = await require_view_permission(context, qr_slug, None)
-
-    async def render_html(connection: AsyncConnection) -> str:
-        memorial = await load_memorial_detail(
-            connection,
-            context.settings,
-            access,
-            gallery_cursor=gallery_cursor,
-            comment_cursor=comment_cursor,
-        )
+    def render_html(memorial: MemorialDetail) -> str:
         links = build_server_links(memorial)
         return render_memorial_page(context.settings, memorial, build_static_url, links, view)
 
-    # Clients choose cursors, so caching further pages would let one client fill the cache.
-    cache_name = "html" if view is PageView.MEMORIAL else None
-    return await load_body(context, access, cache_name, render_html)
+    access = await require_view_permission(context, qr_slug, None)
+    return await load_body(context, access, "html", render_html, cursors)
 
 
 @router.get("/m/{qr_slug}")
 async def get_memorial_page(qr_slug: str, request: Request, context: Context) -> Response:
     # As declared parameters, these two would take a tenth of a cached request's time.
-    gallery_cursor = request.query_params.get(GALLERY_CURSOR_PARAMETER)
-    comment_cursor = request.query_params.get(COMMENT_CURSOR_PARAMETER)
+    cursors = PageCursors(
+        gallery=request.query_params.get(GALLERY_CURSOR_PARAMETER),
+        comments=request.query_params.get(COMMENT_CURSOR_PARAMETER),
+    )
     try:
-        body = await load_page_body(context, qr_slug, gallery_cursor, comment_cursor)
+        body = await load_page_body(context, qr_slug, cursors)
     except MemorialNotFoundError:
         return render_unknown_code_page(context.settings, qr_slug)
     except MemorialPrivateError:
