@@ -24,8 +24,7 @@ from rosemary.core.engine import create_database_engine
 from rosemary.core.models import Job
 from rosemary.core.storage import get_staging_root
 from rosemary.core.tasks import redispatch_due_jobs
-from rosemary.exports.snapshot import RENDITIONS_BY_KIND
-from rosemary.media.paths import get_original_path, get_rendition_path
+from rosemary.media.paths import RENDITIONS_BY_KIND, get_original_path, get_rendition_path
 from rosemary.media.tasks import delete_abandoned_uploads
 from rosemary.operations import stored_media
 from tests.servers import PostgresCluster, RedisServer

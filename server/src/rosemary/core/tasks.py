@@ -1,10 +1,11 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.context import AppContext
 from rosemary.core.database import get_current_time
+from rosemary.core.expiry import delete_expired_rows
 from rosemary.core.job_runner import send_to_celery
 from rosemary.core.jobs import (
     JobDefinition,
@@ -44,7 +45,4 @@ async def redispatch_due_jobs(context: AppContext) -> None:
 
 @register_periodic_job(timedelta(hours=1))
 async def delete_expired_attempt_counters(context: AppContext) -> None:
-    async with context.session_factory.begin() as session:
-        await session.execute(
-            delete(AttemptCounter).where(AttemptCounter.expires_at < get_current_time())
-        )
+    await delete_expired_rows(context, AttemptCounter)

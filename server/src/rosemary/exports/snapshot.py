@@ -8,8 +8,8 @@ from rosemary.core.context import AppContext
 from rosemary.core.settings import Settings
 from rosemary.core.static_files import STATIC_FILE_BY_NAME
 from rosemary.media.listing import load_media_items
-from rosemary.media.models import MediaItem, MediaKind, MediaStatus
-from rosemary.media.paths import Rendition, get_rendition_path
+from rosemary.media.models import MediaItem, MediaStatus
+from rosemary.media.paths import RENDITIONS_BY_KIND, get_rendition_path
 from rosemary.memorial_detail.page import render_memorial_page
 from rosemary.memorial_detail.schemas import MemorialDetail
 from rosemary.memorial_detail.unpaged import load_whole_memorial
@@ -17,12 +17,6 @@ from rosemary.memorials.access import Permission, require_permission
 from rosemary.memorials.media_urls import MediaUrlBuilder
 from rosemary.memorials.models import Memorial
 
-IMAGE_RENDITIONS = (Rendition.SMALL, Rendition.MEDIUM, Rendition.LARGE)
-RENDITIONS_BY_KIND = {
-    MediaKind.PHOTO: IMAGE_RENDITIONS,
-    MediaKind.VIDEO: (*IMAGE_RENDITIONS, Rendition.VIDEO),
-    MediaKind.AUDIO: (Rendition.AUDIO,),
-}
 STATIC_CONTENT_BY_PATH = {f"static/{name}": data for name, data in STATIC_FILE_BY_NAME.items()}
 
 

@@ -12,10 +12,9 @@ from rosemary.core.errors import ApiError
 from rosemary.core.models import Job
 from rosemary.core.settings import Settings
 from rosemary.core.storage import DELETE_STORED_FILES_JOB, get_memorials_directory
-from rosemary.media.models import MediaItem, MediaKind, MediaStatus
+from rosemary.media.models import MediaItem, MediaStatus
 from rosemary.media.paths import (
-    MAIN_RENDITION_BY_KIND,
-    Rendition,
+    RENDITIONS_BY_KIND,
     get_original_path,
     get_rendition_path,
 )
@@ -55,9 +54,7 @@ def find_original_defect(settings: Settings, item: MediaItem) -> str | None:
 
 
 def find_rendition_defect(settings: Settings, item: MediaItem) -> str | None:
-    renditions = {MAIN_RENDITION_BY_KIND[item.kind]}
-    if item.kind is not MediaKind.AUDIO:
-        renditions |= {Rendition.SMALL, Rendition.MEDIUM, Rendition.LARGE}
+    renditions = RENDITIONS_BY_KIND[item.kind]
     names = [name for name in renditions if not get_rendition_path(settings, item, name).is_file()]
     return f"renditions are missing: {', '.join(sorted(names))}" if names else None
 

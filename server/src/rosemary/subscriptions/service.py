@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rosemary.accounts.locking import lock_users
 from rosemary.accounts.models import PlusStatus, User
 from rosemary.core.context import AppContext
 from rosemary.core.database import acquire_advisory_lock, get_current_time
@@ -96,6 +97,7 @@ async def record_purchase(
     if owner_id is None:
         return None
 
+    users = await lock_users(session, User.id.in_([previous_owner_id, owner_id]))
     purchase = purchase or Purchase(store=store, original_transaction_id=transaction_id)
     purchase.user_id = owner_id
     if not is_stale:
@@ -104,9 +106,9 @@ async def record_purchase(
         purchase.verified_at = verified_at
         purchase.next_refresh_at = calculate_next_refresh(verified.status, verified.period_end)
     session.add(purchase)
-    if previous_owner_id and previous_owner_id != owner_id:
-        await recalculate_plan(session, previous_owner_id)
-    await recalculate_plan(session, owner_id)
+    # `billing_customer_id` is unique, so the previous owner must release it first.
+    for user in sorted(users, key=lambda user: user.id == owner_id):
+        await recalculate_plan(session, user)
     return owner_id
 
 
@@ -121,12 +123,11 @@ async def find_first_open_account(
     return next((user_id for user_id in user_ids if user_id in open_ids), None)
 
 
-async def recalculate_plan(session: AsyncSession, user_id: UUID) -> None:
-    """Copy the best purchase of `user_id` to the user's row."""
-    user = await session.get_one(User, user_id, with_for_update={"key_share": True})
+async def recalculate_plan(session: AsyncSession, user: User) -> None:
+    """Copy the purchase that lasts longest to the locked `user`."""
     purchase = await session.scalar(
         select(Purchase)
-        .where(Purchase.user_id == user_id)
+        .where(Purchase.user_id == user.id)
         .order_by(Purchase.status == PlusStatus.EXPIRED, Purchase.period_end.desc())
         .limit(1)
     )
@@ -136,7 +137,7 @@ async def recalculate_plan(session: AsyncSession, user_id: UUID) -> None:
         f"{purchase.store}:{purchase.original_transaction_id}" if purchase else None
     )
     if session.is_modified(user):
-        notify_plan_change(session, user_id)
+        notify_plan_change(session, user.id)
     await session.flush()
 
 
