@@ -83,6 +83,14 @@ async def test_unreported_private_content_is_hidden(
     assert {response.status_code for response in responses} == {404}
 
 
+async def test_reported_comment_does_not_reveal_its_private_memorial(
+    client, staff, private_memorial, owner, create_comment
+):
+    await post_report(client, await create_comment(private_memorial), owner)
+
+    assert (await staff.client.get(f"/staff/memorials/{private_memorial.id}")).status_code == 404
+
+
 async def test_reported_private_memorial_is_shown(client, staff, private_memorial, create_member):
     await post_report(client, private_memorial, await create_member(private_memorial))
 

@@ -25,6 +25,24 @@ async def test_blocking_keeps_approved_comments(public_memorial, blocked_comment
     assert await list_comment_ids(public_memorial) == [str(blocked_comment.id)]
 
 
+async def test_blocking_keeps_pending_comments_of_other_authors(
+    client, public_memorial, owner, blocked_comment, create_comment, list_comment_ids
+):
+    comment = await create_comment(public_memorial, status=CommentStatus.PENDING)
+
+    await client.post(f"/comments/{blocked_comment.id}/block-author", headers=owner.headers)
+
+    assert await list_comment_ids(public_memorial, "moderation-queue", owner) == [str(comment.id)]
+
+
+async def test_blocked_author_can_comment_after_becoming_an_editor(
+    public_memorial, user, create_accepted_invite, post_comment
+):
+    await create_accepted_invite(public_memorial, user, role="editor")
+
+    assert (await post_comment(public_memorial, user)).status_code == 201
+
+
 async def test_blocked_author_cannot_comment(public_memorial, user, post_comment):
     assert (await post_comment(public_memorial, user)).json()["code"] == "author_blocked"
 

@@ -66,3 +66,16 @@ async def test_delayed_mail_is_skipped_when_queue_is_empty(
     await run_jobs_after(timedelta(minutes=61))
 
     assert len(inbox.list_mail(owner.email)) == 1
+
+
+async def test_delayed_mail_is_skipped_for_a_deleted_memorial(
+    public_memorial, user, post_comment, delete_memorial, run_jobs_after, inbox
+):
+    for _ in range(2):
+        await post_comment(public_memorial, user)
+    await delete_memorial(public_memorial)
+    inbox.mails.clear()
+
+    await run_jobs_after(timedelta(minutes=61))
+
+    assert inbox.mails == []

@@ -60,6 +60,13 @@ async def test_staff_cannot_move_unpaid_order(unpaid_order, transition_order, st
         await transition_order(unpaid_order, status)
 
 
+async def test_staff_cannot_cancel_shipped_order(paid_order, transition_order):
+    await transition_order(paid_order, "in_production", "shipped")
+
+    with pytest.raises(OrderStatusConflictError):
+        await transition_order(paid_order, "cancelled")
+
+
 async def test_staff_cannot_skip_production(paid_order, transition_order):
     with pytest.raises(OrderStatusConflictError):
         await transition_order(paid_order, "shipped")

@@ -3,8 +3,10 @@ from sqlalchemy import delete, update
 
 from rosemary.cart.models import CartItem
 from rosemary.core.database import get_current_time
+from rosemary.core.rate_limits import count_attempt
 from rosemary.memorials.models import Memorial, Visibility
 from rosemary.orders import router
+from rosemary.orders.placement import NEW_ORDERS_PER_USER
 from rosemary.plaques.models import PlaqueProduct, ShippingZone
 
 
@@ -48,6 +50,14 @@ async def test_later_changes_do_not_alter_order(client, buyer, paid_order, execu
     await client.delete(f"/addresses/{buyer.address_id}", headers=buyer.headers)
 
     assert await buyer.get_order(paid_order) == paid_order
+
+
+@pytest.mark.usefixtures("buyer_cart_item")
+async def test_orders_are_rate_limited(context, buyer):
+    async with context.session_factory.begin() as session:
+        await count_attempt(session, NEW_ORDERS_PER_USER, buyer.id, NEW_ORDERS_PER_USER.max_count)
+
+    assert (await buyer.post_order()).status_code == 429
 
 
 async def test_empty_cart_is_refused(buyer):

@@ -9,7 +9,7 @@ import pytest
 from dev.fake_payments.processor import APPROVED_CARD, DECLINED_CARD, SIGNATURE_HEADER, sign_webhook
 from dev.fake_payments.store import Switches
 from rosemary.core.database import get_current_time
-from rosemary.payments.interface import WEBHOOK_PATH, PaymentStatus
+from rosemary.payments.interface import WEBHOOK_PATH, PaymentStatus, RefundStatus
 
 
 @pytest.fixture
@@ -132,3 +132,18 @@ async def test_charge_on_failed_order_is_refunded(
 
     order = await buyer.get_order(unpaid_order)
     assert (order["status"], order["refundStatus"]) == ("payment_failed", "pending")
+
+
+async def test_refund_that_the_bank_returns_becomes_failed(
+    buyer, payments, paid_order, settle_refunds, post_webhook, monkeypatch
+):
+    await buyer.post_cancellation(paid_order)
+    await settle_refunds()
+    payment = await payments.get_payment(paid_order["paymentId"])
+    returned_refund = replace(payment.refunds[0], status=RefundStatus.FAILED)
+    payment = replace(payment, refunds=(returned_refund,))
+    monkeypatch.setattr(payments, "get_payment", AsyncMock(return_value=payment))
+
+    await post_webhook(payment.id)
+
+    assert (await buyer.get_order(paid_order))["refundStatus"] == "failed"

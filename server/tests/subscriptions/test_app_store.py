@@ -6,7 +6,9 @@ import pytest
 from cryptography.hazmat.primitives.asymmetric import ec
 from fastapi import Response
 from fastapi.responses import HTMLResponse, JSONResponse
+from sqlalchemy import update
 
+from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
 from rosemary.subscriptions.app_store import create_app_store_verifier
 from rosemary.subscriptions.errors import StoreUnavailableError
@@ -69,6 +71,17 @@ async def test_sandbox_purchase_of_an_unlisted_account_grants_nothing(
 
     assert response.json()["code"] == "sandbox_purchase_refused"
     assert await get_plan_status(owner) == "none"
+
+
+async def test_sandbox_purchase_for_an_unverified_tester_address_grants_nothing(
+    app_store, tester, owner, submit_purchase, get_plan_status, execute_statement
+):
+    await execute_statement(update(User).filter_by(id=tester.id).values(email_verified=False))
+    subscription = app_store.create_subscription(tester.id, environment="Sandbox")
+
+    await submit_purchase(owner, subscription.transaction_id)
+
+    assert await get_plan_status(tester) == "none"
 
 
 async def test_sandbox_is_asked_after_production(app_store, tester, submit_purchase):

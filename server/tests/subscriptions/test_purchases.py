@@ -1,4 +1,5 @@
 import asyncio
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 from sqlalchemy import update
@@ -122,6 +123,17 @@ async def test_expired_purchase_does_not_replace_an_active_one(
     response = await submit_purchase(user, expired_subscription.transaction_id)
 
     assert response.json()["status"] == "active"
+
+
+async def test_purchase_that_lasts_longest_sets_the_period_end(
+    app_store, subscription, user, submit_purchase
+):
+    later_end = subscription.expires_at + timedelta(days=30)
+    later_subscription = app_store.create_subscription(user.id, expires_at=later_end)
+
+    response = await submit_purchase(user, later_subscription.transaction_id)
+
+    assert datetime.fromisoformat(response.json()["periodEnd"]) == later_end
 
 
 async def test_delayed_reply_does_not_overwrite_a_newer_one(
