@@ -6,9 +6,11 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from fastapi import Request, Response
-from zlib_ng import gzip_ng
+from zlib_ng import zlib_ng
 
 GZIP_LEVEL = 6
+# Adding 16 selects the gzip container.
+GZIP_WINDOW_BITS = 16 + zlib_ng.MAX_WBITS
 # Matches "gzip" in Accept-Encoding unless its quality is zero.
 ACCEPTED_GZIP = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
@@ -38,6 +40,6 @@ def encode_body(text: str) -> EncodedBody:
     content = text.encode()
     return EncodedBody(
         content=content,
-        gzip_content=gzip_ng.compress(content, GZIP_LEVEL, mtime=0),
+        gzip_content=zlib_ng.compress(content, GZIP_LEVEL, GZIP_WINDOW_BITS),
         content_hash=hashlib.sha256(content).hexdigest()[:32],
     )
