@@ -1,18 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getMediaNoun } from '../../infrastructure/api/error-messages';
 import { Button } from '../../shared/components/button';
 import { FormLayout } from '../../shared/components/form-layout';
-import { FormTextField } from '../../shared/components/form-text-field';
 import { confirmAction } from '../../shared/feedback/feedback';
 import { goBack } from '../../shared/navigation';
 import { DraftNotice } from '../editor/draft-notice';
 import { saveChangedFields, type EditTarget } from '../editor/save-changed-fields';
 import { useDraftForm } from '../editor/use-draft-form';
-import { captionSchema, MAX_CAPTION_LENGTH } from '../media/caption-schema';
+import { CaptionField, captionSchema } from '../media/caption-field';
 import type { MediaItem } from '../media/media-item';
 import { deleteMediaItem, fetchMediaItem, updateMediaItem } from '../media/media-queries';
 import { refreshMemorial } from '../memorials/memorial-queries';
@@ -69,16 +67,7 @@ export function MediaItemForm({ item, section }: MediaItemFormProps): ReactNode 
     <FormLayout footer={<SubmitButton label="Save" submission={submission} />}>
       <MediaPreview item={item} section={section} />
       {isRestored && <DraftNotice onDiscard={discardDraft} />}
-      <FormTextField
-        control={form.control}
-        name="caption"
-        label="Caption"
-        placeholder="Who, where and when?"
-        characterLimit={MAX_CAPTION_LENGTH}
-        multiline
-        scrollEnabled={false}
-        style={styles.caption}
-      />
+      <CaptionField control={form.control} kind={item.kind} />
       {section.length > 1 && <PositionField item={item} section={section} />}
       <Button
         label={`Delete this ${noun}`}
@@ -89,5 +78,3 @@ export function MediaItemForm({ item, section }: MediaItemFormProps): ReactNode 
     </FormLayout>
   );
 }
-
-const styles = StyleSheet.create({ caption: { minHeight: 84 } });

@@ -11,6 +11,7 @@ import { ScreenFooter, ScreenScrollView } from '../../shared/components/screen';
 import { Text } from '../../shared/components/text';
 import { formatDuration } from '../../shared/formatting/durations';
 import { playSuccessHaptic } from '../../shared/haptics';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { createStyleHook } from '../../shared/theme/theme';
 import { runAction } from '../requests/run-action';
 import { FILE_ERROR_MESSAGE } from '../uploads/enqueue-files';
@@ -35,6 +36,9 @@ export function RecorderPanel({ memorialId }: { memorialId: string }): ReactNode
     onProgress: (file) => setActiveRecording(memorialId, file),
     onFinish: saveDraft,
   });
+  // A start is not announced, because the microphone would record the screen reader.
+  useAnnouncement(status === 'paused' ? 'Recording paused' : undefined);
+  useAnnouncement(unsavedFile && FILE_ERROR_MESSAGE);
   // A new recording would replace one that an earlier instance of this screen left behind.
   useEffect(() => void runAction(recoverRecording), []);
 

@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 
-import { usePendingFileUri } from '../../infrastructure/use-pending-file-uri';
 import { Button } from '../../shared/components/button';
 import { FormLayout } from '../../shared/components/form-layout';
-import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle } from '../../shared/components/headers';
 import { confirmAction } from '../../shared/feedback/feedback';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { goBack } from '../../shared/navigation';
 import { useDraftForm } from '../editor/use-draft-form';
-import { captionSchema, MAX_CAPTION_LENGTH } from '../media/caption-schema';
+import { CaptionField, captionSchema } from '../media/caption-field';
 import { useAudioLifecycle } from '../player/audio-playback';
 import { RecordingCard } from '../player/recording-card';
 import { runAction } from '../requests/run-action';
@@ -18,10 +16,11 @@ import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
 import { enqueueDraft } from '../uploads/enqueue-files';
 import { removeUpload, type Upload } from '../uploads/upload-store';
+import { usePlaybackSource } from './use-playback-source';
 
 /** Plays a `draft` recording, and queues or deletes it. */
 export function RecordingReview({ draft }: { draft: Upload }): ReactNode {
-  const uri = usePendingFileUri(draft.fileKey);
+  const source = usePlaybackSource(draft.fileKey);
   const { form, markSaved, discardDraft } = useDraftForm(
     `${draft.memorialId}/recording`,
     { caption: '' },
@@ -33,6 +32,7 @@ export function RecordingReview({ draft }: { draft: Upload }): ReactNode {
     enqueueDraft(draft, values.caption.trim());
   });
   useAudioLifecycle();
+  useAnnouncement('Your recording is ready to listen to');
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -52,25 +52,12 @@ export function RecordingReview({ draft }: { draft: Upload }): ReactNode {
       <PageTitle
         overline="In your own voice"
         title="Listen back"
-        description="Take your time. Your recording is kept on this phone, even if you leave."
+        description="It stays on this phone until you add it."
       />
-      {uri !== undefined && (
-        <RecordingCard
-          uri={uri}
-          title="Your recording"
-          durationSec={draft.durationSec ?? 0}
-          // Android's player cannot seek in an ADTS stream.
-          isSeekable={Platform.OS !== 'android'}
-        />
+      {source && (
+        <RecordingCard {...source} title="Your recording" durationSec={draft.durationSec ?? 0} />
       )}
-      <FormTextField
-        control={form.control}
-        name="caption"
-        label="Caption"
-        placeholder="Who is speaking, and about what?"
-        characterLimit={MAX_CAPTION_LENGTH}
-        returnKeyType="done"
-      />
+      <CaptionField control={form.control} kind="audio" />
       <Button
         label="Delete and record again"
         icon="retry"
