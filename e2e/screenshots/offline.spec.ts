@@ -26,4 +26,7 @@ test('recently viewed and offline reading', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await captureScreen(page, 'memorial-timeline-cached');
+
+  await page.getByRole('tab', { name: 'Gallery' }).click();
+  await captureScreen(page, 'gallery-cached');
 });

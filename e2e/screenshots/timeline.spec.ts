@@ -20,6 +20,9 @@ test('timeline', async ({ page }) => {
   await openApp(page, `/memorials/${id}/edit?step=timeline`);
   await expect(page.getByText('Add an event')).toBeVisible();
   await captureScreen(page, 'editor-timeline');
+
+  await pressButton(page, 'Delete Born by the harbour');
+  await captureScreen(page, 'timeline-event-delete');
 });
 
 test('empty timeline and event form', async ({ page }) => {

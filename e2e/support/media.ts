@@ -5,15 +5,21 @@ import type { Page } from '@playwright/test';
 import { createMemorial, createVerifiedSession, getSeedPhotoPath, requestApi } from './api';
 import { openApp, pressButton } from './app';
 
+export function readSeedPhoto(name) {
+  return new File([readFileSync(getSeedPhotoPath(name))], `${name}.jpg`);
+}
+
+export function uploadMedia(session, memorialId, file) {
+  const body = new FormData();
+  body.append('file', file);
+  return requestApi('POST', `/memorials/${memorialId}/media`, { session, body });
+}
+
 /** Opens the media step of a new memorial that has the seed photos `photoNames`. */
 export async function openMediaStep(page: Page, photoNames = []) {
   const session = await createVerifiedSession();
   const memorial = await createMemorial(session);
-  for (const name of photoNames) {
-    const body = new FormData();
-    body.append('file', new Blob([readFileSync(getSeedPhotoPath(name))]), `${name}.jpg`);
-    await requestApi('POST', `/memorials/${memorial.id}/media`, { session, body });
-  }
+  for (const name of photoNames) await uploadMedia(session, memorial.id, readSeedPhoto(name));
   await openApp(page, `/memorials/${memorial.id}/edit?step=media`, session);
   await page.getByLabel(`Photos, ${photoNames.length} of 30`).waitFor();
   return { session, memorial };
