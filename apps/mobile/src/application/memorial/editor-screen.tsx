@@ -4,20 +4,18 @@ import type { ComponentType, ReactNode } from 'react';
 
 import { AccountGate } from '../../features/accounts/account-gate';
 import { BasicsStep } from '../../features/editor/basics-step';
+import { EditorGate } from '../../features/editor/editor-gate';
 import type { EditorStepProps, StepDestination } from '../../features/editor/editor-step';
 import { StepIndicator } from '../../features/editor/step-indicator';
 import { StoryStep } from '../../features/editor/story-step';
 import { MediaStep } from '../../features/media-editor/media-step';
-import { canEditMemorial } from '../../features/memorials/memorial';
 import { useMemorial } from '../../features/memorials/memorial-queries';
-import { MemorialQueryView } from '../../features/memorials/memorial-query-view';
 import { TimelineStep } from '../../features/timeline/timeline-step';
-import { Button } from '../../shared/components/button';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
-import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { goBack } from '../../shared/navigation';
 
 interface EditorStep {
@@ -46,6 +44,8 @@ export default function EditorScreen(): ReactNode {
   const step = (id && STEPS.find(({ key }) => key === stepKey)) || BASICS_STEP;
   const stepIndex = STEPS.indexOf(step);
   const nextStep = STEPS[stepIndex + 1];
+  const position = `Step ${stepIndex + 1} of ${STEPS.length}`;
+  useAnnouncement(`${position}, ${step.title}`);
 
   function leaveStep(destination: StepDestination, memorialId: string): void {
     // The user can close the editor while a slow save is running.
@@ -62,7 +62,7 @@ export default function EditorScreen(): ReactNode {
   }
 
   const stepProps = {
-    heading: <PageTitle overline={`Step ${stepIndex + 1} of ${STEPS.length}`} title={step.title} />,
+    heading: <PageTitle overline={position} title={step.title} />,
     nextLabel: nextStep?.entryLabel,
     leaveStep,
   };
@@ -111,24 +111,9 @@ function ExistingMemorialEditor({
         onLeadingPress={hasPreviousStep ? selectPreviousStep : goBack}
       />
       <StepIndicator titles={STEP_TITLES} currentIndex={stepIndex} onSelect={selectStep} />
-      <AccountGate>
-        {() => (
-          <MemorialQueryView memorialId={memorialId} skeleton={skeleton}>
-            {(memorial) =>
-              canEditMemorial(memorial) ? (
-                <step.Content key={memorial.id} memorial={memorial} {...stepProps} />
-              ) : (
-                <MessageState
-                  icon="lock"
-                  title="Only its owner and editors can change this memorial"
-                >
-                  <Button label="Go back" variant="secondary" onPress={goBack} />
-                </MessageState>
-              )
-            }
-          </MemorialQueryView>
-        )}
-      </AccountGate>
+      <EditorGate memorialId={memorialId} skeleton={skeleton}>
+        {(memorial) => <step.Content key={memorial.id} memorial={memorial} {...stepProps} />}
+      </EditorGate>
     </Screen>
   );
 }

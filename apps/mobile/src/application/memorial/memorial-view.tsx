@@ -6,12 +6,13 @@ import type { MemorialDetail } from '../../features/memorials/memorial';
 import { isAccessRefusal } from '../../features/memorials/memorial-errors';
 import { useMemorial } from '../../features/memorials/memorial-queries';
 import { MemorialTopBar } from '../../features/memorials/memorial-top-bar';
-import { OfflineBanner } from '../../features/offline/offline-banner';
+import { OfflineBanner, useOfflineMessage } from '../../features/offline/offline-banner';
 import { useIsOffline } from '../../features/offline/use-is-offline';
 import { useRecordView } from '../../features/offline/use-record-view';
 import { TimelineTab } from '../../features/timeline/timeline-tab';
 import { Screen } from '../../shared/components/screen';
 import { TabStrip } from '../../shared/components/tab-strip';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { MemorialFallback } from './memorial-fallback';
 import { StoryTab } from './story-tab';
 import { TopBarActions } from './top-bar-actions';
@@ -34,6 +35,8 @@ export function MemorialView({ memorialId }: { memorialId: string }): ReactNode 
   const query = useMemorial(memorialId);
   const { data: memorial, error, refetch } = query;
   const isOffline = useIsOffline(query);
+  const offlineMessage = useOfflineMessage();
+  useAnnouncement(memorial && isOffline ? offlineMessage : undefined);
   useRecordView(memorial?.id);
   const [selectedKey, setSelectedKey] = useState('story');
   if (!memorial || isAccessRefusal(error)) {

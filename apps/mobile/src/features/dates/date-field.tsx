@@ -20,6 +20,7 @@ import { Checkbox } from '../../shared/components/checkbox';
 import { Field } from '../../shared/components/field';
 import { IconButton } from '../../shared/components/icon-button';
 import { Input, type InputProps } from '../../shared/components/input';
+import { useIsNarrowScreen } from '../../shared/hooks/use-is-narrow-screen';
 import {
   completeMonthName,
   convertToDateParts,
@@ -27,7 +28,10 @@ import {
   type DateParts,
 } from './date-parts';
 
-const MIN_WIDTH_BY_PART = { day: 58, month: 76, year: 70 };
+/** The widths of "Day", "September" and a year at a font scale of 1. */
+const TEXT_WIDTH_BY_PART = { day: 32, month: 86, year: 44 };
+const INPUT_PADDING = 14;
+const NARROW_INPUT_PADDING = spacing.sm;
 
 interface DateFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -46,6 +50,7 @@ export function DateField<Values extends FieldValues>({
   const { DatePicker } = getServices();
   const { field, fieldState } = useController({ control, name });
   const { fontScale } = useWindowDimensions();
+  const paddingHorizontal = useIsNarrowScreen() ? NARROW_INPUT_PADDING : INPUT_PADDING;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const monthInput = useRef<TextInputInstance>(null);
   const yearInput = useRef<TextInputInstance>(null);
@@ -56,6 +61,7 @@ export function DateField<Values extends FieldValues>({
   function getInputProps(part: 'day' | 'month' | 'year'): InputProps {
     return {
       'aria-label': `${label}, ${part}`,
+      accessibilityHint: fieldState.error?.message ?? hint,
       value: parts[part],
       onChangeText: (text) => onChange({ ...parts, [part]: text }),
       isInvalid: fieldState.invalid,
@@ -64,7 +70,11 @@ export function DateField<Values extends FieldValues>({
       submitBehavior: part === 'year' ? 'blurAndSubmit' : 'submit',
       autoComplete: 'off',
       autoCorrect: false,
-      style: { width: MIN_WIDTH_BY_PART[part] * fontScale, flexGrow: part === 'month' ? 6 : 1 },
+      style: {
+        width: TEXT_WIDTH_BY_PART[part] * fontScale + 2 * paddingHorizontal,
+        paddingHorizontal,
+        flexGrow: part === 'month' ? 6 : 1,
+      },
     };
   }
 

@@ -3,10 +3,11 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { ApiError } from '../../infrastructure/api/api-error';
 import { callApi } from '../../infrastructure/api/client';
-import type { Schemas } from '../../infrastructure/api/types';
 import { uploadMediaFile } from '../../infrastructure/api/upload';
 import { getServices } from '../../infrastructure/services';
 import { obtainPermission } from '../../shared/permissions';
+import type { MediaItem } from '../media/media-item';
+import { fetchMediaItem } from '../media/media-queries';
 import { refreshMemorial } from '../memorials/memorial-queries';
 import type { PhotoChange } from './basics-values';
 
@@ -56,12 +57,11 @@ export async function applyPhotoChange(memorialId: string, change: PhotoChange):
 }
 
 /** Throws if processing fails. After the last poll, a live update shows the photo instead. */
-async function waitForRenditions(uploadedItem: Schemas['MediaItemResponse']): Promise<void> {
-  const params = { path: { media_id: uploadedItem.id } };
+async function waitForRenditions(uploadedItem: MediaItem): Promise<void> {
   let item = uploadedItem;
   for (let count = 0; count < MAX_POLL_COUNT && item.status === 'uploading'; count++) {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    item = await callApi((api) => api.GET('/media/{media_id}', { params }));
+    item = await fetchMediaItem(item.id);
   }
   if (item.failureCode) throw new ApiError(422, item.failureCode, {}, item.failureDetails ?? {});
 }

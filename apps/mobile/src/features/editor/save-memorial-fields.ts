@@ -9,7 +9,7 @@ import {
 } from '../memorials/memorial-queries';
 import { saveChangedFields, type FieldGroup } from './save-changed-fields';
 
-export type MemorialFields = Schemas['MemorialFields'];
+type MemorialFields = Schemas['MemorialFields'];
 
 const FIELD_GROUPS: FieldGroup<MemorialFields, MemorialDetail>[] = [
   { label: 'name', names: ['fullName'], formatValue: ({ fullName }) => fullName },

@@ -23,7 +23,7 @@ export function StepIndicator({ titles, currentIndex, onSelect }: StepIndicatorP
           aria-selected={index === currentIndex}
           disabled={!onSelect}
           onPress={() => onSelect?.(index)}
-          style={styles.target}
+          style={({ pressed }) => [styles.target, pressed && styles.pressedTarget]}
         >
           <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
         </Pressable>
@@ -43,6 +43,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: 6,
   },
   target: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+  pressedTarget: { opacity: 0.6 },
   bar: { height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
   reachedBar: { backgroundColor: colors.primary },
 }));

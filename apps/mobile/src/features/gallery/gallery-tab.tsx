@@ -74,6 +74,7 @@ function EmptyGallery({ memorial }: { memorial: MemorialDetail }): ReactNode {
             ? 'Keep their face and their voice here, for everyone who loved them.'
             : 'When the family adds some, they will be here.'
         }
+        onRefresh={() => refreshMemorial(memorial.id)}
       >
         {canEdit && (
           <Button

@@ -1,13 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../shared/components/button';
 import { StackHeader } from '../../shared/components/headers';
-import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
-import { goBack } from '../../shared/navigation';
 import { AccountGate } from '../accounts/account-gate';
+import { DeletedItemState } from '../media/deleted-item-state';
 import { filterSection } from '../media/media-item';
 import { useEditableItems } from '../media/media-queries';
 import { QueryView } from '../requests/query-view';
@@ -17,7 +15,7 @@ import { PREVIEW_HEIGHT } from './media-preview';
 export default function MediaItemScreen(): ReactNode {
   return (
     <Screen>
-      <StackHeader title="Caption and place" leadingIcon="close" />
+      <StackHeader title="Caption and order" leadingIcon="close" />
       <AccountGate>{() => <MediaItemLoader />}</AccountGate>
     </Screen>
   );
@@ -35,12 +33,8 @@ function MediaItemLoader(): ReactNode {
     <QueryView query={useEditableItems(id)} skeleton={skeleton}>
       {(items) => {
         const item = items.find((candidate) => candidate.id === mediaId);
-        if (item) return <MediaItemForm item={item} section={filterSection(items, item.kind)} />;
-        return (
-          <MessageState icon="library" title="This is no longer in the gallery">
-            <Button label="Go back" variant="secondary" onPress={goBack} />
-          </MessageState>
-        );
+        if (!item) return <DeletedItemState />;
+        return <MediaItemForm item={item} section={filterSection(items, item.kind)} />;
       }}
     </QueryView>
   );

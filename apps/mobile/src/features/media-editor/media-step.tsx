@@ -3,11 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeError } from '../../infrastructure/api/error-messages';
 import { useIsOnline } from '../../infrastructure/connectivity';
 import { Card } from '../../shared/components/card';
 import { MessageState } from '../../shared/components/message-state';
-import { Notice } from '../../shared/components/notice';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { ScreenFooter } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
@@ -20,6 +18,7 @@ import { useEditableItems, useQuota } from '../media/media-queries';
 import { TILE_GAP, TILE_RADIUS } from '../media/media-thumbnail';
 import { QuotaMeter } from '../media/quota-meter';
 import { refreshMemorial } from '../memorials/memorial-queries';
+import { ErrorState } from '../requests/query-view';
 import { isUploadActive, useMemorialUploads, type Upload } from '../uploads/upload-store';
 import { ItemTile } from './item-tile';
 import { openRecorder } from './media-navigation';
@@ -57,6 +56,15 @@ function GridSkeleton(): ReactNode {
   );
 }
 
+function EmptyGrid(): ReactNode {
+  return (
+    <MessageState
+      title="Begin with a favourite photo"
+      message="Old prints are welcome too. Photograph them with the camera."
+    />
+  );
+}
+
 export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorStepProps): ReactNode {
   const { data: quota, isPending: isQuotaPending } = useQuota(memorial.id);
   const { data: items, error } = useEditableItems(memorial.id);
@@ -74,8 +82,9 @@ export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorSte
 
   function finishStep(destination: StepDestination): void {
     const activeUploads = uploads.filter(isUploadActive);
-    if (activeUploads.length > 0)
+    if (activeUploads.length > 0) {
       showToast(`We’ll carry on adding ${formatFileCount(activeUploads)}.`);
+    }
     leaveStep(destination, memorial.id);
   }
 
@@ -90,21 +99,10 @@ export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorSte
       )}
       <SourceButtons memorial={memorial} />
       <UploadNotices memorial={memorial} />
-      {!items && error && (
-        <Notice
-          tone="neutral"
-          icon="error"
-          message={`The gallery didn’t load. ${describeError(error)}`}
-          action={{ label: 'Retry', onPress: refreshStep }}
-        />
-      )}
     </View>
   );
-  const emptyState = items ? (
-    <MessageState
-      title="Begin with a favourite photo"
-      message="Old prints are welcome too. Photograph them with the camera."
-    />
+  const loadingState = error ? (
+    <ErrorState error={error} onRetry={refreshStep} />
   ) : (
     <GridSkeleton />
   );
@@ -132,7 +130,7 @@ export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorSte
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
-        ListEmptyComponent={items || !error ? emptyState : null}
+        ListEmptyComponent={items ? <EmptyGrid /> : loadingState}
         ListFooterComponent={tiles.some((tile) => 'item' in tile) ? hint : null}
         refreshControl={<PullToRefresh onRefresh={refreshStep} />}
         contentContainerStyle={styles.content}

@@ -108,8 +108,9 @@ export async function showUploadDialog(memorial: MemorialDetail, upload: Upload)
   if (upload.failure) {
     title = `This ${noun} wasn’t added`;
     message = describeFailure(upload.failure);
-    if (canRetryUpload(upload))
+    if (canRetryUpload(upload)) {
       choices.push({ label: 'Retry', value: () => requeueUpload(upload) });
+    }
   } else if (upload.status === 'blocked') {
     const block = explainQuotaBlock(memorial, getCachedQuota(memorial.id), similarUploads);
     title = `There is no room for this ${noun}`;

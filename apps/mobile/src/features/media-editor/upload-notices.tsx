@@ -1,13 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { useIsOnline } from '../../infrastructure/connectivity';
 import { Notice } from '../../shared/components/notice';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { useQuota } from '../media/media-queries';
 import type { MemorialDetail } from '../memorials/memorial';
 import { requeueUpload, useMemorialUploads } from '../uploads/upload-store';
 import { openPlan } from './media-navigation';
 import { explainQuotaBlock, formatFileCount } from './quota-messages';
 import { canRetryUpload, describeFailure } from './upload-dialogs';
+
+function AnnouncedNotice(props: ComponentProps<typeof Notice>): ReactNode {
+  useAnnouncement(props.message);
+  return <Notice {...props} />;
+}
 
 /** States why uploads are not advancing: no connection, the quota, or a failure. */
 export function UploadNotices({ memorial }: { memorial: MemorialDetail }): ReactNode {
@@ -27,20 +33,20 @@ export function UploadNotices({ memorial }: { memorial: MemorialDetail }): React
   return (
     <>
       {!isOnline && queuedUploads.length > 0 && (
-        <Notice
+        <AnnouncedNotice
           tone="neutral"
           icon="offline"
           message={`${formatFileCount(queuedUploads)} will be added when you are back online.`}
         />
       )}
       {blockedUploads.length > 0 && (
-        <Notice
+        <AnnouncedNotice
           message={block.message}
           action={block.canUpgrade ? { label: 'Upgrade', onPress: openPlan } : undefined}
         />
       )}
       {failedUploads.length > 0 && (
-        <Notice
+        <AnnouncedNotice
           tone="danger"
           icon="error"
           message={[`${formatFileCount(failedUploads)} couldn’t be added.`, ...causes].join(' ')}

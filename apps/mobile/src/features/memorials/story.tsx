@@ -8,6 +8,7 @@ import { useContentPadding } from '../../shared/components/screen';
 import { Sprig, SprigDivider } from '../../shared/components/sprig';
 import { Text } from '../../shared/components/text';
 import { canEditMemorial, type MemorialDetail } from './memorial';
+import { splitIntoBlocks } from './text-blocks';
 
 export function Story({ memorial }: { memorial: MemorialDetail }): ReactNode {
   const padding = useContentPadding();
@@ -47,13 +48,13 @@ export function Story({ memorial }: { memorial: MemorialDetail }): ReactNode {
   );
 }
 
-/** One text view for each line break, because iOS cannot draw a very tall one. */
+/** One text view for each block, because iOS cannot draw a very tall one. */
 function Paragraph({ text }: { text: string }): ReactNode {
   return (
     <View>
-      {text.split('\n').map((line, index) => (
+      {splitIntoBlocks(text).map((block, index) => (
         <Text key={index} selectable variant="reading">
-          {line}
+          {block}
         </Text>
       ))}
     </View>

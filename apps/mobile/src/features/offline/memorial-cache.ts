@@ -1,4 +1,4 @@
-/** The recently viewed memorials, kept in step in storage, the query cache and the image cache. */
+/** The recently viewed memorials, synchronised across storage, the query cache and the image cache. */
 import type { Query, QueryKey } from '@tanstack/react-query';
 import { create } from 'zustand';
 

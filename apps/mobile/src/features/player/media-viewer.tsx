@@ -1,7 +1,7 @@
-import { fixedColors, radii, sizes, spacing } from '@rosemary/tokens';
+import { fixedColors, radii, sizes, spacing, textStyles } from '@rosemary/tokens';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
@@ -15,6 +15,9 @@ import { goBack } from '../../shared/navigation';
 import { describeMediaItem, getAspectRatio, type MediaItem } from '../media/media-item';
 import { PhotoPager } from './photo-pager';
 import { VideoPlayback } from './video-playback';
+
+const PLAY_BUTTON_SIZE = 76;
+const CAPTION_HEIGHT_FRACTION = 0.17;
 
 interface MediaViewerProps {
   title: string;
@@ -99,13 +102,7 @@ export function MediaViewer({
 
       {hasBars && (
         <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
-          {item.caption !== '' && (
-            <ScrollView key={item.id} alwaysBounceVertical={false} style={styles.caption}>
-              <Text variant="reading" color="onHero" isCentered>
-                {item.caption}
-              </Text>
-            </ScrollView>
-          )}
+          {item.caption !== '' && <Caption key={item.id} text={item.caption} />}
           <View style={styles.row}>
             <IconButton
               variant="hero"
@@ -131,7 +128,19 @@ export function MediaViewer({
   );
 }
 
-const PLAY_BUTTON_SIZE = 76;
+function Caption({ text }: { text: string }): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const lineHeight = textStyles.reading.lineHeight * fontScale;
+  // The half line shows that the caption scrolls.
+  const lineCount = Math.floor((height * CAPTION_HEIGHT_FRACTION) / lineHeight) + 0.5;
+  return (
+    <ScrollView alwaysBounceVertical={false} style={{ maxHeight: lineCount * lineHeight }}>
+      <Text variant="reading" color="onHero" isCentered>
+        {text}
+      </Text>
+    </ScrollView>
+  );
+}
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: fixedColors.mediaBackground },
@@ -159,6 +168,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: fixedColors.scrim,
   },
-  // Cuts through a line at normal and double text size, which shows that the caption scrolls.
-  caption: { maxHeight: 154 },
 });

@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { Button } from '../../shared/components/button';
 import { StackHeader } from '../../shared/components/headers';
-import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
-import { goBack } from '../../shared/navigation';
+import { DeletedItemState } from '../media/deleted-item-state';
 import { countGalleryItems } from '../media/media-item';
 import { useGalleryItems } from '../media/media-queries';
 import type { MemorialDetail } from '../memorials/memorial';
@@ -85,11 +83,7 @@ function GalleryPlayer({ memorial, initialIndex }: GalleryPlayerProps): ReactNod
   return (
     <FallbackLayout>
       <QueryView query={query} skeleton={SKELETON}>
-        {() => (
-          <MessageState icon="library" title="This is no longer in the gallery">
-            <Button label="Go back" variant="secondary" onPress={goBack} />
-          </MessageState>
-        )}
+        {() => <DeletedItemState />}
       </QueryView>
     </FallbackLayout>
   );

@@ -7,10 +7,9 @@ import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { goBack } from '../../shared/navigation';
-import { AccountGate } from '../accounts/account-gate';
 import { getDraft } from '../editor/draft-store';
-import { canEditMemorial, type MemorialDetail } from '../memorials/memorial';
-import { MemorialQueryView } from '../memorials/memorial-query-view';
+import { EditorGate } from '../editor/editor-gate';
+import type { MemorialDetail } from '../memorials/memorial';
 import { EventForm } from './event-form';
 import { getEventDraftKey } from './timeline-event';
 
@@ -26,13 +25,9 @@ export default function TimelineEventScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={eventId ? 'Edit event' : 'New event'} leadingIcon="close" />
-      <AccountGate>
-        {() => (
-          <MemorialQueryView memorialId={id} skeleton={skeleton}>
-            {(memorial) => <EventEditor key={eventId} memorial={memorial} eventId={eventId} />}
-          </MemorialQueryView>
-        )}
-      </AccountGate>
+      <EditorGate memorialId={id} skeleton={skeleton}>
+        {(memorial) => <EventEditor key={eventId} memorial={memorial} eventId={eventId} />}
+      </EditorGate>
     </Screen>
   );
 }
@@ -50,17 +45,13 @@ function EventEditor({ memorial, eventId }: EventEditorProps): ReactNode {
     Boolean(getDraft(getEventDraftKey(memorial.id, eventId))),
   );
   const event = currentEvent ?? initialEvent;
-  const backButton = <Button label="Go back" variant="secondary" onPress={goBack} />;
 
-  if (!canEditMemorial(memorial)) {
+  if (eventId && !event && !hasInitialDraft) {
     return (
-      <MessageState icon="lock" title="Only its owner and editors can change this timeline">
-        {backButton}
+      <MessageState title="This event has been deleted">
+        <Button label="Go back" variant="secondary" onPress={goBack} />
       </MessageState>
     );
-  }
-  if (eventId && !event && !hasInitialDraft) {
-    return <MessageState title="This event has been deleted">{backButton}</MessageState>;
   }
   return <EventForm memorial={memorial} eventId={eventId} event={event} />;
 }

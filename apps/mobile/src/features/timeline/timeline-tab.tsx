@@ -24,6 +24,7 @@ export function TimelineTab({ memorial }: { memorial: MemorialDetail }): ReactNo
       <MessageState
         title="No life events yet"
         message="The moments that shaped their life will appear here."
+        onRefresh={() => refreshMemorial(memorial.id)}
       >
         {canEdit && <AddEventButton memorialId={memorial.id} />}
       </MessageState>

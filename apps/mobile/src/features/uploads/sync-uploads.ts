@@ -1,4 +1,6 @@
 /** Updates the `blocked` and `processing` uploads of a memorial from the server's state. */
+import { AccessibilityInfo } from 'react-native';
+
 import { hasErrorCode } from '../../infrastructure/api/api-error';
 import { cacheMediaItem, fetchMediaItem, fetchQuota } from '../media/media-queries';
 import { isEditRefusal } from '../memorials/memorial-errors';
@@ -36,10 +38,10 @@ async function resumeBlockedUploads(memorialId: string, uploads: Upload[]): Prom
 
 async function completeUpload(upload: Upload): Promise<void> {
   await removeUpload(upload);
+  if (getMemorialUploads(upload.memorialId).some(isUploadActive)) return;
+  AccessibilityInfo.announceForAccessibility('Added to the gallery');
   // Covers a missed live event, with one refetch for a whole batch.
-  if (!getMemorialUploads(upload.memorialId).some(isUploadActive)) {
-    void refreshMemorial(upload.memorialId);
-  }
+  void refreshMemorial(upload.memorialId);
 }
 
 async function checkProcessing(upload: Upload): Promise<void> {

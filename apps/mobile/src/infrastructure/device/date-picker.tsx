@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -10,17 +11,21 @@ const MINIMUM_DATE = new Date(1900, 0, 2);
 
 /** A dialog on Android, which closes on selection; an inline calendar on iOS. */
 export function DeviceDatePicker({ value, onSelect, onClose }: DatePickerProps): ReactNode {
-  const [today] = useState(() => new Date());
-  const time = Math.min(Math.max(value.getTime(), MINIMUM_DATE.getTime()), today.getTime());
+  const [maximumDate] = useState(() => dayjs().endOf('day').toDate());
+  const time = Math.min(Math.max(value.getTime(), MINIMUM_DATE.getTime()), maximumDate.getTime());
+  // The picker keeps this time of day. Near midnight, a historical UTC offset on which it and the
+  // JavaScript engine disagree would shift the date.
+  const noon = dayjs(time).startOf('day').hour(12).toDate();
   return (
     <DateTimePicker
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       themeVariant={useActiveColorScheme()}
       accentColor={useColors().primary}
-      value={new Date(time)}
+      value={noon}
+      startOnYearSelection
       minimumDate={MINIMUM_DATE}
-      maximumDate={today}
+      maximumDate={maximumDate}
       onDismiss={onClose}
       onValueChange={(_event, date) => {
         if (Platform.OS === 'android') onClose();
