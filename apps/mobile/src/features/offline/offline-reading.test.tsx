@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Refusal } from '../../../dev/fake-server/handlers';
 import { BIO, cacheMemorial, disconnectNetwork, viewMemorial } from '../../../dev/testing/offline';
@@ -27,6 +28,16 @@ test('every tab shows the banner', async () => {
     await fireEvent.press(screen.getAllByRole('tab')[index]);
     expect(screen.getByText(BANNER)).toBeVisible();
   }
+});
+
+test('announces the loss of the network', async () => {
+  await viewMemorial();
+
+  await disconnectNetwork();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(BANNER),
+  );
 });
 
 test.each(['offline', 'refusing'])('a server that is %s causes the banner', async (name) => {
