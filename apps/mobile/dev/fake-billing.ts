@@ -1,3 +1,4 @@
+import { createNetworkError } from '../src/infrastructure/api/api-error';
 import type {
   Billing,
   BillingStatus,
@@ -17,12 +18,11 @@ type Mode = (typeof MODES)[number];
 
 async function callStore<Reply>(method: string, suffix: string, body?: object): Promise<Reply> {
   const services = getServices();
-  const response = await services.fetch(
-    new Request(`${services.appOrigin}/dev/store/purchases${suffix}`, {
-      method,
-      ...(body && { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } }),
-    }),
-  );
+  const request = new Request(`${services.appOrigin}/dev/store/purchases${suffix}`, {
+    method,
+    ...(body && { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } }),
+  });
+  const response = await services.fetch(request).catch(() => Promise.reject(createNetworkError()));
   if (!response.ok) throw new Error(`The dev store answered ${method} with ${response.status}.`);
   return response.json();
 }

@@ -58,7 +58,7 @@ export class FakeAccounts {
   }
 
   private findUser(email: string): User | undefined {
-    return this.users.find((user) => user.email === email);
+    return this.users.find((user) => user.email.toLowerCase() === email.toLowerCase());
   }
 
   readonly handlers: Handlers = {

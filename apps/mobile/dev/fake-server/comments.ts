@@ -5,6 +5,7 @@ import {
   createTimestamp,
   requireItem,
   requireUser,
+  slicePage,
   type Handlers,
 } from './handlers';
 import type { FakeMemorials } from './memorials';
@@ -12,15 +13,6 @@ import type { FakeMemorials } from './memorials';
 type Comment = Schemas['CommentResponse'];
 
 const PAGE_SIZE = 20;
-
-/** A cursor is the index of the page's first comment. */
-function slicePage(comments: Comment[], cursor = '0'): Schemas['Page_CommentResponse_'] {
-  const endIndex = Number(cursor) + PAGE_SIZE;
-  return {
-    items: comments.slice(Number(cursor), endIndex),
-    nextCursor: endIndex < comments.length ? String(endIndex) : null,
-  };
-}
 
 export class FakeComments {
   items: Comment[] = [];
@@ -50,12 +42,15 @@ export class FakeComments {
     return this.items.filter((item) => item.memorialId === memorialId && item.status === status);
   }
 
-  /** Copies the first page and the counts into the stored memorial. */
+  /** Copies the first page, the counts and the mean of all ratings into the stored memorial. */
   private updateMemorial(memorialId: string): void {
     const approvedComments = this.listComments(memorialId, 'approved');
+    const ratings = approvedComments.flatMap(({ rating }) => rating ?? []);
     Object.assign(requireItem(this.memorials.items, memorialId), {
-      comments: slicePage(approvedComments),
+      comments: slicePage(approvedComments, PAGE_SIZE),
       commentCount: approvedComments.length,
+      ratingCount: ratings.length,
+      ratingAvg: ratings.reduce((sum, rating) => sum + rating, 0) / (ratings.length || 1),
       pendingCommentCount: this.listComments(memorialId, 'pending').length,
     });
   }
@@ -68,17 +63,18 @@ export class FakeComments {
 
   readonly handlers: Handlers = {
     list_comments: ({ path, query }) =>
-      slicePage(this.listComments(path.memorial_id, 'approved'), query.cursor),
+      slicePage(this.listComments(path.memorial_id, 'approved'), PAGE_SIZE, query.cursor),
     list_own_pending_comments: ({ path, query, user }) =>
       slicePage(
         this.listComments(path.memorial_id, 'pending').filter(
           ({ authorId }) => authorId === user?.id,
         ),
+        PAGE_SIZE,
         query.cursor,
       ),
     list_moderation_queue: ({ path, query }) => {
       const comments = this.listComments(path.memorial_id, query.status ?? 'pending');
-      return { ...slicePage(comments, query.cursor), totalCount: comments.length };
+      return { ...slicePage(comments, PAGE_SIZE, query.cursor), totalCount: comments.length };
     },
     create_comment: ({ path, body, user }) => {
       const { id: authorId, displayName: authorName } = requireUser(user);

@@ -9,6 +9,9 @@ const SLOW_RESPONSE_DELAY_MS = 3000;
 /** Serves the API's routes from memory. It stores and returns; business rules are not here. */
 export class FakeServer extends FakeResources {
   readonly switches = { slow: false, offline: false, refusing: false };
+  /** The delay of each request under the slow switch. A test can replace it. */
+  delayRequest = (): Promise<void> =>
+    new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
   /** The refusing switch for single operations. Each entry answers one request. */
   readonly nextRefusals = new Map<keyof Handlers, Refusal>();
   readonly requestLog: { operationId: keyof Handlers; body: unknown }[] = [];
@@ -22,6 +25,8 @@ export class FakeServer extends FakeResources {
 
   constructor() {
     super();
+    this.app.notFound((context) => context.text('Only `npm run dev` serves this page.', 404));
+    this.app.get('/health', (context) => context.body(null, this.switches.refusing ? 503 : 200));
     this.app.route('/dev/store', this.store.routes);
     for (const { id, method, path } of OPERATIONS) {
       this.app.on(method, path.replace(/{(\w+)}/g, ':$1'), ({ req }) =>
@@ -32,8 +37,7 @@ export class FakeServer extends FakeResources {
 
   readonly fetch = async (request: Request): Promise<Response> => {
     if (this.switches.offline) throw new TypeError('The in-memory server is offline.');
-    if (this.switches.slow)
-      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
+    if (this.switches.slow) await this.delayRequest();
     return this.app.fetch(request);
   };
 

@@ -51,6 +51,19 @@ export function createPage<Item>(items: Item[]): { items: Item[]; nextCursor: nu
   return { items, nextCursor: null };
 }
 
+/** `cursor` is the index of the page's first item. */
+export function slicePage<Item>(
+  items: Item[],
+  pageSize: number,
+  cursor = '0',
+): { items: Item[]; nextCursor: string | null } {
+  const endIndex = Number(cursor) + pageSize;
+  return {
+    items: items.slice(Number(cursor), endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+  };
+}
+
 let lastIdNumber = 0;
 
 export function createId(): string {

@@ -16,8 +16,12 @@ function sendMessage(socket: WebSocket, message: ServerMessage): void {
 export class LiveSockets {
   private readonly memorialIdsBySocket = new Map<WebSocket, string[]>();
 
+  constructor(private readonly switches: { offline: boolean }) {}
+
   acceptConnections(server: Server): void {
-    new WebSocketServer({ server, path: '/live' }).on('connection', (socket) => {
+    const verifyClient = (): boolean => !this.switches.offline;
+    new WebSocketServer({ server, path: '/live', verifyClient }).on('connection', (socket) => {
+      this.memorialIdsBySocket.set(socket, []);
       socket.on('close', () => this.memorialIdsBySocket.delete(socket));
       socket.on('message', (data) => {
         const { memorialIds } = JSON.parse(String(data)) as SubscriptionRequest;
@@ -26,6 +30,10 @@ export class LiveSockets {
         sendMessage(socket, { resource: 'subscribed', contentVersions });
       });
     });
+  }
+
+  closeConnections(): void {
+    for (const socket of this.memorialIdsBySocket.keys()) socket.terminate();
   }
 
   /** Makes every client refetch everything. */

@@ -6,6 +6,7 @@ import {
   createTimestamp,
   requireItem,
   requireUser,
+  slicePage,
   type Handlers,
 } from './handlers';
 import type { FakeMemorials } from './memorials';
@@ -17,6 +18,7 @@ const GALLERY_PAGE_SIZE = 60;
 
 export class FakeMedia {
   items: MediaItem[] = [];
+  videoPoster: Blob | undefined;
 
   constructor(
     private readonly memorials: FakeMemorials,
@@ -39,7 +41,7 @@ export class FakeMedia {
       status: 'ready',
       storageId: createId(),
       url: this.files.addFile(file),
-      image: kind === 'audio' ? null : this.files.addImage(isPhoto ? file : undefined),
+      image: kind === 'audio' ? null : this.files.addImage(isPhoto ? file : this.videoPoster),
       bytes: file?.size ?? 0,
       width: 1600,
       height: 1200,
@@ -61,10 +63,11 @@ export class FakeMedia {
     );
   }
 
-  private buildGalleryPage(memorialId: string, offset = 0): Schemas['MemorialDetail']['gallery'] {
-    const items = this.listReadyItems(memorialId, 'photo', 'video');
-    const end = offset + GALLERY_PAGE_SIZE;
-    return { items: items.slice(offset, end), nextCursor: end < items.length ? String(end) : null };
+  private buildGalleryPage(
+    memorialId: string,
+    cursor?: string,
+  ): Schemas['MemorialDetail']['gallery'] {
+    return slicePage(this.listReadyItems(memorialId, 'photo', 'video'), GALLERY_PAGE_SIZE, cursor);
   }
 
   private updateMemorial(memorialId: string): void {
@@ -99,8 +102,7 @@ export class FakeMedia {
     },
     upload_media_item: ({ path, query: { kind = 'photo' }, file }) =>
       this.createItem(path.memorial_id, { kind: kind as MediaItem['kind'] }, file),
-    list_gallery_items: ({ path, query }) =>
-      this.buildGalleryPage(path.memorial_id, Number(query.cursor ?? 0)),
+    list_gallery_items: ({ path, query }) => this.buildGalleryPage(path.memorial_id, query.cursor),
     list_editable_media_items: ({ path }) => createPage(this.listItems(path.memorial_id)),
     get_quota: ({ path, user }) =>
       buildQuota(requireItem(this.memorials.items, path.memorial_id), requireUser(user)),

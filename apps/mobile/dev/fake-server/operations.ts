@@ -1,7 +1,7 @@
 import openapi from '../../../../server/openapi.json';
 import type { Handlers } from './handlers';
 
-export interface Operation {
+interface Operation {
   id: keyof Handlers;
   method: string;
   /** With parameters in braces, as in the OpenAPI file. */

@@ -3,7 +3,7 @@ import fixtures from './fixtures/plaques.json';
 import { createPage, requireItem, type Handlers } from './handlers';
 
 /** A product of the bundled catalogue, with the server's proof of its sample layout. */
-export type ProductFixture = Schemas['ProductResponse'] & { proofSvg: string };
+type ProductFixture = Schemas['ProductResponse'] & { proofSvg: string };
 
 export class FakePlaques {
   readonly products = fixtures as ProductFixture[];

@@ -14,6 +14,5 @@ export function seedCommentsAndInvites(server: FakeServer, owner: Schemas['UserR
       text: 'I still plant sweet peas the way she showed me.',
       status: 'pending',
     });
-    Object.assign(memorial, { ratingAvg: 5, ratingCount: 1 });
   }
 }

@@ -1,11 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { FakeServer } from './fake-server';
-import { seedArtworks } from './seed-artworks';
 import { seedCommentsAndInvites } from './seed-comments-and-invites';
+import { readSeedPhoto, seedFiles } from './seed-files';
 
-const SEED_MEDIA_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seed/media');
 const CAPTION_BY_PHOTO_NAME = {
   'cottage-garden': 'The garden on Harbour Row',
   'harbour-evening': 'The harbour from the kitchen window',
@@ -15,13 +11,8 @@ const CAPTION_BY_PHOTO_NAME = {
   'mountain-lake': '',
 };
 
-function readSeedPhoto(name: string): Blob {
-  const content = readFileSync(path.join(SEED_MEDIA_DIRECTORY, `${name}.jpg`));
-  return new Blob([content], { type: 'image/jpeg' });
-}
-
 export function seedFakeServer(server: FakeServer): void {
-  seedArtworks(server);
+  seedFiles(server);
   const margaret = server.accounts.createUser({ email: 'margaret@example.com' });
   server.accounts.createUser({ email: 'noor@example.com', displayName: 'Noor' });
   server.memorials.createMemorial({
@@ -54,4 +45,6 @@ export function seedFakeServer(server: FakeServer): void {
   const address = server.addresses.createAddress({ userId: margaret.id });
   const order = server.orders.createOrder(address.id);
   server.orders.changeStatus(order, 'paid', 'in_production', 'shipped');
+  // Payment has emptied the cart.
+  server.cart.createItem({ userId: margaret.id, memorialId: ada.id });
 }

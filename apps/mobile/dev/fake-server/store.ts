@@ -1,7 +1,14 @@
 import { Hono } from 'hono';
 
 import type { Schemas } from '../../src/infrastructure/api/types';
-import { createId, Refusal, requireUser, type Handlers } from './handlers';
+import {
+  addDays,
+  createId,
+  createTimestamp,
+  Refusal,
+  requireUser,
+  type Handlers,
+} from './handlers';
 
 type User = Schemas['UserResponse'];
 
@@ -12,10 +19,10 @@ export interface StorePurchase {
   periodEnd: string;
 }
 
-const BILLING_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const BILLING_PERIOD_DAY_COUNT = 30;
 
 function calculatePeriodEnd(state: StorePurchase['state']): string {
-  return new Date(Date.now() + (state === 'expired' ? 0 : BILLING_PERIOD_MS)).toISOString();
+  return addDays(createTimestamp(), state === 'expired' ? 0 : BILLING_PERIOD_DAY_COUNT);
 }
 
 function buildPlan(user: User): Schemas['PlanResponse'] {
