@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { exitWithError, mobileDirectory, runCommand } from './commands';
+import { exitWithError, EXPO_ENVIRONMENT, mobileDirectory, runCommand } from './commands';
 
 const PLATFORMS = ['ios', 'android'];
 
@@ -19,7 +19,7 @@ const hermesOptions =
   process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 runCommand('expo', ['export', '--source-maps', ...platformOptions, ...hermesOptions], {
   cwd: mobileDirectory,
-  env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...process.env },
+  env: { ...EXPO_ENVIRONMENT, ...process.env },
 });
 
 for (const platform of PLATFORMS) {

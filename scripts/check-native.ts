@@ -12,7 +12,7 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { mobileDirectory, rootDirectory, runCommand } from './commands';
+import { EXPO_ENVIRONMENT, mobileDirectory, rootDirectory, runCommand } from './commands';
 import { listProductionPackages } from './production-packages';
 
 const APP_HOST = 'check.example';
@@ -57,11 +57,10 @@ function generateProject(hasFirebase: boolean): Project {
 
   const env = {
     ...process.env,
+    ...EXPO_ENVIRONMENT,
     APP_IDENTIFIER,
     APP_ORIGIN: `https://${APP_HOST}`,
     CI: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_OFFLINE: '1',
   };
   const project: Project = {
     readFile: (relativePath) => readFileSync(path.join(directory, relativePath), 'utf8'),

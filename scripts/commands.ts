@@ -1,10 +1,12 @@
-import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
+import { execSync, spawnSync, type SpawnSyncOptions } from 'node:child_process';
 import path from 'node:path';
 
 export const rootDirectory = path.resolve(__dirname, '..');
 export const mobileDirectory = path.join(rootDirectory, 'apps/mobile');
 export const devAppDirectory = path.join(mobileDirectory, 'dev');
 export const serverDirectory = path.join(rootDirectory, 'server');
+/** Stops the Expo CLI from contacting Expo's servers. */
+export const EXPO_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
 export function exitWithError(message: string): never {
   console.error(message);
@@ -26,4 +28,8 @@ export function findServerPython(): string {
     exitWithError("The server's packages are not installed. Run: poetry -C server install");
   }
   return python;
+}
+
+export function findChromium(): string {
+  return process.env.CHROMIUM_PATH ?? String(execSync('command -v chromium')).trim();
 }

@@ -2,9 +2,9 @@
  * Loads each URL of the arguments in Chromium, with a cold cache and a throttled network, and
  * prints one line of JSON for each. `server/benchmarks/bench_page.py` runs it.
  */
-import { execSync } from 'node:child_process';
-
 import { chromium, type Browser } from '@playwright/test';
+
+import { findChromium } from './commands';
 
 const BYTES_PER_SECOND = 400_000 / 8;
 const LATENCY_MS = 400;
@@ -44,9 +44,7 @@ async function measurePage(browser: Browser, url: string): Promise<object> {
 }
 
 async function measurePages(urls: string[]): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? String(execSync('command -v chromium')).trim(),
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const url of urls) console.log(JSON.stringify(await measurePage(browser, url)));
   } finally {

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
 import { APP_PORT_OFFSET } from '../apps/mobile/dev/ports';
-import { devAppDirectory } from './commands';
+import { devAppDirectory, EXPO_ENVIRONMENT } from './commands';
 
 export const apiPort = process.env.API_PORT ?? '8000';
 export const appPort = String(Number(apiPort) + APP_PORT_OFFSET);
@@ -25,12 +25,7 @@ export function startProcesses(commands: ConcurrentlyCommandInput[]): void {
     : spawn('expo', ['start', '--port', appPort, '--dev-client', '--scheme', 'rosemary'], {
         cwd: devAppDirectory,
         stdio: 'inherit',
-        env: {
-          EXPO_NO_TELEMETRY: '1',
-          EXPO_OFFLINE: '1',
-          ...process.env,
-          NODE_OPTIONS: expoNodeOptions,
-        },
+        env: { ...EXPO_ENVIRONMENT, ...process.env, NODE_OPTIONS: expoNodeOptions },
       });
   expo?.on('exit', () => group.commands.forEach((command) => command.kill()));
   group.result

@@ -12,18 +12,22 @@ import type { StorePurchase } from './fake-server/store';
 
 const MODES = ['approving', 'pending', 'declined', 'unavailable', 'unreachable', 'slow'] as const;
 const OFFER = { displayPrice: '$4.99', periodUnit: 'month', periodCount: 1 } as const;
-const SLOW_REPLY_DELAY_MS = 3000;
+const SLOW_RESPONSE_DELAY_MS = 3000;
 
 type Mode = (typeof MODES)[number];
 
-async function callStore<Reply>(method: string, suffix: string, body?: object): Promise<Reply> {
+async function callStore<ResponseBody>(
+  method: string,
+  suffix: string,
+  body?: object,
+): Promise<ResponseBody> {
   const services = getServices();
   const request = new Request(`${services.appOrigin}/dev/store/purchases${suffix}`, {
     method,
     ...(body && { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } }),
   });
   const response = await services.fetch(request).catch(() => Promise.reject(createNetworkError()));
-  if (!response.ok) throw new Error(`The dev store answered ${method} with ${response.status}.`);
+  if (!response.ok) throw new Error(`${method} ${request.url} returned ${response.status}.`);
   return response.json();
 }
 
@@ -71,7 +75,7 @@ export class FakeBilling implements Billing {
   }
 
   async getStatus(): Promise<BillingStatus> {
-    await this.delayReply();
+    await this.delayResponse();
     if (this.mode === 'unreachable') throw new Error('FakeBilling is in mode "unreachable".');
     if (this.mode === 'unavailable') {
       return { offer: null, canPurchase: false, subscriptionStatus: 'none' };
@@ -81,7 +85,7 @@ export class FakeBilling implements Billing {
   }
 
   async purchase(_productId: string, accountToken: string): Promise<PurchaseResult> {
-    await this.delayReply();
+    await this.delayResponse();
     if (this.mode !== 'approving' && this.mode !== 'slow') return { outcome: this.mode };
     const { transactionId } = await callStore<StorePurchase>('POST', '', { accountToken });
     this.unfinishedIds.add(transactionId);
@@ -105,13 +109,13 @@ export class FakeBilling implements Billing {
   /** As in the App Store, cancelling creates no transaction and notifies no listener. */
   async cancel(): Promise<void> {
     const purchase = await findLatestPurchase();
-    await this.delayReply();
+    await this.delayResponse();
     if (purchase?.state !== 'active') return;
     await callStore('PATCH', `/${purchase.transactionId}`, { state: 'canceling' });
   }
 
   async restorePurchases(): Promise<PurchaseReference[]> {
-    await this.delayReply();
+    await this.delayResponse();
     const purchase = await findLatestPurchase();
     if (!purchase || purchase.state === 'expired') return [];
     return [createReference(purchase.transactionId)];
@@ -134,8 +138,8 @@ export class FakeBilling implements Billing {
     this.listeners.forEach((listener) => listener());
   }
 
-  private async delayReply(): Promise<void> {
+  private async delayResponse(): Promise<void> {
     if (this.mode !== 'slow') return;
-    await new Promise((resolve) => setTimeout(resolve, SLOW_REPLY_DELAY_MS));
+    await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
   }
 }

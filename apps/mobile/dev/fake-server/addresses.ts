@@ -45,16 +45,18 @@ export class FakeAddresses {
     return this.updateDerivedFields(address);
   }
 
-  /** Sets the country names of the owner of `changed`, and leaves them exactly one default. */
-  private updateDerivedFields(changed: Address): Address {
-    const addresses = this.items.filter(({ userId }) => userId === changed.userId);
+  /** Sets `countryName` and one `isDefault` on the addresses of the user of `changedAddress`. */
+  private updateDerivedFields(changedAddress: Address): Address {
+    const addresses = this.items.filter(({ userId }) => userId === changedAddress.userId);
     const defaults = addresses.filter(({ isDefault }) => isDefault);
-    const defaultAddress = defaults.includes(changed) ? changed : (defaults[0] ?? addresses[0]);
+    const defaultAddress = defaults.includes(changedAddress)
+      ? changedAddress
+      : (defaults[0] ?? addresses[0]);
     for (const address of addresses) {
       address.isDefault = address === defaultAddress;
       address.countryName = COUNTRIES.find(({ code }) => code === address.country)?.name ?? '';
     }
-    return changed;
+    return changedAddress;
   }
 
   readonly handlers: Handlers = {

@@ -4,15 +4,14 @@ import { FakeResources } from './fake-resources';
 import { Refusal, requireUser, type Handlers } from './handlers';
 import { OPERATIONS } from './operations';
 
-const SLOW_RESPONSE_DELAY_MS = 3000;
+const SLOW_DELAY_MS = 3000;
 
 /** Serves the API's routes from memory. It stores and returns; business rules are not here. */
 export class FakeServer extends FakeResources {
   readonly switches = { slow: false, offline: false, refusing: false };
   /** The delay of each request under the slow switch. A test can replace it. */
-  delayRequest = (): Promise<void> =>
-    new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
-  /** The refusing switch for single operations. Each entry answers one request. */
+  delayRequest = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
+  /** The refusing switch for single operations. Each entry refuses one request. */
   readonly nextRefusals = new Map<keyof Handlers, Refusal>();
   readonly requestLog: { operationId: keyof Handlers; body: unknown }[] = [];
   readonly handlers: Handlers = Object.assign(
@@ -30,7 +29,7 @@ export class FakeServer extends FakeResources {
     this.app.route('/dev/store', this.store.routes);
     for (const { id, method, path } of OPERATIONS) {
       this.app.on(method, path.replace(/{(\w+)}/g, ':$1'), ({ req }) =>
-        this.answerRequest(id, req),
+        this.handleRequest(id, req),
       );
     }
   }
@@ -41,7 +40,7 @@ export class FakeServer extends FakeResources {
     return this.app.fetch(request);
   };
 
-  private async answerRequest(
+  private async handleRequest(
     operationId: keyof Handlers,
     request: HonoRequest,
   ): Promise<Response> {
