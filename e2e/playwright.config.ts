@@ -1,21 +1,24 @@
-import { execSync } from 'node:child_process';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
+import { findChromium, rootDirectory } from '../scripts/commands';
 import { apiOrigin, previewOrigin, serverEnvironment } from './support/environment';
 
-const rootDirectory = path.resolve(__dirname, '..');
 const serverOptions = {
   cwd: rootDirectory,
   env: serverEnvironment,
   timeout: 400_000,
   gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
 } as const;
+const apiServer = {
+  ...serverOptions,
+  command: 'tsx scripts/dev.ts --no-app --reset',
+  url: `${apiOrigin}/health`,
+};
 
 export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -29,23 +32,26 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? String(execSync('command -v chromium')).trim(),
+      executablePath: findChromium(),
     },
   },
   projects: [
-    { name: 'flows', testDir: 'flows' },
+    // The real server needs the other cores.
+    { name: 'flows', testDir: 'flows', webServer: apiServer, workers: '50%' },
     {
       name: 'screenshots',
       testDir: 'screenshots',
+      // In a run of both projects, `flows` has started it.
+      webServer: { ...apiServer, reuseExistingServer: true },
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
+    { name: 'fake', testDir: 'fake' },
+    ...['slow', 'offline', 'refusing'].map((switchName) => ({
+      name: `fake-${switchName}`,
+      testDir: 'fake',
+      testIgnore: 'switches-page.spec.ts',
+      use: { switchName },
+    })),
   ],
-  webServer: [
-    {
-      ...serverOptions,
-      command: 'tsx scripts/dev.ts --no-app --reset',
-      url: `${apiOrigin}/health`,
-    },
-    { ...serverOptions, command: 'tsx e2e/support/serve-preview.ts', url: previewOrigin },
-  ],
+  webServer: { ...serverOptions, command: 'tsx e2e/support/serve-preview.ts', url: previewOrigin },
 });

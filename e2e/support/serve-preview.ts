@@ -1,14 +1,6 @@
-/** Builds the dev entry for the browser and serves it on loopback. */
-import path from 'node:path';
-
-import { serve } from '@hono/node-server';
-import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
-
+/** Builds the dev entry for the browser, once for all projects, and serves it. */
 import { devAppDirectory, runCommand } from '../../scripts/commands';
+import { startPreviewServer } from './preview';
 
 runCommand('expo', ['export', '--platform', 'web', '--no-minify'], { cwd: devAppDirectory });
-
-const root = path.join(devAppDirectory, 'dist');
-const app = new Hono().use(serveStatic({ root }), serveStatic({ root, path: 'index.html' }));
-serve({ fetch: app.fetch, port: Number(process.env.PREVIEW_PORT), hostname: '127.0.0.1' });
+startPreviewServer(Number(process.env.PREVIEW_PORT));
