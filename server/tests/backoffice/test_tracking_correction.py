@@ -17,7 +17,7 @@ async def test_repeated_correction_is_mailed_once(staff, buyer, correction_url, 
     for _ in range(2):
         await staff.submit_form(correction_url, tracking_number="RM 2")
 
-    assert sum("Tracking number: RM 2" in mail.text for mail in inbox.list_mail(buyer.email)) == 1
+    assert sum("Tracking number\nRM 2" in mail.text for mail in inbox.list_mail(buyer.email)) == 1
 
 
 async def test_correction_is_logged(staff, correction_url):

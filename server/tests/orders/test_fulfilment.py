@@ -43,7 +43,7 @@ async def test_buyer_receives_tracking_number(buyer, paid_order, transition_orde
     await transition_order(paid_order, "in_production", "shipped", tracking_number=" RM 123 GB\n")
 
     assert (await buyer.get_order(paid_order))["trackingNumber"] == "RM 123 GB"
-    assert "Tracking number: RM 123 GB" in inbox.list_mail(buyer.email)[-1].text
+    assert "Tracking number\nRM 123 GB" in inbox.list_mail(buyer.email)[-1].text
 
 
 @pytest.mark.parametrize("tracking_number", [None, "  ", "x" * 61, "RM\x00"])

@@ -30,6 +30,13 @@ class MailLink(BaseModel):
     url: str
 
 
+class MailSection(BaseModel):
+    label: str
+    text: str = ""
+    # Shown in a box, with its whitespace.
+    verbatim_text: str = ""
+
+
 class Mail(BaseModel):
     """The content of a mail, in display order. Every value is plain text."""
 
@@ -37,6 +44,7 @@ class Mail(BaseModel):
     subject: SingleLineText
     heading: str
     paragraphs: list[str]
+    sections: list[MailSection] = []
     code: str | None = None
     link: MailLink | None = None
     footnote: str | None = None

@@ -1,9 +1,11 @@
 """The mail that a buyer receives about an order."""
 
+from collections.abc import Sequence
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.models import User
-from rosemary.core.mail import Mail, MailLink
+from rosemary.core.mail import Mail, MailLink, MailSection
 from rosemary.core.settings import Settings
 from rosemary.core.tasks import enqueue_mail
 from rosemary.orders.formatting import build_order_link, format_amount, format_delivery_address
@@ -28,6 +30,7 @@ async def enqueue_buyer_mail(
     subject: str,
     heading: str,
     paragraphs: list[str],
+    sections: Sequence[MailSection] = (),
 ) -> None:
     if order.user_id is None:
         return
@@ -37,24 +40,39 @@ async def enqueue_buyer_mail(
         subject=subject,
         heading=heading,
         paragraphs=paragraphs,
+        sections=list(sections),
         link=MailLink(label="See your order", url=build_order_link(settings, order)),
         footnote=f"Questions? Write to {settings.support_email} and mention order {order.number}.",
     )
     enqueue_mail(session, mail)
 
 
-def describe_item(item: OrderItem, currency: str) -> str:
-    summary = (
-        f"{item.quantity} × {item.product_name}, {item.width_mm} × {item.height_mm} mm, "
-        f"for {item.memorial_name}: {format_amount(item.total_cents, currency)}"
+def build_item_section(item: OrderItem, currency: str) -> MailSection:
+    lines = [
+        f"{item.width_mm} × {item.height_mm} mm · {format_amount(item.total_cents, currency)}",
+        f"For {item.memorial_name}",
+        "Engraved exactly as written:" if item.engraving_text else "No words are engraved on it.",
+    ]
+    return MailSection(
+        label=f"{item.quantity} × {item.product_name}",
+        text="\n".join(lines),
+        verbatim_text=item.engraving_text,
     )
-    if not item.engraving_text:
-        return summary
-    return f"{summary}\nEngraved exactly as written:\n{item.engraving_text}"
 
 
-def describe_destination(order: Order) -> str:
-    return "\n".join(["Delivery to:", *format_delivery_address(order)])
+def build_payment_section(order: Order) -> MailSection:
+    return MailSection(
+        label=f"Total paid: {format_amount(order.total_cents, order.currency)}",
+        text=f"Including tax and {format_amount(order.shipping_cents, order.currency)} shipping",
+    )
+
+
+def build_destination_section(order: Order) -> MailSection:
+    return MailSection(label="Delivery to", text="\n".join(format_delivery_address(order)))
+
+
+def build_tracking_section(order: Order) -> MailSection:
+    return MailSection(label="Tracking number", verbatim_text=order.tracking_number or "")
 
 
 async def enqueue_confirmation_mail(
@@ -69,10 +87,11 @@ async def enqueue_confirmation_mail(
         paragraphs=[
             "Please read the wording once more. Until engraving begins, you can cancel in the app "
             "for a full refund.",
-            *(describe_item(item, order.currency) for item in order.items),
-            f"Shipping: {format_amount(order.shipping_cents, order.currency)}\n"
-            f"Total paid, including tax: {format_amount(order.total_cents, order.currency)}",
-            describe_destination(order),
+        ],
+        sections=[
+            *(build_item_section(item, order.currency) for item in order.items),
+            build_payment_section(order),
+            build_destination_section(order),
         ],
     )
 
@@ -84,7 +103,8 @@ async def enqueue_shipping_mail(session: AsyncSession, settings: Settings, order
         order,
         subject=f"Your order {order.number} has shipped",
         heading="Your order is on its way",
-        paragraphs=[f"Tracking number: {order.tracking_number}", describe_destination(order)],
+        paragraphs=["It has been engraved and has left the workshop."],
+        sections=[build_tracking_section(order), build_destination_section(order)],
     )
 
 
@@ -97,10 +117,8 @@ async def enqueue_tracking_correction_mail(
         order,
         subject=f"A corrected tracking number for order {order.number}",
         heading="Your tracking number has changed",
-        paragraphs=[
-            "Please use this number instead of the one we sent before.",
-            f"Tracking number: {order.tracking_number}",
-        ],
+        paragraphs=["Please use this number instead of the one we sent before."],
+        sections=[build_tracking_section(order)],
     )
 
 

@@ -30,6 +30,17 @@
       {% for paragraph in mail.paragraphs %}
       <p style="margin: 0 0 16px; white-space: pre-wrap">{{ paragraph }}</p>
       {% endfor %}
+      {% for section in mail.sections %}
+      <div class="card" style="padding: 16px 0; border-top: 1px solid {{ colors.border }}">
+        <h2 style="margin: 0 0 4px; font: 400 20px/26px {{ serif }}">{{ section.label }}</h2>
+        {% if section.text %}
+        <p class="caption" style="margin: 0; color: {{ colors.textSecondary }}; font-size: 15px; line-height: 22px; white-space: pre-wrap">{{ section.text }}</p>
+        {% endif %}
+        {% if section.verbatim_text %}
+        <p class="code" style="margin: 8px 0 0; padding: 12px 16px; border-radius: 12px; background: {{ colors.primaryMuted }}; color: {{ colors.primary }}; font: 16px/24px Menlo, Consolas, monospace; white-space: pre-wrap">{{ section.verbatim_text }}</p>
+        {% endif %}
+      </div>
+      {% endfor %}
       {% if mail.code %}
       <p class="code" style="margin: 0 0 16px; padding: 16px 0; border-radius: 14px; background: {{ colors.primaryMuted }}; color: {{ colors.primary }}; font: 32px/40px Menlo, Consolas, monospace; letter-spacing: 6px; text-align: center">{{ mail.code }}</p>
       {% endif %}

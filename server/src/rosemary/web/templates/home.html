@@ -5,7 +5,7 @@
 {% block robots %}{% endblock %}
 {% block head %}<meta name="description" content="{{ summary }}">{% endblock %}
 {% block content %}
-{% call hero("A place to remember", "For remembrance") %}<p class="reading">{{ summary }}</p>{% endcall %}
+{% call hero("A place to remember") %}<p class="reading">{{ summary }}</p>{% endcall %}
 {% include "code_form.html" %}
 <section class="card">
 <h2>Create a memorial</h2>
