@@ -20,7 +20,7 @@ test('addresses', async ({ page }) => {
   await captureScreenWithText(page, 'address-country-empty', 'No country matches');
 
   await pressButton(page, 'Clear');
-  await pressButton(page, 'United Kingdom Selected');
+  await pressButton(page, 'United Kingdom');
   await fillAddress(page, '123');
   await pressButton(page, 'Save address');
   await expect(page.getByRole('alert')).toBeVisible();

@@ -10,7 +10,7 @@ import { apiOrigin } from '../support/environment';
 import { openStaffPage, visitOrderPages, visitReportPages } from '../support/staff';
 
 async function captureOnPhoneAndDesktop(page, name) {
-  await captureScreen(page, name);
+  await captureScreen(page, name, { fullPage: true });
   await page.setViewportSize({ width: 1100, height: 844 });
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-desktop.png`) });
 }

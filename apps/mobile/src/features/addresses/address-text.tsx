@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../infrastructure/api/types';
 import { Badge } from '../../shared/components/badge';
+import { Card } from '../../shared/components/card';
+import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { formatAddressLines } from './address';
 
@@ -19,12 +21,27 @@ export function AddressText({
         <Text variant="bodyStrong">{address.name}</Text>
         {address.isDefault && <Badge label="Default" tone="accent" />}
       </View>
-      <Text color="textSecondary">{formatAddressLines(address).join('\n')}</Text>
+      <Text color="textSecondary" style={styles.lines}>
+        {formatAddressLines(address).join('\n')}
+      </Text>
     </View>
+  );
+}
+
+export function AddressSkeleton(): ReactNode {
+  return (
+    <Card style={{ gap: spacing.sm }}>
+      <Skeleton width="40%" height={20} />
+      <Skeleton width="65%" height={16} />
+      <Skeleton width="55%" height={16} />
+      <Skeleton width="45%" height={16} />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   address: { flex: 1, gap: 2 },
+  // Right-to-left lines stay under the name.
+  lines: { alignSelf: 'flex-start' },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

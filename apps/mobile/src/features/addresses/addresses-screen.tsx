@@ -12,7 +12,6 @@ import type { ListRowProps } from '../../shared/components/list-row';
 import { MessageState } from '../../shared/components/message-state';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
 import { Touchable } from '../../shared/components/touchable';
 import { confirmAction, showActionSheet } from '../../shared/feedback/feedback';
 import { AccountGate } from '../accounts/account-gate';
@@ -21,7 +20,7 @@ import { QueryView } from '../requests/query-view';
 import { runAction } from '../requests/run-action';
 import { formatAddressLines, type Address } from './address';
 import { deleteAddress, updateAddress, useAddresses } from './address-queries';
-import { AddressText } from './address-text';
+import { AddressSkeleton, AddressText } from './address-text';
 import { getAddressDraftKey } from './address-values';
 
 function openEditor(address: Address): void {
@@ -56,7 +55,7 @@ function showAddressActions(address: Address): void {
         label: 'Delete',
         icon: 'delete',
         isDestructive: true,
-        onPress: () => void runAction(() => confirmDeletion(address)),
+        onPress: () => runAction(() => confirmDeletion(address)),
       },
     ],
   });
@@ -78,8 +77,8 @@ function AddressList(): ReactNode {
   );
   const skeleton = (
     <>
-      <Skeleton height={128} />
-      <Skeleton height={128} />
+      <AddressSkeleton />
+      <AddressSkeleton />
     </>
   );
   return (

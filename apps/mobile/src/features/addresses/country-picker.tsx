@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Icon } from '../../shared/components/icon';
 import { ListCardSegment } from '../../shared/components/list-card-segment';
 import { ListRow } from '../../shared/components/list-row';
 import { MessageState } from '../../shared/components/message-state';
@@ -12,12 +11,6 @@ import { useContentPadding } from '../../shared/components/screen';
 import { SearchInput } from '../../shared/components/search-input';
 import type { Country } from './address';
 import { filterCountries } from './country-search';
-
-const SELECTED_MARK = (
-  <View role="img" aria-label="Selected">
-    <Icon name="check" size={20} />
-  </View>
-);
 
 interface CountryPickerProps {
   countries: Country[];
@@ -54,7 +47,8 @@ export function CountryPicker({
             <ListCardSegment index={index} rowCount={matches.length}>
               <ListRow
                 label={name}
-                trailing={code === selectedCode ? SELECTED_MARK : null}
+                isSelected={code === selectedCode}
+                trailing={null}
                 onPress={() => onSelect(code)}
               />
             </ListCardSegment>

@@ -8,7 +8,6 @@ import type { Schemas } from '../../infrastructure/api/types';
 import { Button } from '../../shared/components/button';
 import { IconButton } from '../../shared/components/icon-button';
 import { Notice } from '../../shared/components/notice';
-import { usePendingAction } from '../../shared/hooks/use-pending-action';
 import { PlaqueSummary } from '../plaques/plaque-summary';
 import { changeQuantity, removeCartItem } from './cart-actions';
 import type { CartItem } from './cart-queries';
@@ -22,7 +21,6 @@ const MESSAGE_BY_PROBLEM: Record<Schemas['CartItemProblem'], string> = {
 
 export function CartItemCard({ item }: { item: CartItem }): ReactNode {
   const { id, problem, product } = item;
-  const [removeItem, isRemoving] = usePendingAction(() => removeCartItem(item));
   const removeLabel = `Remove ${product.name}`;
   return (
     <PlaqueSummary
@@ -55,16 +53,16 @@ export function CartItemCard({ item }: { item: CartItem }): ReactNode {
               accessibilityLabel={removeLabel}
               icon="delete"
               variant="danger"
-              isLoading={isRemoving}
-              onPress={removeItem}
+
+              onPress={() => removeCartItem(item)}
               style={styles.button}
             />
           ) : (
             <IconButton
               icon="delete"
               label={removeLabel}
-              disabled={isRemoving}
-              onPress={removeItem}
+
+              onPress={() => removeCartItem(item)}
             />
           )}
         </View>

@@ -12,7 +12,9 @@ import { useColors } from '../../shared/theme/theme';
 import { AccountGate } from '../accounts/account-gate';
 import type { Address } from '../addresses/address';
 import { useAddresses } from '../addresses/address-queries';
+import { AddressSkeleton } from '../addresses/address-text';
 import { useCart, type Cart } from '../cart/cart-queries';
+import { PlaqueSummarySkeleton } from '../plaques/plaque-summary';
 import { QueryView } from '../requests/query-view';
 import { CheckoutForm } from './checkout-form';
 import { listExpectedItems } from './checkout-request';
@@ -22,9 +24,9 @@ import { usePayment } from './use-payment';
 const SKELETON = (
   <>
     <Skeleton height={28} width={120} />
-    <Skeleton height={124} />
+    <AddressSkeleton />
     <Skeleton height={28} width={220} marginTop={spacing.xxxl} />
-    <Skeleton height={400} />
+    <PlaqueSummarySkeleton />
   </>
 );
 

@@ -2,12 +2,11 @@ import { spacing } from '@rosemary/tokens';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 
-import { describeError } from '../../infrastructure/api/error-messages';
-import { Notice } from '../../shared/components/notice';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { useContentPadding } from '../../shared/components/screen';
 import type { MemorialDetail } from '../memorials/memorial';
 import { refreshMemorial } from '../memorials/memorial-queries';
+import { ErrorNotice } from '../requests/error-notice';
 import { NextPageFooter, requestNextPage } from '../requests/next-page-footer';
 import { CommentCard } from './comment-card';
 import type { Comment, CommentPagesQuery } from './comment-queries';
@@ -56,10 +55,10 @@ function NextPageStatus({ query }: { query: CommentPagesQuery }): ReactNode {
   if (!query.isLoadingError) return <NextPageFooter query={query} />;
   // The list is showing the first page that came with the memorial.
   return (
-    <Notice
-      tone="neutral"
-      message={`Earlier tributes didn’t load. ${describeError(query.error)}`}
-      action={{ label: 'Retry', onPress: query.refetch }}
+    <ErrorNotice
+      summary="Earlier tributes didn’t load."
+      error={query.error}
+      onRetry={query.refetch}
     />
   );
 }

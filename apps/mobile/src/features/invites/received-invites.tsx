@@ -9,6 +9,7 @@ import { ButtonRow } from '../../shared/components/button-row';
 import { Card } from '../../shared/components/card';
 import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
+import { forceLeftToRight } from '../../shared/formatting/text';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { useColors } from '../../shared/theme/theme';
 import { runAction } from '../requests/run-action';
@@ -43,7 +44,7 @@ function ReceivedInviteCard({ invite }: { invite: ReceivedInvite }): ReactNode {
           </Text>
           <Text variant="heading">{invite.memorialName}</Text>
           <Text variant="caption" color="textSecondary">
-            {invite.inviterName} has invited you to {purpose} this memorial.
+            {forceLeftToRight(`${invite.inviterName} has invited you to ${purpose} this memorial.`)}
           </Text>
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { fixedColors, radii, spacing } from '@rosemary/tokens';
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsInForeground } from '../../infrastructure/connectivity';
@@ -12,7 +12,6 @@ import { Screen } from '../../shared/components/screen';
 import { Text } from '../../shared/components/text';
 import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { goBack } from '../../shared/navigation';
-import { createStyleHook } from '../../shared/theme/theme';
 import { FrameScrim } from './frame-scrim';
 import { FOREIGN_CODE_MESSAGE, useScanHandler } from './use-scan-handler';
 
@@ -20,7 +19,6 @@ import { FOREIGN_CODE_MESSAGE, useScanHandler } from './use-scan-handler';
 const MAX_TEXT_SCALE = 1.4;
 
 export function Viewfinder({ onError }: { onError: () => void }): ReactNode {
-  const styles = useStyles();
   const { View: CameraView } = getServices().qrCamera;
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -97,17 +95,12 @@ export function Viewfinder({ onError }: { onError: () => void }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   viewfinder: { flex: 1, backgroundColor: fixedColors.mediaBackground, overflow: 'hidden' },
   upperArea: { flex: 4, paddingHorizontal: spacing.lg },
   bar: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  frame: {
-    alignSelf: 'center',
-    borderWidth: 2,
-    borderColor: colors.onHero,
-    borderRadius: radii.hero,
-  },
+  frame: { alignSelf: 'center' },
   lowerArea: { flex: 6, paddingHorizontal: spacing.screen },
   hint: { flex: 1, justifyContent: 'center', gap: spacing.xs },
-}));
+});

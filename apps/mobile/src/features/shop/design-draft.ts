@@ -70,11 +70,6 @@ export function changeEngravingText(design: Design, text: string): void {
   });
 }
 
-/** A font or artwork is quickly chosen again, so only typed text counts as unsent. */
-export function hasUnsentEngravingText(): boolean {
-  return Object.values(useDesignStore.getState().drafts).some((draft) => draft?.engravingText);
-}
-
 function useChanges<Selection>(
   draftKey: string,
   select: (changes: DesignValues) => Selection,

@@ -1,16 +1,19 @@
+import { textStyles } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { ApiError } from '../../infrastructure/api/api-error';
 import { describeError } from '../../infrastructure/api/error-messages';
-import { Notice } from '../../shared/components/notice';
 import { TextField } from '../../shared/components/text-field';
-import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { WhitespaceNotice } from '../plaques/whitespace-notice';
+import { ErrorNotice } from '../requests/error-notice';
 import { changeEngravingText, useEngravingText, type Design } from './design-draft';
 import { usePlaqueLayout } from './shop-queries';
 
 const GREEK_OR_CYRILLIC_LETTER = /[\u0370-\u052f]/;
+const VISIBLE_LINE_COUNT = 3;
+const VERTICAL_PADDING = 10;
+const BORDER_WIDTH = 1;
 
 function isTextRefusal(error: unknown): boolean {
   return error instanceof ApiError && 'engravingText' in error.fieldErrors;
@@ -19,6 +22,10 @@ function isTextRefusal(error: unknown): boolean {
 export function EngravingField({ design }: { design: Design }): ReactNode {
   const text = useEngravingText(design);
   const { error } = usePlaqueLayout(design.options, text);
+  const { fontScale } = useWindowDimensions();
+  const { lineHeight } = textStyles.body;
+  const minHeight =
+    VISIBLE_LINE_COUNT * lineHeight * fontScale + 2 * (VERTICAL_PADDING + BORDER_WIDTH);
   // React Native has no prop for iOS's smart quotes and dashes. The Latin-only keyboard omits them.
   const keyboardType = GREEK_OR_CYRILLIC_LETTER.test(design.defaultText)
     ? 'default'
@@ -37,7 +44,7 @@ export function EngravingField({ design }: { design: Design }): ReactNode {
       autoCorrect={false}
       spellCheck={false}
       smartInsertDelete={false}
-      style={styles.input}
+      style={{ minHeight, maxHeight: minHeight + lineHeight, paddingVertical: VERTICAL_PADDING }}
     />
   );
 }
@@ -45,17 +52,7 @@ export function EngravingField({ design }: { design: Design }): ReactNode {
 /** Separate from the field, whose height would otherwise change with each typed space. */
 export function EngravingNotices({ design }: { design: Design }): ReactNode {
   const { layout, error, refetch } = usePlaqueLayout(design.options, useEngravingText(design));
-  const failureMessage =
-    error && !isTextRefusal(error)
-      ? `The preview isn’t up to date. ${describeError(error)}`
-      : undefined;
-  useAnnouncement(failureMessage);
-  if (failureMessage) {
-    return <Notice message={failureMessage} action={{ label: 'Retry', onPress: refetch }} />;
-  }
-  return !error && <WhitespaceNotice notices={layout?.notices ?? []} />;
+  if (!error) return <WhitespaceNotice notices={layout?.notices ?? []} />;
+  if (isTextRefusal(error)) return null;
+  return <ErrorNotice summary="The preview isn’t up to date." error={error} onRetry={refetch} />;
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 88, maxHeight: 110, paddingVertical: 10 },
-});

@@ -1,7 +1,6 @@
 import { radii, spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 
-import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { showActionSheet, showToast } from '../../shared/feedback/feedback';
@@ -35,7 +34,7 @@ export function MemorialPicker({ design, memorials }: MemorialPickerProps): Reac
   const actions = memorials.map((memorial) => ({
     label: memorial.fullName,
     detail: formatLifeYears(memorial),
-    trailing: memorial === design.memorial ? <Icon name="check" /> : null,
+    isSelected: memorial === design.memorial,
     onPress: () => selectMemorial(design, memorial),
   }));
   return (
@@ -67,5 +66,5 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  name: { flex: 1, paddingTop: spacing.xs },
+  name: { flex: 1, minWidth: 0, paddingTop: spacing.xs },
 }));

@@ -174,7 +174,7 @@ describe('product', () => {
 
     await fillField('Engraving', 'Our Ada');
 
-    expect(hasUnsentUserData()).toBe(true);
+    expect(await hasUnsentUserData()).toBe(true);
   });
 
   test('trying a font does not count as unsent', async () => {
@@ -182,7 +182,7 @@ describe('product', () => {
 
     await fireEvent.press(screen.getByRole('radio', { name: 'Script' }));
 
-    expect(hasUnsentUserData()).toBe(false);
+    expect(await hasUnsentUserData()).toBe(false);
   });
 
   test('keeps the design after signing in', async () => {
