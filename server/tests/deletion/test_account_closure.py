@@ -1,6 +1,8 @@
 import asyncio
 from datetime import datetime, timedelta
 
+import pytest
+
 from rosemary.core.database import get_current_time
 
 
@@ -66,12 +68,13 @@ async def test_login_to_closed_account_gives_the_purge_time(client, user, close_
     assert datetime.fromisoformat(error["details"]["purgeAt"]) == purge_at.replace(microsecond=0)
 
 
-async def test_wrong_password_neither_reveals_nor_restores(client, user, close_account):
+@pytest.mark.parametrize("path", ["/auth/login", "/auth/restore"])
+async def test_wrong_password_does_not_reveal_the_closure(client, user, close_account, path):
     await close_account(user)
 
-    for path in ("/auth/login", "/auth/restore"):
-        response = await client.post(path, json=build_credentials(user, password="wrong"))
-        assert response.json()["code"] == "invalid_credentials"
+    response = await client.post(path, json=build_credentials(user, password="wrong"))
+
+    assert response.json()["code"] == "invalid_credentials"
 
 
 async def test_restore_keeps_a_separately_deleted_memorial_deleted(

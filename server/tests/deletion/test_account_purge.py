@@ -86,6 +86,51 @@ async def test_purge_leaves_no_personal_data(
     assert list_stored_files() == []
 
 
+async def test_purge_leaves_no_former_address(
+    client,
+    marked_user,
+    marked_content,
+    private_memorial,
+    send_invite,
+    change_email,
+    close_account,
+    run_deletion_jobs,
+    find_tables_containing,
+    inbox,
+):
+    await change_email(marked_user, "second-zebedee@example.com")
+    await change_email(marked_user, "third-zebedee@example.com")
+    await client.post(f"/memorials/{private_memorial.id}/leave", headers=marked_user.headers)
+    inbox.is_available = False
+    await send_invite(private_memorial, "second-zebedee@example.com")
+    await close_account(marked_user)
+
+    await run_deletion_jobs(after_days=30)
+
+    assert await find_tables_containing(MARKER) == set()
+
+
+async def test_purge_keeps_invites_to_a_former_address_that_another_user_verified(
+    client,
+    user,
+    public_memorial,
+    create_user,
+    send_invite,
+    change_email,
+    close_account,
+    run_deletion_jobs,
+):
+    await change_email(user, "new@example.com")
+    other_user = await create_user(email=user.email)
+    await send_invite(public_memorial, other_user.email)
+    await close_account(user)
+
+    await run_deletion_jobs(after_days=30)
+
+    response = await client.get("/me/invites", headers=other_user.headers)
+    assert len(response.json()["items"]) == 1
+
+
 async def test_purge_removes_the_users_rating(
     client, user, public_memorial, create_comment, close_account, run_deletion_jobs
 ):
@@ -97,6 +142,17 @@ async def test_purge_removes_the_users_rating(
 
     memorial = (await client.get(f"/memorials/{public_memorial.id}")).json()
     assert (memorial["ratingAvg"], memorial["ratingCount"]) == (5, 1)
+
+
+async def test_purge_keeps_invites_to_other_addresses(
+    user, public_memorial, send_invite, close_account, run_deletion_jobs, find_tables_containing
+):
+    await send_invite(public_memorial, "ruth@example.com")
+    await close_account(user)
+
+    await run_deletion_jobs(after_days=30)
+
+    assert await find_tables_containing("ruth@example.com") == {"invites"}
 
 
 async def test_purge_keeps_invites_to_an_unverified_address(

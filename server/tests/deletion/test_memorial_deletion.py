@@ -1,7 +1,7 @@
 import asyncio
 from datetime import datetime, timedelta
 
-from sqlalchemy import text, update
+from sqlalchemy import update
 
 from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
@@ -9,11 +9,6 @@ from rosemary.core.events import build_memorial_topic, build_user_topic
 from rosemary.deletion.memorials import restore_memorial
 from rosemary.deletion.tasks import purge_expired_deletions
 from rosemary.memorials.models import MemberRole, Memorial
-
-BLOCKED_CONNECTIONS_QUERY = text(
-    "SELECT pid FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 async def test_deleted_memorial_is_removed_at_once(client, public_memorial, delete_memorial):
@@ -101,7 +96,7 @@ async def test_buyer_of_a_produced_plaque_is_mailed(
     assert inbox.list_mail(buyer.email)[-1].subject == "The memorial for Ada Quill has been removed"
 
 
-async def test_owner_is_warned_once_a_week_before_the_purge(
+async def test_owner_gets_one_warning_7_days_before_the_purge(
     owner, public_memorial, delete_memorial, run_deletion_jobs, inbox
 ):
     await delete_memorial(public_memorial)
@@ -177,14 +172,14 @@ async def test_purged_slug_stays_removed(
 
 
 async def test_purge_skips_a_concurrently_restored_memorial(
-    client, context, owner, create_memorial, execute_statement
+    client, context, owner, create_memorial, count_blocked_connections
 ):
     memorial = await create_memorial(deleted_at=get_current_time() - timedelta(days=31))
 
     async with asyncio.timeout(60), context.session_factory.begin() as session:
         await restore_memorial(session, memorial.id, await session.get_one(User, owner.id))
         purge_task = asyncio.create_task(purge_expired_deletions(context))
-        while not (await execute_statement(BLOCKED_CONNECTIONS_QUERY)).first():
+        while not await count_blocked_connections():
             assert not purge_task.done()
     await purge_task
 

@@ -3,7 +3,6 @@ import asyncio
 import pytest
 from sqlalchemy import select, update
 
-from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
 from rosemary.invites.models import Invite
 from rosemary.memorials.models import Memorial
@@ -20,10 +19,6 @@ async def accept_invite(client, token, user):
 
 async def get_role(client, memorial, user):
     return (await client.get(f"/memorials/{memorial.id}", headers=user.headers)).json().get("role")
-
-
-def build_email_update(user, email):
-    return update(User).where(User.id == user.id).values(email=email)
 
 
 async def test_pending_invite_grants_no_access(client, private_memorial, user, invite):
@@ -88,10 +83,10 @@ async def test_invite_to_deleted_memorial_stays_pending(client, user, invite, ex
 
 
 async def test_accepted_invite_is_bound_to_user_id(
-    client, private_memorial, user, create_user, invite, execute_statement
+    client, private_memorial, user, create_user, invite, change_email
 ):
     await accept_invite(client, invite["token"], user)
-    await execute_statement(build_email_update(user, "new@example.com"))
+    await change_email(user, "new@example.com")
     new_address_holder = await create_user(email=user.email)
 
     response = await accept_invite(client, invite["token"], new_address_holder)
@@ -101,10 +96,10 @@ async def test_accepted_invite_is_bound_to_user_id(
 
 
 async def test_new_holder_of_the_address_cannot_decline_an_accepted_invite(
-    client, private_memorial, user, create_user, invite, execute_statement
+    client, private_memorial, user, create_user, invite, change_email
 ):
     await accept_invite(client, invite["token"], user)
-    await execute_statement(build_email_update(user, "new@example.com"))
+    await change_email(user, "new@example.com")
     headers = (await create_user(email=user.email)).headers
 
     await client.post("/invites/decline", json={"token": invite["token"]}, headers=headers)
@@ -113,11 +108,11 @@ async def test_new_holder_of_the_address_cannot_decline_an_accepted_invite(
 
 
 async def test_second_invite_of_member_replaces_the_first(
-    client, private_memorial, user, invite, send_invite, execute_statement
+    client, private_memorial, user, invite, send_invite, change_email, execute_statement
 ):
     await accept_invite(client, invite["token"], user)
     second_invite = await send_invite(private_memorial, "new@example.com", role="editor")
-    await execute_statement(build_email_update(user, "new@example.com"))
+    await change_email(user, "new@example.com")
 
     await accept_invite(client, second_invite["token"], user)
 
@@ -126,10 +121,10 @@ async def test_second_invite_of_member_replaces_the_first(
 
 
 async def test_invite_cannot_demote_the_owner(
-    client, private_memorial, owner, send_invite, execute_statement
+    client, private_memorial, owner, send_invite, change_email
 ):
     invite = await send_invite(private_memorial, "new@example.com")
-    await execute_statement(build_email_update(owner, "new@example.com"))
+    await change_email(owner, "new@example.com")
 
     await accept_invite(client, invite["token"], owner)
 

@@ -42,6 +42,15 @@ class User(Base):
         self.purge_warning_sent_at = None
 
 
+class FormerEmail(Base):
+    """An address that the user verified and then replaced. The purge deletes what refers to it."""
+
+    __tablename__ = "former_emails"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    email: Mapped[str] = mapped_column(primary_key=True)
+
+
 class AuthToken(Base):
     """The server-side state of one bearer token. Deleting the row revokes the token."""
 

@@ -9,7 +9,7 @@ from rosemary.accounts.errors import EmailTakenError
 from rosemary.accounts.limits import EMAIL_CHANGES_PER_USER
 from rosemary.accounts.locking import lock_email, lock_users
 from rosemary.accounts.mail import build_email_change_notice
-from rosemary.accounts.models import CodePurpose, User
+from rosemary.accounts.models import CodePurpose, FormerEmail, User
 from rosemary.accounts.passwords import check_password
 from rosemary.core.rate_limits import count_attempt
 from rosemary.core.settings import Settings
@@ -73,6 +73,7 @@ async def confirm_email(session: AsyncSession, settings: Settings, user: User, c
         await session.delete(conflicting_user)
         await session.flush()
     if user.email_verified:
+        await session.merge(FormerEmail(user_id=user.id, email=user.email))
         enqueue_mail(session, build_email_change_notice(settings, user.email, email))
     user.email = email
     user.email_verified = True

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.closure import RECOVERY_PERIOD
 from rosemary.accounts.locking import lock_user
-from rosemary.accounts.models import User
+from rosemary.accounts.models import FormerEmail, User
 from rosemary.comments.purge import delete_user_comments
 from rosemary.core.database import get_current_time
 from rosemary.core.models import Job
@@ -16,7 +16,7 @@ from rosemary.core.storage import enqueue_file_deletion
 from rosemary.core.tasks import SEND_MAIL_JOB
 from rosemary.deletion.accounts import delete_owned_memorials
 from rosemary.deletion.locking import lock_related_memorials
-from rosemary.invites.membership import delete_user_invites
+from rosemary.invites.models import Invite
 from rosemary.invites.successor_loss import enqueue_successor_loss_mail
 from rosemary.memorials.models import Memorial
 from rosemary.memorials.name_index import replace_token_rows
@@ -47,6 +47,25 @@ async def purge_memorial(session: AsyncSession, memorial_id: UUID) -> None:
         enqueue_file_deletion(session, memorial_id)
 
 
+async def list_own_emails(session: AsyncSession, user: User) -> list[str]:
+    """Return each address that `user` has verified, unless it is now another verified user's."""
+    is_in_use = exists().where(User.email == FormerEmail.email, User.email_verified)
+    former_emails = await session.scalars(
+        select(FormerEmail.email).where(FormerEmail.user_id == user.id, ~is_in_use)
+    )
+    return [user.email, *former_emails] if user.email_verified else []
+
+
+async def delete_addressed_rows(session: AsyncSession, emails: list[str]) -> None:
+    """Delete the unaccepted invites and unsent mail to `emails`, which refer to no user id."""
+    await session.execute(delete(Invite).where(Invite.email.in_(emails), Invite.user_id.is_(None)))
+    await session.execute(
+        delete(Job).where(
+            Job.name == SEND_MAIL_JOB.name, Job.payload["recipient"].astext.in_(emails)
+        )
+    )
+
+
 async def purge_account(session: AsyncSession, settings: Settings, user_id: UUID) -> None:
     """Delete the user and their data, unless they were restored or still own a memorial."""
     user = await lock_user(session, User.id == user_id, build_expiry_condition(User))
@@ -60,12 +79,5 @@ async def purge_account(session: AsyncSession, settings: Settings, user_id: UUID
     await enqueue_successor_loss_mail(session, Succession.successor_id == user_id)
     await delete_user_comments(session, user_id)
     await anonymize_user_orders(session, user_id)
-    # An unverified address may be someone else's, and so may the invites and mail to it.
-    if user.email_verified:
-        await delete_user_invites(session, user)
-        await session.execute(
-            delete(Job).where(
-                Job.name == SEND_MAIL_JOB.name, Job.payload["recipient"].astext == user.email
-            )
-        )
+    await delete_addressed_rows(session, await list_own_emails(session, user))
     await session.delete(user)

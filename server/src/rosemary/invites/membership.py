@@ -34,9 +34,7 @@ async def revoke_invite(session: AsyncSession, invite: Invite) -> None:
 
 
 def build_recipient_filter(user: User) -> ColumnElement[bool]:
-    """Match the invites that `user` accepted, and the unbound ones to their verified address."""
-    if not user.email_verified:
-        return Invite.user_id == user.id
+    """Match the invites that the verified `user` accepted, and the unbound ones to them."""
     return or_(
         Invite.user_id == user.id, and_(Invite.user_id.is_(None), Invite.email == user.email)
     )
@@ -65,8 +63,3 @@ async def replace_owner_invite(
         )
     )
     await session.flush()
-
-
-async def delete_user_invites(session: AsyncSession, user: User) -> None:
-    """Delete the invites to `user` in an account purge. Only accepted ones would cascade."""
-    await session.execute(delete(Invite).where(build_recipient_filter(user)))
