@@ -1,7 +1,9 @@
 """Detects truncation in AMR and MP3, which may state no total length but size each frame."""
 
+import mmap
+import re
 from collections.abc import Callable
-from typing import BinaryIO
+from functools import partial
 
 FRAME_HEADER_SIZE = 4
 # More than the frames of the longest allowed recording.
@@ -23,35 +25,43 @@ ID3V1_SIZE = 128
 ID3V2_HEADER_SIZE = 10
 # Taggers leave zero bytes between the ID3v2 tag and the first frame.
 MAX_PADDING_SIZE = 4096
+# A Xing or Info header with its frame count flag set, or a VBRI header. It is in the first frame.
+MP3_FRAME_COUNT_PATTERN = re.compile(
+    rb"(?:(?:Xing|Info)\0\0\0[\x01\x03\x05\x07\x09\x0b\x0d\x0f]|VBRI.{10})(.{4})", re.DOTALL
+)
+MAX_FRAME_COUNT_END_OFFSET = 54
 
 
-def has_truncated_frame(
-    file: BinaryIO, file_size: int, offset: int, calculate_frame_size: Callable[[bytes], int]
-) -> bool:
-    """Follow the frames from `offset`. A size of 0 means other data, which ends the check."""
-    for _ in range(MAX_CHECKED_FRAME_COUNT):
-        file.seek(offset)
-        header = file.read(FRAME_HEADER_SIZE)
-        frame_size = calculate_frame_size(header) if header else 0
+def measure_frames(
+    content: mmap.mmap, offset: int, calculate_frame_size: Callable[[bytes], int]
+) -> tuple[int, int]:
+    """Return the count and end offset of the frames from `offset`. A size of 0 means other data."""
+    frame_count = 0
+    while offset < len(content) and frame_count < MAX_CHECKED_FRAME_COUNT:
+        frame_size = calculate_frame_size(content[offset : offset + FRAME_HEADER_SIZE])
         if frame_size == 0:
             break
         offset += frame_size
-    return offset > file_size
+        frame_count += 1
+    return frame_count, offset
 
 
-def has_truncated_amr_frame(file: BinaryIO, header: bytes, file_size: int) -> bool:
-    signature = header[: header.find(b"\n") + 1]
-    frame_sizes = AMR_FRAME_SIZES_BY_SIGNATURE.get(signature)
-    if frame_sizes is None:
-        return False
-    return has_truncated_frame(
-        file, file_size, len(signature), lambda frame: frame_sizes[frame[0] >> 3 & 0xF]
-    )
+def calculate_amr_frame_size(frame_sizes: tuple[int, ...], header: bytes) -> int:
+    return frame_sizes[header[0] >> 3 & 0xF]
+
+
+def is_truncated_amr(content: mmap.mmap) -> bool:
+    for signature, frame_sizes in AMR_FRAME_SIZES_BY_SIGNATURE.items():
+        if content[: len(signature)] == signature:
+            calculate_frame_size = partial(calculate_amr_frame_size, frame_sizes)
+            _, end_offset = measure_frames(content, len(signature), calculate_frame_size)
+            return end_offset > len(content)
+    return False
 
 
 def calculate_mp3_frame_size(header: bytes) -> int:
     """Return 0 unless `header` starts a Layer III frame with a listed bit rate."""
-    bits = int.from_bytes(header.ljust(FRAME_HEADER_SIZE, b"\0"))
+    bits = int.from_bytes(header)
     parameters = MP3_PARAMETERS_BY_VERSION.get(bits >> 19 & 0b11)
     sample_rate_index = bits >> 10 & 0b11
     is_layer_3_frame = bits & 0xFFE60000 == 0xFFE20000
@@ -70,12 +80,26 @@ def calculate_id3v2_size(header: bytes) -> int:
     return ID3V2_HEADER_SIZE + sum(byte << 7 * index for index, byte in enumerate(size_bytes))
 
 
-def has_truncated_mp3_frame(file: BinaryIO, header: bytes, file_size: int) -> bool:
+def find_first_mp3_frame(content: mmap.mmap) -> int:
+    offset = calculate_id3v2_size(content[:ID3V2_HEADER_SIZE])
+    padded_content = content[offset : offset + MAX_PADDING_SIZE]
+    return offset + len(padded_content) - len(padded_content.lstrip(b"\0"))
+
+
+def read_declared_frame_count(content: mmap.mmap, offset: int) -> int:
+    """Return the frame count that the MP3 frame at `offset` declares, or 0 if it has none."""
+    match = MP3_FRAME_COUNT_PATTERN.search(content[offset : offset + MAX_FRAME_COUNT_END_OFFSET])
+    return int.from_bytes(match[1]) if match else 0
+
+
+def is_truncated_mp3(content: mmap.mmap) -> bool:
     """Some encoders cut the last frame short, so a closing ID3v1 tag proves a whole file."""
-    file.seek(max(0, file_size - ID3V1_SIZE))
-    if file.read(3) == b"TAG":
+    if content[-ID3V1_SIZE:].startswith(b"TAG"):
         return False
-    file.seek(calculate_id3v2_size(header))
-    unpadded_content = file.read(MAX_PADDING_SIZE).lstrip(b"\0")
-    first_frame_offset = file.tell() - len(unpadded_content)
-    return has_truncated_frame(file, file_size, first_frame_offset, calculate_mp3_frame_size)
+    start_offset = find_first_mp3_frame(content)
+    frame_count, end_offset = measure_frames(content, start_offset, calculate_mp3_frame_size)
+    if end_offset == len(content):
+        return frame_count < read_declared_frame_count(content, start_offset)
+    next_header = content[end_offset : end_offset + FRAME_HEADER_SIZE]
+    has_partial_header = next_header.startswith(b"\xff") and len(next_header) < FRAME_HEADER_SIZE
+    return end_offset > len(content) or has_partial_header

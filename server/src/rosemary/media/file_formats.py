@@ -1,13 +1,19 @@
 """Recognises the supported file formats by their first bytes, before any decoder runs."""
 
+import mmap
 import re
-import struct
 from pathlib import Path
-from typing import BinaryIO
 
-from rosemary.media.audio_frames import has_truncated_amr_frame, has_truncated_mp3_frame
+from rosemary.media.audio_frames import is_truncated_amr, is_truncated_mp3
+from rosemary.media.containers import (
+    has_truncated_box,
+    has_truncated_matroska_segment,
+    has_truncated_ogg_page,
+    has_truncated_riff_chunk,
+)
 from rosemary.media.errors import MediaDamagedError, MediaEmptyError, MediaUnsupportedError
-from rosemary.media.image_trailers import TRAILER_CHECK_BY_EXTENSION, has_image_trailer
+from rosemary.media.image_trailers import is_truncated_gif, is_truncated_jpeg, is_truncated_png
+from rosemary.media.tiff_directories import has_truncated_tiff_page
 
 HEADER_BYTE_COUNT = 4096
 # The first match wins.
@@ -31,72 +37,31 @@ SIGNATURE_BY_EXTENSION = {
     "aac": rb"\xff[\xf0\xf1\xf8\xf9]",
     "mp3": rb"ID3[\x02-\x04]|\x00*\xff[\xe2\xe3\xf2-\xf5\xfa-\xfd]",
 }
-ISO_MEDIA_EXTENSIONS = {"avif", "heic", "mov", "3gp", "m4a", "mp4"}
-REQUIRED_BOX_TYPES = {b"ftyp", b"meta", b"moov", b"moof", b"mdat"}
-MAX_CHECKED_BOX_COUNT = 10_000
-# A recorder that cannot seek declares a RIFF size near 2 or 4 GiB instead of the real one.
-MIN_UNKNOWN_RIFF_SIZE = 0x7FFF0000
-# Some recorders count the header twice.
-RIFF_SIZE_TOLERANCE = 128
-OGG_HEADER_SIZE = 27
-MAX_OGG_PAGE_SIZE = 65_307
-
-
-def has_truncated_box(file: BinaryIO, file_size: int) -> bool:
-    """Return whether a required top-level box of an ISO media `file` ends after `file_size`."""
-    offset = 0
-    for _ in range(MAX_CHECKED_BOX_COUNT):
-        file.seek(offset)
-        box_size, box_type, extended_size = struct.unpack(">I4sQ", file.read(16).ljust(16, b"\0"))
-        if box_size == 0:
-            break
-        offset += extended_size if box_size == 1 else box_size
-        if offset > file_size:
-            return box_type in REQUIRED_BOX_TYPES
-    return False
-
-
-def has_truncated_riff_chunk(header: bytes, file_size: int) -> bool:
-    declared_size = int.from_bytes(header[4:8], "little")
-    return file_size + RIFF_SIZE_TOLERANCE < declared_size < MIN_UNKNOWN_RIFF_SIZE
-
-
-def has_truncated_ogg_page(file: BinaryIO, file_size: int) -> bool:
-    """Return whether the last page of an Ogg `file` is shorter than its segment table states."""
-    file.seek(max(0, file_size - MAX_OGG_PAGE_SIZE))
-    tail = file.read()
-    page = tail[tail.rfind(b"OggS\0") :]
-    if len(page) < OGG_HEADER_SIZE:
-        return True
-    table_end = OGG_HEADER_SIZE + page[OGG_HEADER_SIZE - 1]
-    return len(page) < table_end + sum(page[OGG_HEADER_SIZE:table_end])
+# Probing checks FLAC. Raw AAC has no check, because an interrupted recording must be accepted.
+TRUNCATION_CHECK_BY_EXTENSION = {
+    **dict.fromkeys(("avif", "heic", "mov", "3gp", "m4a", "mp4"), has_truncated_box),
+    "jpg": is_truncated_jpeg,
+    "png": is_truncated_png,
+    "gif": is_truncated_gif,
+    "tiff": has_truncated_tiff_page,
+    "webp": has_truncated_riff_chunk,
+    "wav": has_truncated_riff_chunk,
+    "webm": has_truncated_matroska_segment,
+    "ogg": has_truncated_ogg_page,
+    "amr": is_truncated_amr,
+    "mp3": is_truncated_mp3,
+}
 
 
 def detect_extension(path: Path) -> str:
     """Return the extension of the file's format; raise if it is empty, unknown or truncated."""
-    file_size = path.stat().st_size
-    if file_size == 0:
+    if path.stat().st_size == 0:
         raise MediaEmptyError("The file has 0 bytes.")
-    with path.open("rb") as file:
-        header = file.read(HEADER_BYTE_COUNT)
-        extension = match_signature(header)
-        if extension in ISO_MEDIA_EXTENSIONS:
-            is_truncated = has_truncated_box(file, file_size)
-        elif extension in TRAILER_CHECK_BY_EXTENSION:
-            is_truncated = not has_image_trailer(file, extension)
-        elif extension in ("wav", "webp"):
-            is_truncated = has_truncated_riff_chunk(header, file_size)
-        elif extension == "ogg":
-            is_truncated = has_truncated_ogg_page(file, file_size)
-        elif extension == "amr":
-            is_truncated = has_truncated_amr_frame(file, header, file_size)
-        elif extension == "mp3":
-            is_truncated = has_truncated_mp3_frame(file, header, file_size)
-        else:
-            # Probing checks the others, except raw AAC, which a crash of the recorder cuts short.
-            is_truncated = False
-    if is_truncated:
-        raise MediaDamagedError(f"The {extension} file is truncated at {file_size} bytes.")
+    with path.open("rb") as file, mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ) as content:
+        extension = match_signature(content[:HEADER_BYTE_COUNT])
+        is_truncated = TRUNCATION_CHECK_BY_EXTENSION.get(extension)
+        if is_truncated and is_truncated(content):
+            raise MediaDamagedError(f"The {extension} file is truncated at {len(content)} bytes.")
     return extension
 
 

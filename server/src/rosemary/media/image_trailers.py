@@ -1,7 +1,9 @@
-"""Detects a JPEG, PNG or GIF that ends before its end marker, without decoding it."""
+"""Detects a JPEG, PNG or GIF that ends before its end marker, without decoding it.
+
+Other data may follow the marker, such as the video of a motion photo.
+"""
 
 import mmap
-from typing import BinaryIO
 
 JPEG_START_OF_SCAN = b"\xff\xda"
 JPEG_END_OF_IMAGE = b"\xff\xd9"
@@ -29,13 +31,13 @@ def find_jpeg_scan(content: mmap.mmap) -> int:
     return offset
 
 
-def has_jpeg_trailer(content: mmap.mmap) -> bool:
+def is_truncated_jpeg(content: mmap.mmap) -> bool:
     has_end_marker = content.rfind(JPEG_END_OF_IMAGE, find_jpeg_scan(content)) >= 0
-    return has_end_marker or content[-len(SAMSUNG_TRAILER) :] == SAMSUNG_TRAILER
+    return not has_end_marker and content[-len(SAMSUNG_TRAILER) :] != SAMSUNG_TRAILER
 
 
-def has_png_trailer(content: mmap.mmap) -> bool:
-    return content.rfind(PNG_END_CHUNK) >= 0
+def is_truncated_png(content: mmap.mmap) -> bool:
+    return content.rfind(PNG_END_CHUNK) < 0
 
 
 def calculate_color_table_size(flags: int) -> int:
@@ -63,23 +65,10 @@ def skip_gif_blocks(content: mmap.mmap) -> None:
             return
 
 
-def has_gif_trailer(content: mmap.mmap) -> bool:
+def is_truncated_gif(content: mmap.mmap) -> bool:
     """The trailer byte also occurs in pixel data, so a search for it proves nothing."""
     try:
         skip_gif_blocks(content)
     except IndexError:
-        return False
-    return True
-
-
-TRAILER_CHECK_BY_EXTENSION = {
-    "jpg": has_jpeg_trailer,
-    "png": has_png_trailer,
-    "gif": has_gif_trailer,
-}
-
-
-def has_image_trailer(file: BinaryIO, extension: str) -> bool:
-    """Other data may follow the end marker, such as the video of a motion photo."""
-    with mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ) as content:
-        return TRAILER_CHECK_BY_EXTENSION[extension](content)
+        return True
+    return False

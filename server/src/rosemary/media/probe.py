@@ -19,6 +19,8 @@ ESTIMATED_DURATION_WARNING = "Estimating duration from bitrate"
 # Packets that end earlier than this before the declared duration mean a truncated file.
 DURATION_TOLERANCE_SECONDS = 0.5
 DURATION_TOLERANCE_RATIO = 0.05
+# FLAC declares an exact sample count, so only its last packet can be missing from a measurement.
+MAX_FLAC_TOLERANCE_SECONDS = 1
 
 
 class SideData(BaseModel):
@@ -121,6 +123,8 @@ async def measure_duration(path: Path, probe: Probe) -> float:
     times = re.findall(r"^out_time_us=(\d+)$", output.stdout, re.MULTILINE)
     duration = max(map(int, times), default=0) / 1_000_000
     tolerance = DURATION_TOLERANCE_SECONDS + DURATION_TOLERANCE_RATIO * declared_duration
+    if probe.container.format_name == "flac":
+        tolerance = min(tolerance, MAX_FLAC_TOLERANCE_SECONDS)
     if duration < declared_duration - tolerance:
         raise MediaDamagedError(
             f"The file is truncated at {duration:.1f} s of {declared_duration:.1f} s."
