@@ -11,10 +11,8 @@ OTHER_ADDRESS = "127.0.0.8"
 
 
 @pytest.fixture(autouse=True)
-async def exhaust_ip_limit(context):
-    key = (
-        f"{context.settings.redis_key_prefix}rate:{AUTH_REQUESTS_PER_IP.hash_key(LIMITED_ADDRESS)}"
-    )
+async def exhaust_ip_limit(context, build_ip_counter_key):
+    key = build_ip_counter_key(AUTH_REQUESTS_PER_IP, LIMITED_ADDRESS)
     await context.redis.set(key, AUTH_REQUESTS_PER_IP.max_count)
 
 

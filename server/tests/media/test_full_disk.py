@@ -50,6 +50,22 @@ async def test_upload_to_a_full_disk_is_refused_and_leaves_no_file(
     assert list_stored_files() == []
 
 
+async def test_retries_after_a_full_disk_create_one_item(
+    fill_disk, client, owner, public_memorial, upload_file, run_due_jobs, list_stored_files
+):
+    with fill_disk():
+        await upload_file(public_memorial, PHOTO, key="a")
+
+    for _ in range(2):
+        await upload_file(public_memorial, PHOTO, key="a")
+    await run_due_jobs()
+
+    response = await client.get(f"/memorials/{public_memorial.id}/media/all", headers=owner.headers)
+    [item] = response.json()["items"]
+    assert item["status"] == "ready"
+    assert {path.parent.name for path in list_stored_files()} == {item["storageId"]}
+
+
 async def test_memorial_stays_readable_on_a_full_disk(
     fill_disk, client, public_memorial, process_file
 ):

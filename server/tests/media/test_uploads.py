@@ -197,14 +197,33 @@ async def test_retry_replaces_a_failed_item(process_file):
     assert item["id"] == failed_item["id"]
 
 
-async def test_upload_beyond_the_daily_volume_is_refused(
-    context, owner, public_memorial, upload_file, list_stored_files
-):
+@pytest.fixture
+async def one_megabyte_remaining(context, owner):
     limit = UPLOADED_MEGABYTES_PER_USER
     async with context.session_factory.begin() as session:
         await count_attempt(session, limit, owner.id, limit.max_count - 1)
 
-    response = await upload_file(public_memorial, PHOTO.ljust(2 * MEGABYTE))
 
-    assert response.status_code == 429
-    assert list_stored_files() == []
+@pytest.mark.parametrize("content_length", [2 * MEGABYTE, None])
+async def test_daily_volume_is_checked_before_the_body_is_read(
+    one_megabyte_remaining, post_body, content_length
+):
+    response = await post_body(UnreadableBody(), content_length=content_length)
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+
+
+async def test_upload_counts_toward_the_daily_volume(
+    one_megabyte_remaining, public_memorial, upload_file
+):
+    statuses = [(await upload_file(public_memorial, PHOTO)).status_code for _ in range(2)]
+
+    assert statuses == [201, 429]
+
+
+async def test_retry_returns_its_item_beyond_the_daily_volume(
+    one_megabyte_remaining, public_memorial, upload_file
+):
+    item = (await upload_file(public_memorial, PHOTO, key="a")).json()
+
+    assert (await upload_file(public_memorial, PHOTO, key="a")).json() == item

@@ -25,15 +25,15 @@ def rotate_video(content):
 
 
 @pytest.fixture
-def transcode(client, process_file):
+def transcode_upload(client, process_file):
     """Return a function that gives the item of `content` and the bytes of its main rendition."""
 
-    async def transcode(content):
+    async def transcode_upload(content):
         item = await process_file(content)
         assert item["status"] == "ready"
         return item, (await client.get(item["url"])).content
 
-    return transcode
+    return transcode_upload
 
 
 @pytest.mark.parametrize(
@@ -46,8 +46,8 @@ def transcode(client, process_file):
         ("webm", "-c:v libvpx -c:a libopus -live 1"),
     ],
 )
-async def test_video_becomes_h264_and_aac(transcode, extension, options):
-    item, content = await transcode(
+async def test_video_becomes_h264_and_aac(transcode_upload, extension, options):
+    item, content = await transcode_upload(
         encode_media(extension, f"{VIDEO_INPUT} {AUDIO_INPUT} {options}")
     )
 
@@ -60,43 +60,43 @@ async def test_video_becomes_h264_and_aac(transcode, extension, options):
     )
 
 
-async def test_video_index_precedes_its_data(transcode):
-    _, content = await transcode(encode_video())
+async def test_video_index_precedes_its_data(transcode_upload):
+    _, content = await transcode_upload(encode_video())
 
     assert content.index(b"moov") < content.index(b"mdat")
 
 
 @pytest.mark.parametrize("options", ["-c:v libx264", HEVC])
-async def test_video_has_no_location(transcode, options):
+async def test_video_has_no_location(transcode_upload, options):
     source = encode_media("mp4", f"{VIDEO_INPUT} {options} -metadata location=+51.5000-000.1000/")
 
-    _, content = await transcode(source)
+    _, content = await transcode_upload(source)
 
     assert b"loci" in source
     assert b"loci" not in content
 
 
-async def test_rotated_video_is_upright_and_720p(transcode):
+async def test_rotated_video_is_upright_and_720p(transcode_upload):
     source = encode_media("mp4", "-f lavfi -i color=size=1920x1080:duration=0.1 -preset ultrafast")
 
-    item, content = await transcode(rotate_video(source))
+    item, content = await transcode_upload(rotate_video(source))
 
     [video] = probe_media(content)["streams"]
     assert (video["width"], video["height"]) == (item["width"], item["height"]) == (720, 1280)
     assert "side_data_list" not in video
 
 
-async def test_anamorphic_video_gets_square_pixels(transcode):
-    item, _ = await transcode(encode_media("mp4", f"{VIDEO_INPUT} -aspect 16:9"))
+async def test_anamorphic_video_gets_square_pixels(transcode_upload):
+    item, _ = await transcode_upload(encode_media("mp4", f"{VIDEO_INPUT} -aspect 16:9"))
 
     assert (item["width"], item["height"]) == (256, 144)
 
 
 @pytest.mark.parametrize("transfer", ["arib-std-b67", "smpte2084"])
-async def test_hdr_video_is_tone_mapped(transcode, transfer):
+async def test_hdr_video_is_tone_mapped(transcode_upload, transfer):
     options = f"{HEVC} -pix_fmt yuv420p10le -vf setparams=color_trc={transfer}"
 
-    _, content = await transcode(encode_media("mov", f"{VIDEO_INPUT} {options}"))
+    _, content = await transcode_upload(encode_media("mov", f"{VIDEO_INPUT} {options}"))
 
     [video] = probe_media(content)["streams"]
     assert (video["pix_fmt"], video["color_transfer"]) == ("yuv420p", "bt709")
@@ -121,23 +121,23 @@ async def test_single_frame_video_has_a_poster(client, process_file):
         ("webm", "-live 1"),
     ],
 )
-async def test_audio_becomes_aac(transcode, extension, options):
-    item, content = await transcode(encode_media(extension, f"{AUDIO_INPUT} {options}"))
+async def test_audio_becomes_aac(transcode_upload, extension, options):
+    item, content = await transcode_upload(encode_media(extension, f"{AUDIO_INPUT} {options}"))
 
     assert (item["kind"], item["durationSec"], item["image"]) == ("audio", 2, None)
     assert [stream["codec_name"] for stream in probe_media(content)["streams"]] == ["aac"]
 
 
-async def test_amr_voicemail_is_audio(transcode):
-    item, _ = await transcode(encode_amr(3))
+async def test_amr_voicemail_is_audio(transcode_upload):
+    item, _ = await transcode_upload(encode_amr(3))
 
     assert (item["kind"], item["durationSec"]) == ("audio", 3)
 
 
-async def test_mp3_with_cover_art_is_audio(transcode):
+async def test_mp3_with_cover_art_is_audio(transcode_upload):
     source = encode_media("mp3", f"{AUDIO_INPUT} -i input -map 0 -map 1 -c:v copy", PHOTO)
 
-    item, content = await transcode(source)
+    item, content = await transcode_upload(source)
 
     assert item["kind"] == "audio"
     assert len(probe_media(content)["streams"]) == 1

@@ -18,6 +18,7 @@ from dev.processes import start_api
 from rosemary.core.database import get_current_time
 from rosemary.core.events import build_memorial_topic, build_user_topic
 from rosemary.memorials.models import Memorial, MemorialMember
+from rosemary.realtime.connection import ACCESS_CHECKS_PER_IP
 from rosemary.realtime.protocol import MAX_MEMORIAL_COUNT, MAX_MESSAGE_BYTES
 from tests.servers import RedisServer
 
@@ -58,6 +59,7 @@ def api_processes(settings, redis_server):
 @pytest.fixture
 async def open_socket(app, api_processes, redis_server):
     redis_server.wait_for_subscribers(len(api_processes))
+    redis_server.client.flushall()
     url = api_processes[0].origin.replace("http", "ws") + "/live"
     async with AsyncExitStack() as stack:
         yield lambda: stack.enter_async_context(connect(url, proxy=None))
@@ -237,6 +239,18 @@ async def test_invalid_request_closes_socket(open_subscription, message, expecte
     await socket.send(message)
 
     assert await receive_close_code(socket) == expected_code
+
+
+async def test_request_beyond_the_rate_limit_closes_socket(
+    open_subscription, redis_server, build_ip_counter_key, public_memorial
+):
+    key = build_ip_counter_key(ACCESS_CHECKS_PER_IP)
+    redis_server.client.set(key, ACCESS_CHECKS_PER_IP.max_count - 2)
+    socket = await open_subscription(None, public_memorial)
+
+    await send_request(socket, None)
+
+    assert await receive_close_code(socket) == 4429
 
 
 async def test_sockets_share_database_and_redis_connections(

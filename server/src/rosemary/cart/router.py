@@ -1,7 +1,8 @@
+from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
 from rosemary.accounts.dependencies import CurrentUser, NewResourceId, OptionalToken, VerifiedUser
 from rosemary.accounts.tokens import identify_viewer
@@ -19,14 +20,18 @@ from rosemary.cart.schemas import (
 from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import Context
 from rosemary.core.errors import NotFoundError
+from rosemary.core.rate_limits import RateLimit, limit_requests_per_ip
 from rosemary.core.transactions import DatabaseSession
 from rosemary.plaques.engraving import SVG_MEDIA_TYPE
 from rosemary.plaques.schemas import PlaqueLayout
 
 router = APIRouter(tags=["cart"])
 
+# A buyer sends one request for each keystroke, and a hundred buyers may share an address.
+LAYOUTS_PER_IP = RateLimit("plaque_layouts", 30_000, timedelta(minutes=10))
 
-@router.post("/plaque-layouts")
+
+@router.post("/plaque-layouts", dependencies=[Depends(limit_requests_per_ip(LAYOUTS_PER_IP))])
 async def compute_plaque_layout(
     body: PlaqueLayoutRequest, token: OptionalToken, context: Context
 ) -> PlaqueLayout:

@@ -1,8 +1,10 @@
-"""The limits of each kind of media item."""
+"""The limits of each kind of media item, and of a user's uploads."""
 
 import math
 from dataclasses import dataclass
+from datetime import timedelta
 
+from rosemary.core.rate_limits import RateLimit
 from rosemary.media.errors import MediaTooLargeError, MediaTooLongError, MediaTooManyPixelsError
 from rosemary.media.models import MediaKind
 
@@ -11,6 +13,9 @@ MEGABYTE = 1024 * 1024
 MAX_FILE_BYTES = 500 * MEGABYTE
 MAX_PHOTO_MEGAPIXELS = 250
 MAX_VIDEO_MEGAPIXELS = 36
+UPLOADS_PER_USER = RateLimit("uploads", 2000, timedelta(hours=1))
+# Bounds the files that use no quota: failed items, and profile photos that await processing.
+UPLOADED_MEGABYTES_PER_USER = RateLimit("uploaded_megabytes", 100 * 1024, timedelta(days=1))
 
 
 @dataclass(frozen=True)
@@ -28,8 +33,16 @@ LIMITS_BY_KIND = {
 }
 
 
+def count_megabytes(byte_count: int) -> int:
+    return math.ceil(byte_count / MEGABYTE)
+
+
+def get_max_bytes(kind: MediaKind | None) -> int:
+    return LIMITS_BY_KIND[kind].max_bytes if kind else MAX_FILE_BYTES
+
+
 def check_byte_count(byte_count: int, kind: MediaKind | None) -> None:
-    limit = LIMITS_BY_KIND[kind].max_bytes if kind else MAX_FILE_BYTES
+    limit = get_max_bytes(kind)
     if byte_count > limit:
         raise MediaTooLargeError(
             f"The file exceeds the limit of {limit} bytes.", details={"limitBytes": limit}

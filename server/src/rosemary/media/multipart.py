@@ -101,9 +101,14 @@ def get_boundary(request: Request) -> bytes:
     return options[b"boundary"]
 
 
+def estimate_file_size(request: Request) -> int | None:
+    """Return the smallest file size that Content-Length allows, or None without that header."""
+    content_length = request.headers.get("content-length")
+    return max(1, int(content_length) - MAX_OVERHEAD_BYTES) if content_length else None
+
+
 async def stream_body(request: Request, kind: MediaKind | None) -> AsyncIterator[bytes]:
-    """Yield the body; raise as soon as it is known to be too large for a file of `kind`."""
-    check_byte_count(int(request.headers.get("content-length", 0)) - MAX_OVERHEAD_BYTES, kind)
+    """Yield the body; raise as soon as it is too large for a file of `kind`."""
     chunks, byte_count = request.stream(), 0
     try:
         while chunk := await asyncio.wait_for(anext(chunks, b""), IDLE_TIMEOUT_SECONDS):

@@ -2,7 +2,6 @@
 
 import sys
 from dataclasses import dataclass
-from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -10,11 +9,18 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Query, Request
 
 from rosemary.accounts.dependencies import NewResourceId, VerifiedUser
 from rosemary.core.context import Context
-from rosemary.core.rate_limits import RateLimit, count_attempt
+from rosemary.core.rate_limits import count_attempt, require_remaining_attempts
 from rosemary.core.transactions import DatabaseSession
+from rosemary.media.limits import (
+    UPLOADED_MEGABYTES_PER_USER,
+    UPLOADS_PER_USER,
+    check_byte_count,
+    count_megabytes,
+    get_max_bytes,
+)
 from rosemary.media.listing import build_media_response
 from rosemary.media.models import MediaKind
-from rosemary.media.multipart import FILE_FIELD_NAME
+from rosemary.media.multipart import FILE_FIELD_NAME, estimate_file_size
 from rosemary.media.schemas import MediaItemResponse
 from rosemary.media.uploads import Upload, authorize_upload, receive_upload
 from rosemary.memorials.media_urls import create_media_url_builder
@@ -23,7 +29,6 @@ from rosemary.memorials.models import Memorial
 # `receive_file` limits the body instead, with an error that states the limit of the kind.
 router = APIRouter(max_body_size=sys.maxsize)
 
-UPLOADS_PER_USER = RateLimit("uploads", 2000, timedelta(hours=1))
 # FastAPI would read a declared body parameter before any check runs.
 FILE_REQUEST_BODY = {
     "requestBody": {
@@ -48,9 +53,19 @@ class UploadHandler:
     context: Context
     background_tasks: BackgroundTasks
 
+    async def check_expected_size(self, upload: Upload) -> None:
+        """Apply the size and volume limits. A body of unknown length counts as the largest file."""
+        byte_count = estimate_file_size(self.request) or get_max_bytes(upload.declared_kind)
+        check_byte_count(byte_count, upload.declared_kind)
+        await require_remaining_attempts(
+            self.session, UPLOADED_MEGABYTES_PER_USER, upload.user_id, count_megabytes(byte_count)
+        )
+
     async def handle_upload(self, upload: Upload) -> MediaItemResponse:
         item = await authorize_upload(self.session, upload, upload.declared_kind)
         await count_attempt(self.session, UPLOADS_PER_USER, upload.user_id)
+        if item is None:
+            await self.check_expected_size(upload)
         memorial = await self.session.get_one(Memorial, upload.memorial_id)
         # Releases the locks and the connection before the body is read.
         await self.session.commit()

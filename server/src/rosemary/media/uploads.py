@@ -3,18 +3,16 @@
 import asyncio
 import errno
 import logging
-import math
 from dataclasses import dataclass, field
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from fastapi import BackgroundTasks, Request
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.context import AppContext
 from rosemary.core.database import get_current_time
-from rosemary.core.rate_limits import RateLimit, count_attempt
+from rosemary.core.rate_limits import count_attempt
 from rosemary.core.storage import (
     confirm_storage_id,
     flush_to_disk,
@@ -26,9 +24,10 @@ from rosemary.core.transactions import open_transaction
 from rosemary.media.classification import classify_file
 from rosemary.media.editing import delete_item
 from rosemary.media.errors import MediaUnsupportedError, StorageFullError
-from rosemary.media.limits import MEGABYTE, check_byte_count
+from rosemary.media.limits import UPLOADED_MEGABYTES_PER_USER, check_byte_count, count_megabytes
 from rosemary.media.models import MediaItem, MediaKind, MediaStatus
 from rosemary.media.multipart import ReceivedFile, receive_file
+from rosemary.media.ordering import allocate_last_sort_order
 from rosemary.media.paths import get_original_path
 from rosemary.media.quota import load_quota
 from rosemary.media.tasks import enqueue_processing
@@ -36,9 +35,6 @@ from rosemary.memorials.access import Permission, lock_memorial
 from rosemary.memorials.versions import notify_memorial_viewers
 
 logger = logging.getLogger(__name__)
-
-# Bounds the files that use no quota: failed items, and profile photos that await processing.
-UPLOADED_MEGABYTES_PER_USER = RateLimit("uploaded_megabytes", 100 * 1024, timedelta(days=1))
 
 
 @dataclass(frozen=True)
@@ -92,10 +88,7 @@ async def append_item(session: AsyncSession, item: MediaItem) -> None:
     """Insert `item` last in its locked memorial, replacing a failed attempt with the same id."""
     if failed_item := await session.get(MediaItem, item.id):
         await delete_item(session, failed_item)
-    max_sort_order = await session.scalar(
-        select(func.max(MediaItem.sort_order)).where(MediaItem.memorial_id == item.memorial_id)
-    )
-    item.sort_order = (max_sort_order or 0) + 1
+    item.sort_order = await allocate_last_sort_order(session, item.memorial_id)
     session.add(item)
     await session.flush()
     enqueue_processing(session, item)
@@ -117,7 +110,7 @@ async def store_upload(
     async with open_transaction(context, background_tasks) as session:
         if accepted_item := await authorize_upload(session, upload, item.kind):
             return accepted_item
-        megabyte_count = math.ceil(item.byte_count / MEGABYTE)
+        megabyte_count = count_megabytes(item.byte_count)
         await count_attempt(session, UPLOADED_MEGABYTES_PER_USER, upload.user_id, megabyte_count)
         await append_item(session, item)
         await confirm_storage_id(session, item.storage_id)

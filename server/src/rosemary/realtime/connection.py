@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass, field
+from datetime import timedelta
 from uuid import UUID
 
 from fastapi import WebSocket, WebSocketException
@@ -12,8 +13,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from rosemary.accounts.errors import UnauthenticatedError
 from rosemary.accounts.tokens import identify_viewer
 from rosemary.core.connections import open_autocommit_connection
-from rosemary.core.errors import ApiError
+from rosemary.core.errors import ApiError, RateLimitedError
 from rosemary.core.events import LiveEvent, build_memorial_topic, build_user_topic
+from rosemary.core.rate_limits import RateLimit, count_ip_request
 from rosemary.memorials.access import Permission, require_permission
 from rosemary.realtime.broker import EventBroker, Subscriber
 from rosemary.realtime.protocol import (
@@ -24,6 +26,8 @@ from rosemary.realtime.protocol import (
 )
 
 FIRST_MESSAGE_TIMEOUT_SECONDS = 30
+# A request costs one check for its token and one for each memorial.
+ACCESS_CHECKS_PER_IP = RateLimit("live_access_checks", 100_000, timedelta(minutes=10))
 
 
 @dataclass
@@ -64,7 +68,17 @@ class LiveConnection:
         request_task.add_done_callback(lambda _task: self.subscriber.notification.set())
         return request_task
 
+    async def count_request(self, request: SubscriptionRequest) -> None:
+        weight = 1 + len(request.memorial_ids)
+        try:
+            await count_ip_request(
+                self.broker.context, ACCESS_CHECKS_PER_IP, self.websocket, weight
+            )
+        except RateLimitedError as error:
+            raise WebSocketException(CloseCode.RATE_LIMITED, str(error)) from error
+
     async def replace_subscription(self, request: SubscriptionRequest) -> None:
+        await self.count_request(request)
         self.token = request.token
         async with self.open_authenticated_connection() as connection:
             # Subscribing before the check means that no later loss of access goes unnoticed.

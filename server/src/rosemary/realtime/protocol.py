@@ -17,6 +17,7 @@ class CloseCode(IntEnum):
     MESSAGE_TOO_LARGE = 1009
     EVENTS_MISSED = 1012
     UNAUTHENTICATED = 4401
+    RATE_LIMITED = 4429
 
 
 class SubscriptionRequest(ApiModel):
