@@ -12,19 +12,15 @@ def change_password(client, user):
     return change_password
 
 
-async def log_in(client, user, password):
-    return await client.post("/auth/login", json={"email": user.email, "password": password})
-
-
-async def test_only_the_new_password_signs_in(client, user, change_password):
+async def test_only_the_new_password_signs_in(log_in, user, change_password):
     await change_password()
 
-    assert (await log_in(client, user, NEW_PASSWORD)).status_code == 200
-    assert (await log_in(client, user, user.password)).status_code == 401
+    assert (await log_in(user.email, NEW_PASSWORD)).status_code == 200
+    assert (await log_in(user.email, user.password)).status_code == 401
 
 
-async def test_only_the_callers_token_stays_valid(client, user, change_password):
-    other_token = (await log_in(client, user, user.password)).json()["token"]
+async def test_only_the_callers_token_stays_valid(client, log_in, user, change_password):
+    other_token = (await log_in(user.email, user.password)).json()["token"]
 
     await change_password()
 

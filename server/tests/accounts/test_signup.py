@@ -62,6 +62,17 @@ async def test_code_with_spaces_is_accepted(client, inbox):
     assert response.status_code == 200
 
 
+@pytest.mark.parametrize(
+    "zero",
+    ["\N{ARABIC-INDIC DIGIT ZERO}", "\N{DEVANAGARI DIGIT ZERO}", "\N{FULLWIDTH DIGIT ZERO}"],
+)
+async def test_code_in_the_digits_of_another_script_is_accepted(client, inbox, zero):
+    headers = await sign_up(client)
+    code = "".join(chr(ord(zero) + int(digit)) for digit in inbox.get_latest_code(EMAIL))
+
+    assert (await submit_code(client, headers, code)).status_code == 200
+
+
 async def test_code_expires_after_15_minutes(client, inbox, time_machine):
     headers = await sign_up(client)
     time_machine.move_to(get_current_time() + timedelta(minutes=15, seconds=1))

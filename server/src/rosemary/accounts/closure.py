@@ -1,4 +1,4 @@
-"""What other packages need to know about closed accounts. `deletion` closes them."""
+"""The recovery period of a closed account, and the lock that excludes a closure."""
 
 from datetime import timedelta
 

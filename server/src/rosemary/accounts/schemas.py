@@ -1,5 +1,3 @@
-import re
-import unicodedata
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -11,7 +9,8 @@ from rosemary.core.schemas import ApiModel, EmailAddress, SingleLineText, Verbat
 
 
 def extract_digits(code: str) -> str:
-    return re.sub("[^0-9]", "", unicodedata.normalize("NFKC", code))
+    """Return the digits of `code` in ASCII. A phone's keypad types those of its own script."""
+    return "".join(str(int(character)) for character in code if character.isdecimal())
 
 
 Password = Annotated[VerbatimText, Field(min_length=1, max_length=200)]
