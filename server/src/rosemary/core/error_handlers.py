@@ -19,6 +19,7 @@ from rosemary.core.errors import (
     NotFoundError,
     PageError,
     PayloadTooLargeError,
+    RateLimitedError,
     ServiceUnavailableError,
     ValidationFailedError,
 )
@@ -35,6 +36,32 @@ FIELD_ERROR_CODE_BY_PYDANTIC_TYPE = {
     **{code: code for code in FIELD_ERROR_CODES},
 }
 ERROR_CLASS_BY_STATUS: dict[int, type[ApiError]] = {404: NotFoundError, 413: PayloadTooLargeError}
+# The heading and text that a browser gets instead of JSON.
+PAGE_TEXT_BY_ERROR_CLASS: dict[type[ApiError], tuple[str, str]] = {
+    NotFoundError: ("We can’t find this page", "Please check that the link is complete."),
+    RateLimitedError: (
+        "That was too many attempts",
+        "Nothing has been lost. Please try again later.",
+    ),
+    ServiceUnavailableError: (
+        "We can’t show this just now",
+        "Nothing has been lost. Please try again in a few minutes.",
+    ),
+}
+
+
+def accepts_html(connection: HTTPConnection) -> bool:
+    return "text/html" in connection.headers.get("accept", "")
+
+
+def build_error_response(connection: HTTPConnection, error: ApiError) -> Response:
+    page_text = PAGE_TEXT_BY_ERROR_CLASS.get(type(error))
+    if page_text is None or not accepts_html(connection):
+        return error.build_response()
+    settings = connection.app.state.context.settings
+    response = render_message_page(settings, *page_text, status_code=error.status_code)
+    response.headers.update(error.headers)
+    return response
 
 
 def convert_validation_error(error: RequestValidationError) -> ValidationFailedError:
@@ -56,14 +83,7 @@ async def handle_database_error(connection: HTTPConnection, error: Exception) ->
     if isinstance(connection, WebSocket):
         await connection.close(status.WS_1013_TRY_AGAIN_LATER)
         return None
-    if "text/html" in connection.headers.get("accept", ""):
-        return render_message_page(
-            connection.app.state.context.settings,
-            "We can’t show this just now",
-            "Nothing has been lost. Please try again in a few minutes.",
-            status_code=ServiceUnavailableError.status_code,
-        )
-    return ServiceUnavailableError("The database is unavailable.").build_response()
+    return build_error_response(connection, ServiceUnavailableError("The database is unavailable."))
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -71,21 +91,23 @@ def register_error_handlers(app: FastAPI) -> None:
         app.exception_handler(error_class)(handle_database_error)
 
     @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> Response:
-        return error.build_response()
+    async def handle_api_error(request: Request, error: ApiError) -> Response:
+        return build_error_response(request, error)
 
     @app.exception_handler(PageError)
     async def handle_page_error(_request: Request, error: PageError) -> Response:
         return error.response
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        if accepts_html(request) and any(item["loc"][0] == "path" for item in error.errors()):
+            return build_error_response(request, NotFoundError("A path parameter is malformed."))
         return convert_validation_error(error).build_response()
 
     @app.exception_handler(HTTPException)
-    async def handle_http_exception(_request: Request, error: HTTPException) -> Response:
+    async def handle_http_exception(request: Request, error: HTTPException) -> Response:
         error_class = ERROR_CLASS_BY_STATUS.get(error.status_code, BadRequestError)
-        response = error_class(error.detail).build_response()
+        response = build_error_response(request, error_class(error.detail))
         response.status_code = error.status_code
         response.headers.update(error.headers or {})
         return response
