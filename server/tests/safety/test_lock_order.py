@@ -73,15 +73,12 @@ async def test_verification_does_not_deadlock_with_a_change_of_address(
 
 
 async def test_login_does_not_deadlock_with_a_change_to_the_same_address(
-    client, user, find_deadlocks
+    user, log_in, request_email_change, find_deadlocks
 ):
-    log_in = partial(
-        client.post, "/auth/login", json={"email": user.email, "password": user.password}
-    )
-    change = {"email": user.email, "currentPassword": user.password}
-    change_email = partial(client.patch, "/me", json=change, headers=user.headers)
+    send_login = partial(log_in, user.email, user.password)
+    send_change = partial(request_email_change, user, user.email)
 
-    assert await find_deadlocks(log_in, change_email) == []
+    assert await find_deadlocks(send_login, send_change) == []
 
 
 async def test_revocation_does_not_deadlock_with_the_members_purge(

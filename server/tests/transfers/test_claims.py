@@ -10,7 +10,7 @@ def decline_url(claimant, owner, inbox):
     return re.search(r"https://\S+/claims/\S+", inbox.list_mail(owner.email)[0].text)[0]
 
 
-async def test_successor_is_told_of_the_nomination(successor, list_transfers, inbox):
+async def test_successor_is_notified_of_the_nomination(successor, list_transfers, inbox):
     assert [item["kind"] for item in await list_transfers(successor)] == ["nomination"]
     assert "Margaret Quill has named you" in inbox.list_mail(successor.email)[0].text
 

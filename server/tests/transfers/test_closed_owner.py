@@ -17,7 +17,7 @@ async def test_memorial_of_a_closed_account_is_listed_for_its_successor(
     assert item["purgeAt"] == closure["purgeAt"]
 
 
-async def test_claim_brings_back_the_memorial_of_a_closed_account(
+async def test_claim_restores_the_memorial_of_a_closed_account(
     owner, successor, close_account, start_claim, advance_claims, run_deletion_jobs, get_role
 ):
     await close_account(owner)

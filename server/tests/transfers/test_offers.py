@@ -1,10 +1,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import update
 
-from rosemary.accounts.models import User
-from rosemary.core.database import get_current_time
 from rosemary.memorials.models import MemberRole
 
 
@@ -16,64 +13,52 @@ async def test_offer_is_mailed_once(member, create_offer, inbox):
     assert mail.subject == "Will you look after the memorial for Ada Quill?"
 
 
-async def test_offer_is_listed_for_both_parties(owner, member, create_offer, list_transfers):
-    await create_offer(member)
-
-    [received], [sent] = await list_transfers(member), await list_transfers(owner)
+async def test_offer_is_listed_for_both_parties(owner, recipient, list_transfers):
+    [received], [sent] = await list_transfers(recipient), await list_transfers(owner)
 
     assert (received["kind"], received["isIncoming"]) == ("offer", True)
     assert (sent["kind"], sent["isIncoming"]) == ("offer", False)
 
 
-async def test_accepting_makes_the_former_owner_an_editor(
-    owner, member, create_offer, accept_offer, get_role
-):
-    await create_offer(member)
+async def test_accepting_makes_the_former_owner_an_editor(owner, recipient, accept_offer, get_role):
+    await accept_offer(recipient)
 
-    await accept_offer(member)
-
-    assert (await get_role(member), await get_role(owner)) == ("owner", "editor")
+    assert (await get_role(recipient), await get_role(owner)) == ("owner", "editor")
 
 
 async def test_slug_opens_the_memorial_after_a_transfer(
-    client, private_memorial, member, create_offer, accept_offer
+    client, private_memorial, recipient, accept_offer
 ):
-    await create_offer(member)
-    await accept_offer(member)
+    await accept_offer(recipient)
 
     path = f"/memorials/by-slug/{private_memorial.qr_slug}"
-    response = await client.get(path, headers=member.headers)
+    response = await client.get(path, headers=recipient.headers)
 
-    assert response.json()["ownerId"] == str(member.id)
+    assert response.json()["ownerId"] == str(recipient.id)
 
 
 async def test_new_owner_can_revoke_the_former_owner(
-    client, memorial_path, owner, member, create_offer, accept_offer
+    client, memorial_path, owner, recipient, accept_offer
 ):
-    await create_offer(member)
-    await accept_offer(member)
-    invites = await client.get(f"{memorial_path}/invites", headers=member.headers)
+    await accept_offer(recipient)
+    invites = await client.get(f"{memorial_path}/invites", headers=recipient.headers)
 
-    await client.delete(f"/invites/{invites.json()['items'][0]['id']}", headers=member.headers)
+    await client.delete(f"/invites/{invites.json()['items'][0]['id']}", headers=recipient.headers)
 
     assert (await client.get(memorial_path, headers=owner.headers)).status_code == 403
 
 
-async def test_double_tap_on_accept_succeeds_twice(member, create_offer, accept_offer):
-    await create_offer(member)
-
-    responses = await asyncio.gather(accept_offer(member), accept_offer(member))
+async def test_concurrent_acceptances_both_succeed(recipient, accept_offer):
+    responses = await asyncio.gather(accept_offer(recipient), accept_offer(recipient))
 
     assert [response.status_code for response in responses] == [204, 204]
 
 
 async def test_exactly_one_of_accept_and_cancel_succeeds(
-    client, memorial_path, owner, member, create_offer, accept_offer
+    client, memorial_path, owner, recipient, accept_offer
 ):
-    await create_offer(member)
-
     responses = await asyncio.gather(
-        accept_offer(member),
+        accept_offer(recipient),
         client.delete(f"{memorial_path}/transfer-offer", headers=owner.headers),
     )
 
@@ -91,12 +76,10 @@ async def test_new_offer_replaces_the_earlier_one(
     assert response.json()["code"] == "transfer_offer_not_found"
 
 
-async def test_declining_ends_the_offer_and_tells_the_owner(
-    client, memorial_path, owner, member, create_offer, get_ownership, inbox
+async def test_declining_ends_the_offer_and_mails_the_owner(
+    client, memorial_path, owner, recipient, get_ownership, inbox
 ):
-    await create_offer(member)
-
-    await client.post(f"{memorial_path}/transfer-offer/decline", headers=member.headers)
+    await client.post(f"{memorial_path}/transfer-offer/decline", headers=recipient.headers)
 
     assert (await get_ownership(owner))["offer"] is None
     assert "has declined" in inbox.list_mail(owner.email)[0].text
@@ -108,10 +91,8 @@ async def test_offer_needs_an_invited_member(owner, user, create_offer):
     assert {response.json()["code"] for response in responses} == {"recipient_not_member"}
 
 
-async def test_closed_account_gets_no_offer(member, create_offer, execute_statement):
-    await execute_statement(
-        update(User).where(User.id == member.id).values(deleted_at=get_current_time())
-    )
+async def test_closed_account_gets_no_offer(member, create_offer, close_account):
+    await close_account(member)
 
     assert (await create_offer(member)).json()["code"] == "recipient_not_member"
 

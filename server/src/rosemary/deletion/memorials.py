@@ -17,7 +17,8 @@ from rosemary.deletion.mail import build_buyer_notice
 from rosemary.deletion.schemas import DeletedMemorial, MemorialDeletionPreview
 from rosemary.invites.events import notify_membership_change
 from rosemary.memorials.access import Permission, lock_memorial
-from rosemary.memorials.models import Memorial, MemorialMember
+from rosemary.memorials.members import list_member_ids
+from rosemary.memorials.models import Memorial
 from rosemary.memorials.responses import build_memorial_summary
 from rosemary.memorials.schemas import MemorialIdentity
 from rosemary.memorials.succession import Succession, TransferOffer
@@ -65,10 +66,7 @@ async def build_memorial_preview(
 
 async def notify_availability_change(session: AsyncSession, memorial_id: UUID) -> None:
     await increment_content_version(session, memorial_id)
-    member_ids = await session.scalars(
-        select(MemorialMember.user_id).where(MemorialMember.memorial_id == memorial_id)
-    )
-    for member_id in member_ids:
+    for member_id in await list_member_ids(session, memorial_id):
         notify_membership_change(session, memorial_id, member_id)
         enqueue_event(session, build_user_topic(member_id), LiveEvent(resource="cart"))
 

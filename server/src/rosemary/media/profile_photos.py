@@ -1,13 +1,13 @@
 """Replaces and removes the profile photo. The caller holds the memorial's row lock."""
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
 from rosemary.media.editing import delete_item
 from rosemary.media.listing import load_media_items
 from rosemary.media.models import MediaItem
-from rosemary.memorials.models import Memorial, MemorialMember
+from rosemary.memorials.members import list_member_ids
+from rosemary.memorials.models import Memorial
 
 
 async def set_profile_photo(
@@ -15,10 +15,7 @@ async def set_profile_photo(
 ) -> None:
     memorial.photo_media_id = photo.id if photo else None
     memorial.photo_placeholder = photo.placeholder if photo else None
-    member_ids = await session.scalars(
-        select(MemorialMember.user_id).where(MemorialMember.memorial_id == memorial.id)
-    )
-    for member_id in member_ids:
+    for member_id in await list_member_ids(session, memorial.id):
         enqueue_event(session, build_user_topic(member_id), LiveEvent(resource="memorials"))
 
 

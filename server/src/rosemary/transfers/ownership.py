@@ -1,4 +1,4 @@
-"""What offers and claims share. Callers hold the memorial's row lock."""
+"""Changes a memorial's owner, for offers and claims. Callers hold the memorial's row lock."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -12,6 +12,7 @@ from rosemary.core.rate_limits import RateLimit
 from rosemary.core.tasks import enqueue_mail
 from rosemary.invites.events import notify_membership_change
 from rosemary.invites.membership import replace_owner_invite
+from rosemary.memorials.members import list_member_ids
 from rosemary.memorials.models import MemberRole, Memorial, MemorialMember
 from rosemary.memorials.succession import Succession, TransferOffer
 from rosemary.memorials.versions import increment_content_version
@@ -67,8 +68,7 @@ async def change_owner(session: AsyncSession, memorial: Memorial, new_owner_id: 
     await replace_owner_invite(session, memorial.id, former_owner, new_owner)
     await increment_content_version(session, memorial.id)
 
-    member_query = select(MemorialMember.user_id).filter_by(memorial_id=memorial.id)
-    for member_id in await session.scalars(member_query):
+    for member_id in await list_member_ids(session, memorial.id):
         notify_membership_change(session, memorial.id, member_id)
     enqueue_mail(session, mail.build_former_owner_mail(memorial, former_owner, new_owner))
     enqueue_mail(session, mail.build_new_owner_mail(memorial, new_owner))
