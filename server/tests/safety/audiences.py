@@ -9,6 +9,7 @@ VERIFIED_ACTORS = MEMBER_ACTORS | {"non_member", "revoked"}
 SIGNED_IN_ACTORS = VERIFIED_ACTORS | {"unverified"}
 # `staff` holds a back-office cookie and no bearer token.
 ALL_ACTORS = SIGNED_IN_ACTORS | {"anonymous", "staff"}
+ACTORS_BY_PRIORITY = ("owner", "invited", "staff")
 
 
 def build_audience(public, private, deleted=frozenset()):
@@ -61,3 +62,9 @@ class Route:
     @property
     def is_staff_only(self):
         return self.audience["public"] == {"staff"}
+
+    @property
+    def main_actor(self):
+        """An actor whom the route admits on a public memorial, if it admits any."""
+        actors = (actor for actor in ACTORS_BY_PRIORITY if actor in self.audience["public"])
+        return next(actors, "anonymous")

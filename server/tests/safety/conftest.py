@@ -10,10 +10,9 @@ from dev.store import FakePurchaseCreate, create_fake_purchase
 from rosemary.accounts.models import User
 from rosemary.backoffice.dependencies import COOKIE_NAME, create_csrf_token
 from rosemary.core.database import get_current_time
-from rosemary.core.signing import create_signature
+from rosemary.core.signing import create_signature, hash_text
 from rosemary.deletion.pages import create_confirmation_token
 from rosemary.exports import card_routes
-from rosemary.exports.links import hash_token
 from rosemary.exports.models import ExportLink
 from rosemary.memorials import media_urls
 from rosemary.memorials.succession import Succession
@@ -184,7 +183,7 @@ def issue_credentials(
         if actor in MEMBER_ACTORS:
             link = {"memorial_id": memorial.id, "owner_id": user.id, "expires_at": expires_at}
             await execute_statement(
-                insert(ExportLink).values(token_hash=hash_token(export_token), **link)
+                insert(ExportLink).values(token_hash=hash_text(export_token), **link)
             )
         purchase = create_fake_purchase(FakePurchaseCreate(account_token=viewer_id), context)
         return {

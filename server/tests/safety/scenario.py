@@ -37,25 +37,30 @@ class Scenario:
     client: httpx.AsyncClient
     values_by_actor: dict
 
-    async def call_route(self, route_name, actor):
+    def build_request(self, route_name, actor):
+        """Return the arguments of `client.request` for an HTTP route."""
         route, values = ROUTES[route_name], self.values_by_actor[actor]
         method, path = route_name.split()
-        if method == "WEBSOCKET":
-            return await self.subscribe_to_memorial(path, values)
         for part, replacement in VALUE_NAME_BY_PATH_PART.items():
             path = path.replace(part, replacement)
         headers = {"Cookie": f"staff_session={values['cookie_token']}"}
         if values["bearer_token"] and not route.is_link:
             headers["Authorization"] = f"Bearer {values['bearer_token']}"
-        return await self.client.request(
-            method,
-            path.format_map(values),
-            headers=headers,
-            params=fill_placeholders(route.query, values),
-            json=fill_placeholders(route.json, values),
-            data=fill_placeholders(route.form, values),
-            files={"file": PHOTO} if route.has_file else None,
-        )
+        return {
+            "method": method,
+            "url": path.format_map(values),
+            "headers": headers,
+            "params": fill_placeholders(route.query, values),
+            "json": fill_placeholders(route.json, values),
+            "data": fill_placeholders(route.form, values),
+            "files": {"file": PHOTO} if route.has_file else None,
+        }
+
+    async def call_route(self, route_name, actor):
+        method, path = route_name.split()
+        if method == "WEBSOCKET":
+            return await self.subscribe_to_memorial(path, self.values_by_actor[actor])
+        return await self.client.request(**self.build_request(route_name, actor))
 
     async def subscribe_to_memorial(self, path, values):
         """Return the socket's first event as a response, with status 403 if it is a refusal."""

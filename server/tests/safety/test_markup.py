@@ -13,8 +13,6 @@ from rosemary.reminders.tasks import send_due_reminders
 from tests.safety.route_table import ROUTES
 from tests.safety.scenario import MARKUP
 
-ACTORS_BY_PRIORITY = ("owner", "invited", "staff")
-
 
 def find_injections(html):
     return BeautifulSoup(html, "html.parser").select("x-injected, [x-injected]")
@@ -31,9 +29,8 @@ async def test_markup_stays_text_in_the_pages_and_mail_of_every_route(
     documents = {}
 
     for name, route in ROUTES.items():
-        actors = (actor for actor in ACTORS_BY_PRIORITY if actor in route.audience["public"])
         # A refused form repeats what was typed into it.
-        for actor in {"anonymous", next(actors, "anonymous")}:
+        for actor in {"anonymous", route.main_actor}:
             response = await scenario.call_route(name, actor)
             if response.headers.get("content-type", "").startswith("text/html"):
                 documents[f"{name} as {actor}"] = response.text
