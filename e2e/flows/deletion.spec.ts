@@ -30,6 +30,23 @@ test('a deleted memorial is offline until it is restored', async ({ page }) => {
   expect(await fetchPublicPageStatus(memorial)).toBe(200);
 });
 
+test('the second tap of a double tap does not confirm a deletion', async ({ page }) => {
+  const session = await createVerifiedSession();
+  await page.clock.install();
+  await openApp(page, `/memorials/${(await createMemorial(session)).id}/delete`, session);
+  await page.getByText('Before you decide').waitFor();
+  // With the clock paused, no time passes between the taps.
+  await page.clock.pauseAt(Date.now() + 5000);
+  await pressButton(page, 'Delete this memorial');
+  const confirmButton = page.getByText('Delete', { exact: true });
+  const { x, y } = await confirmButton.evaluate((element) => element.getBoundingClientRect());
+
+  await page.mouse.click(x, y);
+
+  await page.clock.resume();
+  await expect(page.getByRole('button', { name: 'Keep it' })).toBeVisible();
+});
+
 test('signing in restores a closed account with its memorial', async ({ page }) => {
   const session = await createVerifiedSession();
   const memorial = await createMemorial(session);

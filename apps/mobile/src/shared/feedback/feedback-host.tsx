@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionSheet } from './action-sheet';
 import { Dialog } from './dialog';
+import { DoubleTapGuard } from './double-tap-guard';
 import { useFeedbackStore } from './feedback';
 import { ProgressIndicator } from './progress-indicator';
 import { Toast } from './toast';
@@ -19,7 +20,9 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
       {pendingActionCount > 0 && !isModalOpen && <ProgressIndicator />}
       {toast && <Toast toast={toast} />}
       {actionSheet && <ActionSheet {...actionSheet} />}
+      {actionSheet && <DoubleTapGuard />}
       {dialog && <Dialog dialog={dialog} />}
+      {dialog && <DoubleTapGuard key={dialog.title} />}
     </>
   );
 }

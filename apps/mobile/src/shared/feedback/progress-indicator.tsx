@@ -1,9 +1,10 @@
 import { radii, sizes, spacing } from '@rosemary/tokens';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Text } from '../components/text';
 import { useAnnouncement } from '../hooks/use-announcement';
+import { useHasElapsed } from '../hooks/use-has-elapsed';
 import { createStyleHook, useColors } from '../theme/theme';
 
 const DISPLAY_DELAY_MS = 400;
@@ -13,12 +14,8 @@ const LABEL = 'One moment';
 export function ProgressIndicator(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const [isVisible, setIsVisible] = useState(false);
+  const isVisible = useHasElapsed(DISPLAY_DELAY_MS);
   useAnnouncement(isVisible ? LABEL : undefined);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), DISPLAY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   if (!isVisible) return null;
   return (

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useHasElapsed } from '../hooks/use-has-elapsed';
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
+/** Briefly covers a new modal, so that the second tap of a double tap does not answer it. */
+export function DoubleTapGuard(): ReactNode {
+  if (useHasElapsed(DOUBLE_TAP_INTERVAL_MS)) return null;
+  return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
