@@ -120,6 +120,16 @@ test('declined and cancelled claims', async ({ page }) => {
   await captureMail(page, 'mail-claim-cancelled', member.user.email, /request has ended/);
 });
 
+test('slow menu action', async ({ page }) => {
+  const { owner, route } = await createMemorialWithMember();
+  await page.route('**/successor', () => undefined);
+  await openApp(page, `${route}/ownership`, owner);
+  await pressButton(page, 'Choose a successor');
+  await pressButton(page, /^Daniel Harker/);
+  await pressButton(page, 'Name as successor');
+  await captureScreenWithText(page, 'ownership-saving', 'One moment');
+});
+
 test('memorial without members', async ({ page }) => {
   const session = await createVerifiedSession();
   await openApp(page, `/memorials/${(await createMemorial(session)).id}/ownership`, session);

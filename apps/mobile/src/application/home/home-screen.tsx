@@ -52,6 +52,7 @@ export default function HomeScreen(): ReactNode {
   const unlistedMemorials = recentMemorials.filter(
     ({ id }) => !memorials?.some((item) => item.id === id),
   );
+  const isListMissing = isSignedIn && !memorials;
   const contentQuery = {
     data: hasRecentMemorials || memorials,
     error: query.error,
@@ -69,14 +70,14 @@ export default function HomeScreen(): ReactNode {
       <QueryView query={contentQuery} skeleton={skeleton}>
         {() => (
           <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refreshHome} />}>
-            {isOffline && <OfflineNotice />}
+            {isOffline && !isListMissing && <OfflineNotice />}
             <VerificationNotice />
             <TransferNotices />
             <ReceivedInvites />
             {memorials && <UnsentUploadNotices memorials={memorials} />}
             {/* The first-memorial card is tall enough to hide a list below it. */}
             {memorials && ownedMemorials.length === 0 && <InvitedMemorials />}
-            {isSignedIn && !memorials && <ListPlaceholder query={listQuery} />}
+            {isListMissing && <ListPlaceholder query={listQuery} />}
             {memorials && <OwnedMemorials memorials={ownedMemorials} />}
             {ownedMemorials.length > 0 && <InvitedMemorials />}
             <RecentlyViewed memorials={isOffline ? recentMemorials : unlistedMemorials} />

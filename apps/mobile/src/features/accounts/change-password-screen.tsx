@@ -29,14 +29,12 @@ export default function ChangePasswordScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader />
-      <AccountGate allowsUnverified>
-        {(user) => <PasswordChangeForm email={user.email} />}
-      </AccountGate>
+      <AccountGate allowsUnverified>{() => <PasswordChangeForm />}</AccountGate>
     </Screen>
   );
 }
 
-function PasswordChangeForm({ email }: { email: string }): ReactNode {
+function PasswordChangeForm(): ReactNode {
   const { switchScreen, leaveAuthFlow } = useAuthNavigation();
   const form = useForm({
     resolver: zodResolver(schema),
@@ -74,7 +72,7 @@ function PasswordChangeForm({ email }: { email: string }): ReactNode {
       <Button
         label="I forgot my password"
         variant="text"
-        onPress={() => switchScreen('/reset-password', { email })}
+        onPress={() => switchScreen('/reset-password')}
       />
     </FormLayout>
   );

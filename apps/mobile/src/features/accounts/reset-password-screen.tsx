@@ -13,6 +13,7 @@ import { Screen } from '../../shared/components/screen';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { goBack } from '../../shared/navigation';
 import { emailSchema } from '../../shared/validation';
 import { SubmitButton } from '../requests/submit-button';
@@ -39,11 +40,11 @@ function requestResetCode(email: string): Promise<unknown> {
 export default function ResetPasswordScreen(): ReactNode {
   const params = useLocalSearchParams<{ email?: string }>();
   const { switchScreen } = useAuthNavigation();
-  const isSignedIn = useCurrentUser() !== null;
+  const user = useCurrentUser();
   const [recipient, setRecipient] = useState<string>();
   const form = useForm({
     resolver: zodResolver(requestSchema),
-    defaultValues: { email: params.email ?? '' },
+    defaultValues: { email: params.email ?? user?.email ?? '' },
   });
   const submission = useSubmit(form, async ({ email }) => {
     await requestResetCode(email);
@@ -52,7 +53,7 @@ export default function ResetPasswordScreen(): ReactNode {
 
   function goToPreviousStep(): void {
     if (recipient) setRecipient(undefined);
-    else if (isSignedIn) goBack();
+    else if (user) goBack();
     else switchScreen('/sign-in', form.getValues());
   }
   useAndroidBack(true, goToPreviousStep);
@@ -83,6 +84,7 @@ export default function ResetPasswordScreen(): ReactNode {
 }
 
 function NewPasswordForm({ email }: { email: string }): ReactNode {
+  useAnnouncement('Check your email');
   const { completeSignIn, leaveAuthFlow } = useAuthNavigation();
   const form = useForm({
     resolver: zodResolver(confirmationSchema),

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { Button } from '../../shared/components/button';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
@@ -11,6 +13,7 @@ import { Screen } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
 import { formatCount } from '../../shared/formatting/text';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
+import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { goBack } from '../../shared/navigation';
 import { passwordFieldProps, passwordSchema } from '../accounts/account-fields';
 import { AccountGate } from '../accounts/account-gate';
@@ -61,6 +64,7 @@ function DeletionSteps(props: { isReviewed: boolean; onContinue: () => void }): 
 }
 
 function ConfirmationForm({ memorials, plusStatus }: AccountDeletionPreview): ReactNode {
+  useAnnouncement('Step 2 of 2');
   const isPlusRenewing = plusStatus === 'active';
   const { data: transfers = [] } = useTransfers();
   const pendingOffers = transfers.filter(({ kind, isIncoming }) => kind === 'offer' && !isIncoming);
@@ -100,6 +104,11 @@ function ConfirmationForm({ memorials, plusStatus }: AccountDeletionPreview): Re
         name="password"
         {...passwordFieldProps}
         enterKeyHint="done"
+      />
+      <Button
+        label="I forgot my password"
+        variant="text"
+        onPress={() => router.navigate('/reset-password')}
       />
     </FormLayout>
   );

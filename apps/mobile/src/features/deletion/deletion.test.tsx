@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_PASSWORD } from '../../../dev/fake-server/accounts';
+import { TEST_CODE, TEST_PASSWORD } from '../../../dev/fake-server/accounts';
 import { Refusal } from '../../../dev/fake-server/handlers';
 import {
   fakeServer,
@@ -142,6 +142,18 @@ describe('account deletion', () => {
 
     await screen.findByText('Your account is closed');
     expect(cancel).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  test('continues after the reset of a forgotten password', async () => {
+    await openConfirmation();
+    await pressButton('I forgot my password');
+    await pressButton('Send the code');
+    await fillField('6-digit code', TEST_CODE);
+    await fillField('New password', 'a new password');
+
+    await pressButton('Save and sign in');
+
+    expect(await screen.findByText('Confirm it’s you')).toBeVisible();
   });
 
   test('a wrong password does not cancel Plus', async () => {

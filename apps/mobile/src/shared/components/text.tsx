@@ -35,7 +35,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant]}
       style={[
         textStyles[variant],
-        { color: colors[color], maxWidth: '100%' },
+        { color: colors[color], minWidth: 0, maxWidth: '100%' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

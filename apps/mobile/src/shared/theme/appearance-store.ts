@@ -2,7 +2,7 @@ import type { ColorScheme } from '@rosemary/tokens';
 
 import { createPersistedStore } from '../persisted-store';
 
-export type AppearancePreference = ColorScheme | 'system';
+type AppearancePreference = ColorScheme | 'system';
 
 export const useAppearanceStore = createPersistedStore<{ preference: AppearancePreference }>(
   { preference: 'system' },
