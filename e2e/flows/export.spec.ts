@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -14,6 +13,7 @@ import {
 import { openApp, pressButton } from '../support/app';
 import { expectNoAxeViolations } from '../support/axe';
 import { downloadArchive } from '../support/export';
+import { generateMediaFile } from '../support/ffmpeg';
 
 const TEXT = {
   bio: 'A midwife who never lost her nerve.',
@@ -21,11 +21,6 @@ const TEXT = {
   eventTitle: 'Qualified in Leeds',
   comment: 'She brought both of my sons into the world.',
 };
-
-function generateMediaFile(filter, outputPath) {
-  execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', filter, '-t', '3', outputPath]);
-  return outputPath;
-}
 
 async function createMemorialWithContent(session, uploadPaths) {
   const { id } = await createMemorial(session, { bio: TEXT.bio, obituary: TEXT.obituary });

@@ -11,6 +11,7 @@ const PHONES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 24 } },
 ];
 const SETTLE_DELAY_MS = 300;
+const REFETCH_DELAY_MS = 1000;
 
 async function saveScreenshot(page: Page, name, options = {}) {
   // A scheme or size change reaches the page at the start of a frame, which load can delay.
@@ -43,6 +44,16 @@ export async function captureScreen(page: Page, name, { fullPage = false } = {})
   }
 }
 
+async function captureErrorState(page: Page, name, title) {
+  const heading = page.getByRole('heading', { name: title });
+  await page.reload();
+  await heading.waitFor();
+  // The live subscription refetches a failed query once, which shows the skeleton again.
+  await page.waitForTimeout(REFETCH_DELAY_MS);
+  await heading.waitFor();
+  await captureScreen(page, name);
+}
+
 /** Captures the loading, error and offline states of the screen whose request matches `url`. */
 export async function captureRequestStates(page: Page, name, url) {
   // These states appear only without an offline copy.
@@ -59,14 +70,10 @@ export async function captureRequestStates(page: Page, name, url) {
   await page.route(url, (route) =>
     route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
-  await page.reload();
-  await page.getByRole('heading', { name: 'This didn’t load' }).waitFor();
-  await captureScreen(page, `${name}-error`);
+  await captureErrorState(page, `${name}-error`, 'This didn’t load');
 
   await page.route(url, (route) => route.abort());
-  await page.reload();
-  await page.getByRole('heading', { name: 'No connection' }).waitFor();
-  await captureScreen(page, `${name}-offline`);
+  await captureErrorState(page, `${name}-offline`, 'No connection');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 

@@ -6,6 +6,9 @@ import { createStyleHook } from '../theme/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+// At this scale, four tabs still fit the width of most phones.
+const MAX_LABEL_SCALE = 1.3;
+
 interface TabStripProps<Key extends string> {
   tabs: readonly { key: Key; label: string }[];
   selectedKey: Key;
@@ -50,6 +53,7 @@ export function TabStrip<Key extends string>({
           >
             <Text
               variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               color={key === selectedKey ? 'primary' : 'textSecondary'}
               style={key !== selectedKey && styles.unselectedLabel}
             >

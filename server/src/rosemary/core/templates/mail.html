@@ -24,7 +24,7 @@
   <div role="main" style="max-width: 520px; margin: 0 auto">
     <div class="hero" style="padding: 28px 22px; border-radius: 4px 28px 0 0; background: {{ colors.hero }}">
       <p style="margin: 0 0 8px; color: {{ colors.heroAccent }}; font: 13px/18px Menlo, Consolas, monospace; letter-spacing: 1.5px">ROSEMARY</p>
-      <h1 style="margin: 0; color: {{ colors.onHero }}; font: 400 28px/34px {{ serif }}; text-wrap: balance">{{ mail.heading }}</h1>
+      <h1 style="margin: 0; color: {{ colors.onHero }}; font: 400 26px/32px {{ serif }}; text-wrap: balance">{{ mail.heading }}</h1>
     </div>
     <div class="card" style="padding: 24px 22px 8px; border: 1px solid {{ colors.border }}; border-top: 0; border-radius: 0 0 4px 28px; background: {{ colors.surface }}">
       {% for paragraph in mail.paragraphs %}
