@@ -30,7 +30,8 @@ export function startProcesses(commands: ConcurrentlyCommandInput[]): void {
   expo?.on('exit', () => group.commands.forEach((command) => command.kill()));
   group.result
     .catch(() => {
-      process.exitCode = 1;
+      // Expo receives Ctrl-C as a key, and exits with 0 before the commands are killed.
+      if (expo?.exitCode !== 0) process.exitCode = 1;
     })
     .finally(() => expo?.kill());
 }
