@@ -84,6 +84,17 @@ test('acceptance 2: a passing date before the birth date blocks Save', async ({ 
   await expect(page).toHaveURL('/memorials/new');
 });
 
+test('approximate and partial dates before 1900 are shown as typed', async ({ page }) => {
+  await openApp(page, '/memorials/new', await createVerifiedSession());
+  await fillBasics(page, '1899');
+  await fillField(page, 'Born, year', '1821');
+  await page.getByRole('checkbox', { name: 'This date is approximate' }).click();
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('1 March 1821 – c. 1899')).toBeVisible();
+});
+
 test('acceptance 6: a signed-out scan of a private memorial reveals nothing', async ({ page }) => {
   const memorial = await createMemorial(await createVerifiedSession(), { visibility: 'private' });
 

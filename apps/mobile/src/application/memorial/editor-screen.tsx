@@ -1,5 +1,5 @@
 import { sizes } from '@rosemary/tokens';
-import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
 import { AccountGate } from '../../features/accounts/account-gate';
@@ -94,7 +94,7 @@ function ExistingMemorialEditor({
   const stepIndex = STEPS.indexOf(step);
   const hasPreviousStep = stepIndex > 0;
   const selectPreviousStep = (): void => selectStep(stepIndex - 1);
-  useAndroidBack(useIsFocused() && hasPreviousStep, selectPreviousStep);
+  useAndroidBack(hasPreviousStep, selectPreviousStep);
 
   const skeleton = (
     <>

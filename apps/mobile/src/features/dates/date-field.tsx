@@ -37,6 +37,7 @@ interface DateFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, DateParts>;
   label: string;
+  /** Shown until a year is typed. */
   hint?: string;
 }
 
@@ -84,7 +85,11 @@ export function DateField<Values extends FieldValues>({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field
+      label={label}
+      hint={parts.year === '' ? hint : undefined}
+      error={fieldState.error?.message}
+    >
       <View style={styles.row}>
         <Input
           {...getInputProps('day')}

@@ -5,7 +5,7 @@ export const TILES_PER_ROW = 3;
 const LARGE_TILE_ROW_INTERVAL = 5;
 
 export interface MosaicRowData {
-  type: 'equal' | 'largeFirst' | 'largeLast';
+  type: 'equal' | 'fullWidth' | 'largeFirst' | 'largeLast';
   items: MediaItem[];
   /** The gallery index of `items[0]`. */
   startIndex: number;
@@ -18,7 +18,7 @@ export type GalleryRow = { key: string } & (
 );
 
 function selectRowType(rowIndex: number, tileCount: number): MosaicRowData['type'] {
-  if (rowIndex === 0) return 'largeFirst';
+  if (rowIndex === 0) return tileCount < TILES_PER_ROW ? 'fullWidth' : 'largeFirst';
   if (rowIndex % LARGE_TILE_ROW_INTERVAL !== 0 || tileCount < TILES_PER_ROW) return 'equal';
   return (rowIndex / LARGE_TILE_ROW_INTERVAL) % 2 === 0 ? 'largeFirst' : 'largeLast';
 }

@@ -4,7 +4,6 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { resolveUrl } from '../../infrastructure/api/client';
-import { describeError } from '../../infrastructure/api/error-messages';
 import { Button } from '../../shared/components/button';
 import { MessageState } from '../../shared/components/message-state';
 import { Notice } from '../../shared/components/notice';
@@ -13,16 +12,33 @@ import { useContentPadding } from '../../shared/components/screen';
 import { SectionTitle } from '../../shared/components/section-title';
 import { formatCount } from '../../shared/formatting/text';
 import { useColors } from '../../shared/theme/theme';
-import { countGalleryItems, describeMediaItem } from '../media/media-item';
+import { countGalleryItems, TITLE_BY_KIND, type MediaItem } from '../media/media-item';
 import { useGalleryItems } from '../media/media-queries';
 import { openMediaStep } from '../media-editor/media-navigation';
 import { canEditMemorial, type MemorialDetail } from '../memorials/memorial';
 import { refreshMemorial } from '../memorials/memorial-queries';
 import { useAudioLifecycle } from '../player/audio-playback';
 import { RecordingCard } from '../player/recording-card';
+import { ErrorNotice } from '../requests/error-notice';
 import { isUploadActive, useMemorialUploads } from '../uploads/upload-store';
 import { buildGalleryRows, type GalleryRow } from './gallery-rows';
 import { MosaicRow } from './mosaic-row';
+
+/** A longer caption goes below the controls, which it would otherwise push off the screen. */
+const MAX_TITLE_LENGTH = 60;
+
+function GalleryRecording({ item, index }: { item: MediaItem; index: number }): ReactNode {
+  const { caption } = item;
+  const isLongCaption = caption.length > MAX_TITLE_LENGTH;
+  return (
+    <RecordingCard
+      uri={resolveUrl(item.url)}
+      title={caption === '' || isLongCaption ? `${TITLE_BY_KIND.audio} ${index + 1}` : caption}
+      description={isLongCaption ? caption : undefined}
+      durationSec={item.durationSec ?? 0}
+    />
+  );
+}
 
 function renderRow({ item: row }: { item: GalleryRow }): ReactElement {
   if (row.type !== 'title' && row.type !== 'recording') return <MosaicRow row={row} />;
@@ -31,11 +47,7 @@ function renderRow({ item: row }: { item: GalleryRow }): ReactElement {
       {row.type === 'title' ? (
         <SectionTitle title={row.title} count={row.count} />
       ) : (
-        <RecordingCard
-          uri={resolveUrl(row.item.url)}
-          title={row.item.caption || describeMediaItem(row.item, row.index)}
-          durationSec={row.item.durationSec ?? 0}
-        />
+        <GalleryRecording item={row.item} index={row.index} />
       )}
     </View>
   );
@@ -108,7 +120,7 @@ export function GalleryTab({ memorial }: { memorial: MemorialDetail }): ReactNod
   const footer = (
     <View style={styles.footer}>
       {error ? (
-        <Notice message={describeError(error)} action={{ label: 'Retry', onPress: loadNextPage }} />
+        <ErrorNotice error={error} onRetry={loadNextPage} />
       ) : (
         <ActivityIndicator aria-label="Loading more" color={colors.primary} />
       )}

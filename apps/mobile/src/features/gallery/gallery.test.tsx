@@ -49,6 +49,16 @@ test('creates no audio player before Play', async () => {
   expect(audioMock.players).toEqual([]);
 });
 
+test('shows a long caption apart from the title of its recording', async () => {
+  const caption = 'She sang this to each of her grandchildren, and always forgot the last verse.';
+  createItems(1, { kind: 'audio', caption });
+
+  await openGallery();
+
+  expect(await screen.findByText('Recording 1')).toBeVisible();
+  expect(screen.getByText(caption)).toBeVisible();
+});
+
 test('plays in silent mode', async () => {
   await playFirstRecording();
 

@@ -8,26 +8,36 @@ import { MediaThumbnail, TILE_GAP } from '../media/media-thumbnail';
 import { openPlayer } from '../player/player-navigation';
 import { TILES_PER_ROW, type MosaicRowData } from './gallery-rows';
 
+const LARGE_INDEX_BY_TYPE: Partial<Record<MosaicRowData['type'], number>> = {
+  largeFirst: 0,
+  largeLast: TILES_PER_ROW - 1,
+};
+
 export function MosaicRow({ row: { type, items, startIndex } }: { row: MosaicRowData }): ReactNode {
   const rowWidth = useWindowDimensions().width - 2 * spacing.screen;
   const smallSize = (rowWidth + TILE_GAP) / TILES_PER_ROW - TILE_GAP;
   const largeSize = 2 * smallSize + TILE_GAP;
-  const largeIndex = { equal: undefined, largeFirst: 0, largeLast: TILES_PER_ROW - 1 }[type];
+  const largeIndex = LARGE_INDEX_BY_TYPE[type];
 
-  const tiles = items.map((item, index) => {
+  function getTileSize(index: number): { width: number; height: number } {
+    if (type === 'fullWidth') {
+      return { width: (rowWidth + TILE_GAP) / items.length - TILE_GAP, height: largeSize };
+    }
     const size = index === largeIndex ? largeSize : smallSize;
-    return (
-      <Touchable
-        // An index key lets a recycled row reuse its views.
-        key={index}
-        aria-label={describeMediaItem(item, startIndex + index)}
-        onPress={() => openPlayer(item.memorialId, startIndex + index)}
-        style={{ width: size, height: size }}
-      >
-        <MediaThumbnail item={item} />
-      </Touchable>
-    );
-  });
+    return { width: size, height: size };
+  }
+
+  const tiles = items.map((item, index) => (
+    <Touchable
+      // An index key lets a recycled row reuse its views.
+      key={index}
+      aria-label={describeMediaItem(item, startIndex + index)}
+      onPress={() => openPlayer(item.memorialId, startIndex + index)}
+      style={getTileSize(index)}
+    >
+      <MediaThumbnail item={item} />
+    </Touchable>
+  ));
   if (largeIndex === undefined) return <View style={styles.row}>{tiles}</View>;
   return (
     <View style={styles.row}>

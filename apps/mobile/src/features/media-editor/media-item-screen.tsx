@@ -15,7 +15,7 @@ import { PREVIEW_HEIGHT } from './media-preview';
 export default function MediaItemScreen(): ReactNode {
   return (
     <Screen>
-      <StackHeader title="Caption and order" leadingIcon="close" />
+      <StackHeader title="Edit details" leadingIcon="close" />
       <AccountGate>{() => <MediaItemLoader />}</AccountGate>
     </Screen>
   );

@@ -22,12 +22,19 @@ import { useUnsentUploads } from './use-unsent-uploads';
 /** Lists the unsent files that no media step can show, so that the user can save or remove them. */
 export default function OrphanedUploadsScreen(): ReactNode {
   const listQuery = useMemorialList();
+  const skeleton = (
+    <>
+      <Skeleton height={62} width="70%" />
+      <Skeleton height={44} />
+      <Skeleton height={114} />
+    </>
+  );
   return (
     <Screen>
       <StackHeader />
       <AccountGate>
         {() => (
-          <QueryView query={listQuery} skeleton={<Skeleton height={234} />}>
+          <QueryView query={listQuery} skeleton={skeleton}>
             {(memorials) => <OrphanedUploadGrid memorials={memorials} />}
           </QueryView>
         )}

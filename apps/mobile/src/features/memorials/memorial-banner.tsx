@@ -2,7 +2,7 @@ import { spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeroCard } from '../../shared/components/hero-card';
+import { HeroCard, heroCorners } from '../../shared/components/hero-card';
 import { Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { formatLifeYears, type MemorialSummary } from './memorial';
@@ -29,7 +29,7 @@ export function MemorialBanner({ memorial }: { memorial: MemorialSummary }): Rea
 export function BannerScreenSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={116} />
+      <Skeleton height={116} {...heroCorners} />
       <Skeleton height={200} />
       <Skeleton height={140} />
     </>

@@ -74,5 +74,5 @@ const useStyles = createStyleHook((colors) => ({
     gap: spacing.sm,
   },
   opaqueBar: { backgroundColor: colors.hero },
-  identity: { flex: 1, paddingStart: spacing.xs },
+  identity: { flex: 1, paddingStart: spacing.xs, alignItems: 'flex-start' },
 }));

@@ -17,6 +17,7 @@ import { PhotoPager } from './photo-pager';
 import { VideoPlayback } from './video-playback';
 
 const PLAY_BUTTON_SIZE = 76;
+const MAX_TITLE_SCALE = 1.3;
 const CAPTION_HEIGHT_FRACTION = 0.17;
 
 interface MediaViewerProps {
@@ -75,7 +76,14 @@ export function MediaViewer({
       {hasBars && (
         <View style={[styles.bar, styles.row, { paddingTop: insets.top + spacing.sm }]}>
           <IconButton variant="hero" icon="close" label="Close" onPress={goBack} />
-          <Text variant="heading" color="onHero" isCentered numberOfLines={1} style={styles.title}>
+          <Text
+            variant="heading"
+            color="onHero"
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
         </View>

@@ -17,6 +17,7 @@ const ACCESSIBILITY_STEP_SEC = 10;
 interface RecordingCardProps {
   uri: string;
   title: string;
+  description?: string;
   durationSec: number;
   isSeekable?: boolean;
 }
@@ -25,6 +26,7 @@ interface RecordingCardProps {
 export function RecordingCard({
   uri,
   title,
+  description,
   durationSec,
   isSeekable = true,
 }: RecordingCardProps): ReactNode {
@@ -43,68 +45,69 @@ export function RecordingCard({
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        aria-label={`${isPaused ? 'Play' : 'Pause'} ${title}`}
-        onPress={() => toggleAudio(uri)}
-        style={styles.button}
-      >
-        {status === 'loading' ? (
-          <ActivityIndicator aria-hidden color={colors.onPrimary} />
-        ) : (
-          <Icon name={isPaused ? 'play' : 'pause'} color="onPrimary" />
-        )}
-      </Touchable>
-      <View style={styles.content}>
-        <Text>{title}</Text>
-        <View
-          accessible
-          role="slider"
-          aria-label={`Position in ${title}`}
-          aria-valuemin={0}
-          aria-valuemax={Math.ceil(durationSec)}
-          aria-valuenow={Math.floor(positionSec)}
-          aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
-          accessibilityActions={isSeekable ? ACCESSIBILITY_ACTIONS : []}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            seekBy(actionName === 'increment' ? ACCESSIBILITY_STEP_SEC : -ACCESSIBILITY_STEP_SEC)
-          }
-          style={styles.seekRow}
+      <View style={styles.controls}>
+        <Touchable
+          aria-label={`${isPaused ? 'Play' : 'Pause'} ${title}`}
+          onPress={() => toggleAudio(uri)}
+          style={styles.button}
         >
-          <View aria-hidden style={styles.content}>
-            <Slider
-              tapToSeek
-              disabled={!isSeekable}
-              thumbSize={16}
-              value={drag?.startSec ?? positionSec}
-              maximumValue={Math.max(durationSec, 1)}
-              minimumTrackTintColor={colors.primary}
-              maximumTrackTintColor={colors.border}
-              thumbTintColor={colors.primary}
-              onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
-              onValueChange={(currentSec) => setDrag((state) => state && { ...state, currentSec })}
-              onSlidingComplete={(targetSec) => {
-                setDrag(undefined);
-                seekAudio(uri, targetSec);
-              }}
-              style={styles.slider}
-            />
+          {status === 'loading' ? (
+            <ActivityIndicator aria-hidden color={colors.onPrimary} />
+          ) : (
+            <Icon name={isPaused ? 'play' : 'pause'} color="onPrimary" />
+          )}
+        </Touchable>
+        <View style={styles.content}>
+          <Text>{title}</Text>
+          <View
+            accessible
+            role="slider"
+            aria-label={`Position in ${title}`}
+            aria-valuemin={0}
+            aria-valuemax={Math.ceil(durationSec)}
+            aria-valuenow={Math.floor(positionSec)}
+            aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
+            accessibilityActions={isSeekable ? ACCESSIBILITY_ACTIONS : []}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+              seekBy(actionName === 'increment' ? ACCESSIBILITY_STEP_SEC : -ACCESSIBILITY_STEP_SEC)
+            }
+            style={styles.seekRow}
+          >
+            <View aria-hidden style={styles.content}>
+              <Slider
+                tapToSeek
+                disabled={!isSeekable}
+                thumbSize={16}
+                value={drag?.startSec ?? positionSec}
+                maximumValue={Math.max(durationSec, 1)}
+                minimumTrackTintColor={colors.primary}
+                maximumTrackTintColor={colors.border}
+                thumbTintColor={colors.primary}
+                onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
+                onValueChange={(currentSec) =>
+                  setDrag((state) => state && { ...state, currentSec })
+                }
+                onSlidingComplete={(targetSec) => {
+                  setDrag(undefined);
+                  seekAudio(uri, targetSec);
+                }}
+                style={styles.slider}
+              />
+            </View>
+            <Text variant="numeric" color="textSecondary">
+              {formatDuration(displayedSec)}
+            </Text>
           </View>
-          <Text variant="numeric" color="textSecondary">
-            {formatDuration(displayedSec)}
-          </Text>
         </View>
       </View>
+      {description !== undefined && <Text color="textSecondary">{description}</Text>}
     </Card>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: {
-    paddingVertical: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
+  card: { paddingVertical: spacing.md, gap: spacing.md },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

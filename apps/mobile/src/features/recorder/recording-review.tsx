@@ -52,7 +52,7 @@ export function RecordingReview({ draft }: { draft: Upload }): ReactNode {
       <PageTitle
         overline="In your own voice"
         title="Listen back"
-        description="It stays on this phone until you add it."
+        description="It’s safe on this phone, even if you leave this screen."
       />
       {source && (
         <RecordingCard {...source} title="Your recording" durationSec={draft.durationSec ?? 0} />

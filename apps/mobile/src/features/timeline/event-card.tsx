@@ -73,7 +73,7 @@ export function EventCard({ event, isFirst, isLast, onMove }: EventCardProps): R
           variant="plain"
           icon="delete"
           label={`Delete ${title}`}
-          onPress={() => void runAction(() => confirmDeletion(event))}
+          onPress={() => runAction(() => confirmDeletion(event))}
         />
       </View>
     </Card>
