@@ -87,3 +87,12 @@ async def test_job_is_queued_again_after_broker_loses_it(context, definition):
     await redispatch_due_jobs(context)
 
     assert await context.redis.llen(queue_key) == 1
+
+
+async def test_queue_does_not_grow_while_its_job_waits(context, definition):
+    await commit_job(context, definition)
+
+    for _ in range(3):
+        await redispatch_due_jobs(context)
+
+    assert await context.redis.llen(f"{context.settings.redis_key_prefix}default") == 1

@@ -9,6 +9,7 @@ from rosemary.core.expiry import delete_expired_rows
 from rosemary.core.job_runner import send_to_celery
 from rosemary.core.jobs import (
     JobDefinition,
+    JobQueue,
     enqueue_job,
     job_definitions,
     register_job,
@@ -29,18 +30,21 @@ def enqueue_mail(session: AsyncSession, mail: Mail) -> None:
     enqueue_job(session, SEND_MAIL_JOB, mail)
 
 
+async def list_due_jobs(context: AppContext, queue: JobQueue) -> list[Job]:
+    names = [name for name, definition in job_definitions.items() if definition.queue is queue]
+    query = select(Job).where(Job.run_at <= get_current_time(), Job.name.in_(names))
+    async with context.session_factory() as session:
+        return list(await session.scalars(query.order_by(Job.run_at).limit(REDISPATCH_BATCH_SIZE)))
+
+
 @register_periodic_job(timedelta(seconds=20))
 async def redispatch_due_jobs(context: AppContext) -> None:
     """Queue retries, scheduled jobs, and jobs whose message or worker was lost."""
-    async with context.session_factory() as session:
-        result = await session.scalars(
-            select(Job)
-            .where(Job.run_at <= get_current_time(), Job.name.in_(job_definitions))
-            .order_by(Job.run_at)
-            .limit(REDISPATCH_BATCH_SIZE)
-        )
-        jobs = result.all()
-    await send_to_celery(context, jobs)
+    for queue in JobQueue:
+        jobs = await list_due_jobs(context, queue)
+        # Without this check, a queue whose worker is busy or stopped would grow on every run.
+        if len(jobs) > await context.redis.llen(context.settings.redis_key_prefix + queue):
+            await send_to_celery(context, jobs)
 
 
 @register_periodic_job(timedelta(hours=1))
