@@ -17,16 +17,12 @@ LINK_LIFETIME = timedelta(days=7)
 TOKEN_BYTE_COUNT = 24
 
 
-def hash_token(token: str) -> str:
-    return hash_text(token)
-
-
 def create_link(
     session: AsyncSession, memorial: Memorial, archive: Archive
 ) -> DownloadLinkResponse:
     token = secrets.token_hex(TOKEN_BYTE_COUNT)
     link = ExportLink(
-        token_hash=hash_token(token),
+        token_hash=hash_text(token),
         memorial_id=memorial.id,
         owner_id=memorial.owner_id,
         expires_at=get_current_time() + LINK_LIFETIME,
@@ -40,7 +36,7 @@ def create_link(
 
 
 async def load_valid_link(session: AsyncSession, token: str) -> ExportLink:
-    link = await session.get(ExportLink, hash_token(token))
+    link = await session.get(ExportLink, hash_text(token))
     if link is None or link.expires_at <= get_current_time():
         raise NotFoundError("The export link is unknown or expired.")
     return link

@@ -3,7 +3,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.comments.models import Comment, CommentStatus
@@ -12,7 +12,7 @@ from rosemary.core.database import get_current_time
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
 from rosemary.core.settings import Settings
 from rosemary.memorials.locking import lock_memorial_row
-from rosemary.memorials.models import MemorialMember
+from rosemary.memorials.members import list_member_ids
 from rosemary.memorials.versions import increment_content_version
 from rosemary.reports import mail
 from rosemary.reports.models import Report, ReportStatus
@@ -53,8 +53,7 @@ async def apply_memorial_decision(
     else:
         return False
     await increment_content_version(session, memorial_id)
-    member_query = select(MemorialMember.user_id).filter_by(memorial_id=memorial_id)
-    for member_id in await session.scalars(member_query):
+    for member_id in await list_member_ids(session, memorial_id):
         enqueue_event(session, build_user_topic(member_id), LiveEvent(resource="memorials"))
     await mail.enqueue_owner_notice(session, settings, memorial_id, notice)
     return True
