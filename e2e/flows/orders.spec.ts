@@ -80,6 +80,17 @@ test('an address added at checkout is selected instead of the default', async ({
   await expect(page.getByRole('radio', { name: /4 Harbour Row/ })).toBeChecked();
 });
 
+test('Pay scrolls a small phone to the confirmation and the notice above it', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCheckout(page, 'Edith');
+  await expect(page.getByRole('button', { name: /^Pay/ })).not.toHaveAttribute('aria-busy', 'true');
+
+  await pressButton(page, /^Pay/);
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/A cemetery may require/)).toBeInViewport({ ratio: 1 });
+});
+
 test('another card succeeds after a decline', async ({ page }) => {
   const session = await openCheckout(page, 'Edith');
   await payWithCard(page, TEST_CARDS.declined);

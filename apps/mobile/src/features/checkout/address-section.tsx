@@ -59,6 +59,7 @@ export function AddressSection({
             icon="address"
             variant="text"
             onPress={() => setIsExpanded(true)}
+            style={styles.wideButton}
           />
         ) : (
           <Button label="New address" icon="add" variant="text" onPress={addAddress} />
@@ -70,6 +71,7 @@ export function AddressSection({
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
+  wideButton: { paddingHorizontal: spacing.xs },
   choice: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,

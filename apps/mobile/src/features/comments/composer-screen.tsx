@@ -92,7 +92,7 @@ function Composer({ memorialId }: { memorialId: string }): ReactNode {
             control={form.control}
             name="text"
             label="Your tribute"
-            placeholder="A memory, a thank you, or a few words for the family."
+            placeholder="A memory, or a few words of thanks."
             hint={describePublication(memorial, user)}
             characterLimit={MAX_COMMENT_LENGTH}
             multiline

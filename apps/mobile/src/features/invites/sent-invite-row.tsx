@@ -9,9 +9,9 @@ import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatTimestampDate } from '../../shared/formatting/timestamps';
 import type { MemorialDetail } from '../memorials/memorial';
+import { showInviteMenu } from './invite-menu';
 import type { SentInvite } from './invite-queries';
 import { OPTION_BY_ROLE } from './invite-roles';
-import { showInviteMenu } from './invite-menu';
 
 const BADGE_BY_STATUS = {
   pending: { label: 'Pending', icon: 'clock', tone: 'accent' },

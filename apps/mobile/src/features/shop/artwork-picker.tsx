@@ -11,6 +11,7 @@ import { useColors } from '../../shared/theme/theme';
 import { changeDesign, type Design } from './design-draft';
 
 const COLUMN_COUNT = 5;
+const MAX_LABEL_SCALE = 1.3;
 
 export function ArtworkPicker({ design }: { design: Design }): ReactNode {
   const colors = useColors();
@@ -51,7 +52,13 @@ export function ArtworkPicker({ design }: { design: Design }): ReactNode {
           onPress={() => changeDesign(design, { artworkId: null })}
           style={choiceStyle}
         >
-          <Text variant="caption" isCentered numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="caption"
+            isCentered
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          >
             None
           </Text>
         </Choice>
