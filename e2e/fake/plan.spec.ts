@@ -23,7 +23,8 @@ test('cancelled Plus shows its end date', async ({ page, driver, server, openApp
   const user = findSeedUser(server, 'margaret');
   server.store.createPurchase(user.id);
   server.store.refreshPlan(user);
-  await openAppAs('margaret', '/plan');
+  // Opening the screen also sends `refresh_plan`.
+  await Promise.all([page.waitForResponse('**/plan/refresh'), openAppAs('margaret', '/plan')]);
 
   await driver.submitRequest('refresh_plan', ['Cancel', 'Cancel Plus']);
 

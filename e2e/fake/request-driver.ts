@@ -85,11 +85,15 @@ export function createRequestDriver({ page, server, apiOrigin, switchName }) {
   }
 
   /**
-   * Presses `buttonNames` in order, and expects one request for `operationId`. A
-   * single button gets a double tap; later ones are in a menu or dialog, which the first tap closes.
+   * Presses `buttonNames` in order, and expects one request for `operationId`. Under the slow
+   * switch a single button gets a double tap; a later one is in a dialog, which one tap closes.
    */
   async function submitRequest(operationId, buttonNames, options = {}) {
-    const { retryButtonNames = buttonNames, ...expectations } = options;
+    const {
+      retryButtonNames = buttonNames,
+      clickCount = switchName === 'slow' && buttonNames.length === 1 ? 2 : 1,
+      ...expectations
+    } = options;
     const countRequests = () =>
       server.requestLog.filter((request) => request.operationId === operationId).length;
     const firstButton = getButton(page, buttonNames[0]);
@@ -97,7 +101,6 @@ export function createRequestDriver({ page, server, apiOrigin, switchName }) {
     const expectedValues = await readInputValues(page);
     let expectedCount = countRequests() + 1;
     for (const name of buttonNames.slice(0, -1)) await pressButton(page, name);
-    const clickCount = switchName === 'slow' && buttonNames.length === 1 ? 2 : 1;
 
     const lastButton = getButton(page, buttonNames.at(-1));
     await lastButton.waitFor();

@@ -23,7 +23,8 @@ test('an event moves up', async ({ page, driver, memorial }) => {
   const moveButton = getButton(page, 'Move Married up');
 
   await driver.submitRequest('move_timeline_event', ['Move Married up'], {
-    // The new order is shown before the response.
+    // The new order is shown before the response, so a second tap would move the other event.
+    clickCount: 1,
     progress: moveButton.and(page.getByRole('button', { disabled: true })),
   });
 
