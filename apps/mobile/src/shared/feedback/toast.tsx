@@ -1,20 +1,15 @@
-import { motion, radii, sizes, spacing } from '@rosemary/tokens';
+import { sizes, spacing } from '@rosemary/tokens';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import { forceLeftToRight } from '../formatting/text';
-import { createStyleHook } from '../theme/theme';
 import { runWithProgress, useFeedbackStore, type ToastRequest } from './feedback';
+import { ToastFrame } from './toast-frame';
 
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 10_000;
-// Clears the tab bar with its raised button, and a screen's footer.
-const BOTTOM_OFFSET = 96;
 // With less width beside it, the action goes below the message.
 const MIN_MESSAGE_WIDTH = 160;
 
@@ -23,8 +18,6 @@ function hideToast(): void {
 }
 
 export function Toast({ toast }: { toast: ToastRequest }): ReactNode {
-  const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   const { message, action } = toast;
   useEffect(() => {
@@ -35,42 +28,28 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactNode {
   }, [toast]);
 
   return (
-    <KeyboardStickyView
-      style={[styles.position, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
-    >
-      <Animated.View entering={FadeIn.duration(motion.standard)} style={styles.toast}>
-        <Text role="status" color="background" style={[styles.message, { flexBasis }]}>
-          {forceLeftToRight(message)}
-        </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              hideToast();
-              void runWithProgress(action.onPress);
-            }}
-          >
-            <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Animated.View>
-    </KeyboardStickyView>
+    <ToastFrame isInteractive={action !== undefined}>
+      <Text role="status" color="background" style={[styles.message, { flexBasis }]}>
+        {forceLeftToRight(message)}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            void runWithProgress(action.onPress);
+          }}
+        >
+          <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </ToastFrame>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  position: { position: 'absolute', left: spacing.screen, right: spacing.screen },
-  toast: {
-    minHeight: sizes.control,
-    borderRadius: radii.card,
-    backgroundColor: colors.text,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
@@ -79,4 +58,4 @@ const useStyles = createStyleHook((colors) => ({
   },
   action: { minHeight: sizes.control, paddingHorizontal: spacing.lg, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
-}));
+});
