@@ -85,6 +85,7 @@ async def test_omitted_product_is_no_longer_listed(client, catalogue, run_load_c
         (('"GB"', '"UK"'), "Unknown country: UK"),
         (('"CA"', '"US"'), "Duplicate country: US"),
         (('"USD"', '"dollars"'), "Unknown currency: dollars"),
+        (('"Brushed brass"', '""'), "products.0.name"),
         (("12900", "0"), "products.0.price_cents"),
         (("[[products]]", "[[products"), "is not a valid catalogue"),
     ],

@@ -26,7 +26,7 @@ MAX_PRICE_CENTS = 10_000_000
 
 class ProductEntry(BaseModel, extra="forbid"):
     id: CatalogueId
-    name: str
+    name: Annotated[str, Field(min_length=1)]
     description: str
     mounting: str
     delivery_estimate: str
