@@ -1,4 +1,6 @@
 import asyncio
+import json
+import re
 from datetime import timedelta
 
 import pytest
@@ -9,7 +11,11 @@ from dev.query_log import record_queries
 from rosemary.accounts.models import PlusStatus, User
 from rosemary.core.database import get_current_time
 from rosemary.memorial_detail import cache
-from rosemary.memorial_detail.cache import body_cache
+from rosemary.memorial_detail.cache import body_cache, load_body
+from rosemary.memorial_detail.schemas import MemorialDetail
+from rosemary.memorials.batched_access import require_view_permission
+from rosemary.memorials.locking import lock_memorial_row
+from rosemary.transfers.ownership import change_owner
 
 
 @pytest.fixture(params=["/memorials/by-slug/", "/m/"])
@@ -102,6 +108,53 @@ async def test_memorial_made_private_during_load_is_refused(client, cached_url, 
     response = await client.get(cached_url)
 
     assert response.status_code == 403
+
+
+async def test_members_get_their_own_signed_urls_if_made_private_during_load(
+    context, public_memorial, create_member, create_media_item, patch_during_load
+):
+    await create_media_item(public_memorial)
+    members = [await create_member(public_memorial) for _ in range(2)]
+    accesses = [
+        await require_view_permission(context, public_memorial.id, member.id) for member in members
+    ]
+    patch_during_load(visibility="private")
+
+    bodies = await asyncio.gather(
+        *(load_body(context, access, "json", MemorialDetail.model_dump_json) for access in accesses)
+    )
+
+    viewer_ids = [set(re.findall(r"viewer=([\w-]+)", body.content.decode())) for body in bodies]
+    assert viewer_ids == [{str(member.id)} for member in members]
+
+
+async def test_text_that_existed_only_while_private_is_not_served(
+    client, cached_url, patch_memorial, monkeypatch
+):
+    render_body = cache.render_body
+
+    async def render_body_while_private(*arguments):
+        monkeypatch.setattr(cache, "render_body", render_body)
+        await patch_memorial(visibility="private", bio="For the family.")
+        rendering = await render_body(*arguments)
+        await patch_memorial(visibility="public", bio="For everyone.")
+        return rendering
+
+    monkeypatch.setattr(cache, "render_body", render_body_while_private)
+
+    assert "For everyone." in (await client.get(cached_url)).text
+
+
+async def test_role_follows_a_transfer_during_load(context, public_memorial, owner, create_member):
+    new_owner = await create_member(public_memorial)
+    access = await require_view_permission(context, public_memorial.id, owner.id)
+    async with context.session_factory.begin() as session:
+        memorial = await lock_memorial_row(session, public_memorial.id)
+        await change_owner(session, memorial, new_owner.id)
+
+    body = await load_body(context, access, "json", MemorialDetail.model_dump_json)
+
+    assert json.loads(body.content)["role"] == "editor"
 
 
 async def test_body_loaded_during_edit_is_not_cached(client, cached_url, patch_during_load):

@@ -27,7 +27,7 @@ TextRenderer = Callable[[MemorialDetail], str]
 
 class Rendering(NamedTuple):
     body: EncodedBody
-    content_version: int
+    detail: MemorialDetail
 
 
 def measure_entry(body: EncodedBody) -> int:
@@ -46,7 +46,7 @@ async def render_body(
     text = render_text(detail)
     is_short = len(text) < MIN_THREADED_TEXT_LENGTH
     body = encode_body(text) if is_short else await asyncio.to_thread(encode_body, text)
-    return Rendering(body, detail.content_version)
+    return Rendering(body, detail)
 
 
 async def load_body(
@@ -71,11 +71,15 @@ async def load_body(
         task = asyncio.create_task(render_body(context, access, cursors, render_text))
         task.add_done_callback(lambda _: pending_renderings.pop(key))
         pending_renderings[key] = task
-    body, content_version = await asyncio.shield(pending_renderings[key])
+    body, detail = await asyncio.shield(pending_renderings[key])
     # Clients choose cursors, so caching further pages would let one client fill the cache.
-    if cursors == FIRST_PAGES and content_version == access.content_version:
+    if cursors == FIRST_PAGES and detail.content_version == access.content_version:
         body_cache[key] = body
-    else:
-        # The body may be newer than the access check, so the viewer must still be permitted.
-        await require_view_permission(context, access.memorial_id, access.user_id)
+        return body
+
+    # The body may be newer than the access check, so the viewer must still be permitted.
+    latest_access = await require_view_permission(context, access.memorial_id, access.user_id)
+    if (detail.visibility, detail.owner_id) != (access.visibility, access.owner_id):
+        # The body can hold private content, another viewer's signed URLs or an outdated role.
+        return await load_body(context, latest_access, format_name, render_text, cursors)
     return body
