@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 
+import pytest
 from sqlalchemy import text
 
 from dev.query_log import record_queries
@@ -68,3 +69,14 @@ async def test_timestamps_ignore_the_time_zone_of_the_database(
 
     await execute_statement(text(f"{alter_database} RESET TimeZone"))
     assert detail["comments"]["items"][0]["createdAt"] == "2025-03-01T23:30:00Z"
+
+
+@pytest.mark.parametrize("date", ["0001-01-01", "0950-06-09", "9999-12-31"])
+async def test_event_keeps_a_date_at_the_limits_of_the_calendar(
+    client, public_memorial, create_timeline_event, date
+):
+    await create_timeline_event(public_memorial, date=date)
+
+    detail = (await client.get(f"/memorials/{public_memorial.id}")).json()
+
+    assert detail["timelineEvents"][0]["date"] == date
