@@ -1,6 +1,7 @@
 import pytest
+from sqlalchemy import update
 
-from rosemary.memorials.models import MemberRole
+from rosemary.memorials.models import MemberRole, Memorial
 
 
 @pytest.fixture
@@ -59,6 +60,17 @@ async def test_repeated_edit_of_a_truncated_date_does_not_conflict(patch_memoria
     await patch_memorial(**edit, previous=previous)
 
     assert (await patch_memorial(**edit, previous=previous)).status_code == 200
+
+
+@pytest.mark.parametrize(("field", "column"), [("fullName", "full_name"), ("bio", "bio")])
+async def test_stored_invisible_text_can_be_replaced(
+    patch_memorial, execute_statement, field, column
+):
+    await execute_statement(update(Memorial).values({column: "\u200b"}))
+
+    response = await patch_memorial(**{field: "Ada"}, previous={field: "\u200b"})
+
+    assert response.status_code == 200
 
 
 async def test_viewer_cannot_edit(patch_memorial, private_memorial, create_member):

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from rosemary.memorials.models import MemberRole, Memorial
 from rosemary.timeline import service
@@ -146,3 +146,12 @@ async def test_events_are_purged_with_memorial(public_memorial, event_url, execu
     await execute_statement(delete(Memorial).where(Memorial.id == public_memorial.id))
 
     assert (await execute_statement(select(TimelineEvent.id))).all() == []
+
+
+async def test_stored_invisible_title_can_be_replaced(client, event_url, owner, execute_statement):
+    await execute_statement(update(TimelineEvent).values(title="\u200b"))
+
+    body = {"title": "Married", "previous": {"title": "\u200b"}}
+    response = await client.patch(event_url, json=body, headers=owner.headers)
+
+    assert response.status_code == 200

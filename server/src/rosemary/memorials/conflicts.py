@@ -6,8 +6,16 @@ from typing import Any
 from pydantic import BaseModel
 from pydantic.alias_generators import to_camel
 
+from rosemary.core.schemas import clear_invisible_text
 from rosemary.memorials.dates import truncate_date
 from rosemary.memorials.errors import EditConflictError
+
+
+def has_conflict(previous_value: object, stored_value: object) -> bool:
+    if isinstance(stored_value, str):
+        # Release 1.0.0 stored invisible text, which validation clears in `previous_value`.
+        stored_value = clear_invisible_text(stored_value)
+    return previous_value not in (None, stored_value)
 
 
 def collect_changes(row: object, update: BaseModel, previous: BaseModel | None) -> dict[str, Any]:
@@ -25,7 +33,7 @@ def collect_changes(row: object, update: BaseModel, previous: BaseModel | None) 
     conflicting_fields = [
         to_camel(name)
         for name in changes
-        if getattr(previous, name, None) not in (None, getattr(row, name))
+        if has_conflict(getattr(previous, name, None), getattr(row, name))
     ]
     if conflicting_fields:
         raise EditConflictError(conflicting_fields)

@@ -33,7 +33,8 @@ class MemorialCreate(ApiModel):
 
 
 class MemorialFields(ApiModel):
-    full_name: FullName | None = None
+    # `previous` must accept a stored name of only invisible characters, which `FullName` refuses.
+    full_name: SingleLineText | None = None
     birth_date: CalendarDate | None = None
     birth_date_precision: DatePrecision | None = None
     birth_date_approximate: bool | None = None
@@ -46,6 +47,7 @@ class MemorialFields(ApiModel):
 
 
 class MemorialUpdate(MemorialFields):
+    full_name: FullName | None = None
     previous: MemorialFields | None = Field(
         default=None,
         description="The values that the edit started from. If one has changed since, and the "

@@ -24,11 +24,13 @@ class TimelineEventFields(ApiModel):
     date: CalendarDate | None = None
     date_precision: DatePrecision | None = None
     approximate: bool | None = None
-    title: Title | None = None
+    # `previous` must accept a stored title of only invisible characters, which `Title` refuses.
+    title: SingleLineText | None = None
     description: Description | None = None
 
 
 class TimelineEventUpdate(TimelineEventFields):
+    title: Title | None = None
     previous: TimelineEventFields | None = Field(
         default=None, description="The values that the edit started from, to detect a conflict."
     )
