@@ -15,6 +15,8 @@ from rosemary.accounts.tasks import (
     is_renewal_due,
     renew_token,
 )
+from rosemary.core.connections import open_autocommit_connection
+from rosemary.core.context import AppContext
 from rosemary.core.database import AnyRow, get_current_time
 from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
 from rosemary.core.jobs import enqueue_job
@@ -74,15 +76,14 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     return user
 
 
-async def identify_viewer(
-    connection: AsyncConnection, settings: Settings, token: str | None
-) -> UUID | None:
-    """Return the user id of `token` on an autocommit `connection`, without a `User` object."""
+async def identify_viewer(context: AppContext, token: str | None) -> UUID | None:
+    """Return the user id of `token`, and renew the token. The caller must hold no connection."""
     if token is None:
         return None
-    row = await load_token_row(connection, settings, token)
-    if is_renewal_due(row.expires_at):
-        await renew_token(connection, row.token_id)
+    async with open_autocommit_connection(context) as connection:
+        row = await load_token_row(connection, context.settings, token)
+        if is_renewal_due(row.expires_at):
+            await renew_token(connection, row.token_id)
     user_id: UUID = row.id
     return user_id
 

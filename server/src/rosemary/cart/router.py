@@ -36,8 +36,8 @@ async def compute_plaque_layout(
     body: PlaqueLayoutRequest, token: OptionalToken, context: Context
 ) -> PlaqueLayout:
     """Return the geometry of the live preview. Nothing is stored."""
+    user_id = await identify_viewer(context, token)
     async with open_autocommit_connection(context) as connection:
-        user_id = await identify_viewer(connection, context.settings, token)
         return await service.compute_requested_layout(connection, context.settings, user_id, body)
 
 

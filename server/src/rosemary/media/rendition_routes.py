@@ -11,12 +11,13 @@ from sqlalchemy import select
 
 from rosemary.accounts.dependencies import OptionalToken
 from rosemary.accounts.models import User
+from rosemary.accounts.tokens import identify_viewer
 from rosemary.core.batched_queries import build_batched_query, load_batched_row
 from rosemary.core.context import AppContext, Context
 from rosemary.core.errors import NotFoundError
 from rosemary.media.models import MediaItem, MediaStatus
 from rosemary.media.paths import Rendition, get_rendition_path
-from rosemary.memorials.batched_access import identify_token_user, require_view_permission
+from rosemary.memorials.batched_access import require_view_permission
 from rosemary.memorials.media_urls import verify_viewer_signature
 
 router = APIRouter(include_in_schema=False)
@@ -40,7 +41,7 @@ async def load_viewable_item(
     context: AppContext, media_id: UUID, token: str | None, viewer_id: UUID | None, signature: str
 ) -> MediaItem:
     """Check access, and return a transient item with only the columns of `ITEM_QUERY`."""
-    user_id = await identify_token_user(context, token)
+    user_id = await identify_viewer(context, token)
     row = await load_batched_row(context, ITEM_QUERY, media_id)
     if row is None:
         raise NotFoundError(f"Media item {media_id} does not exist.")

@@ -4,13 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 
 from rosemary.accounts.dependencies import CurrentUser, OptionalToken
+from rosemary.accounts.tokens import identify_viewer
 from rosemary.core.context import AppContext, Context
 from rosemary.core.pagination import Page
 from rosemary.core.transactions import DatabaseSession
 from rosemary.memorial_detail.cache import load_body
 from rosemary.memorial_detail.member_list import list_member_memorials
 from rosemary.memorial_detail.schemas import MemorialDetail, MemorialListItem
-from rosemary.memorials.batched_access import identify_token_user, require_view_permission
+from rosemary.memorials.batched_access import require_view_permission
 
 router = APIRouter(tags=["memorials"])
 
@@ -23,7 +24,7 @@ DETAIL_RESPONSES: dict[int | str, dict[str, Any]] = {
 async def build_detail_response(
     request: Request, context: AppContext, token: str | None, id_or_slug: UUID | str
 ) -> Response:
-    user_id = await identify_token_user(context, token)
+    user_id = await identify_viewer(context, token)
     access = await require_view_permission(context, id_or_slug, user_id)
     body = await load_body(context, access, "json", MemorialDetail.model_dump_json)
     return body.build_response(request, "application/json", DETAIL_HEADERS)

@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from rosemary.accounts.tokens import identify_viewer
 from rosemary.core.batched_queries import build_batched_query, load_batched_row
 from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext
@@ -18,14 +17,6 @@ from rosemary.memorials.slugs import normalize_slug
 
 QUERY_BY_ID = build_batched_query(ACCESS_QUERY, Memorial.id)
 QUERY_BY_SLUG = build_batched_query(ACCESS_QUERY, Memorial.qr_slug)
-
-
-async def identify_token_user(context: AppContext, token: str | None) -> UUID | None:
-    """Return the user id of `token`. An anonymous request takes no connection."""
-    if not token:
-        return None
-    async with open_autocommit_connection(context) as connection:
-        return await identify_viewer(connection, context.settings, token)
 
 
 async def require_view_permission(

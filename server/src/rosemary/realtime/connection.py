@@ -109,15 +109,13 @@ class LiveConnection:
     async def open_authenticated_connection(self) -> AsyncIterator[AsyncConnection]:
         """Yield a database connection after setting `user_id` from `token`."""
         context = self.broker.context
-        async with (
-            self.broker.access_check_semaphore,
-            open_autocommit_connection(context) as connection,
-        ):
+        async with self.broker.access_check_semaphore:
             try:
-                self.user_id = await identify_viewer(connection, context.settings, self.token)
+                self.user_id = await identify_viewer(context, self.token)
             except UnauthenticatedError as error:
                 raise WebSocketException(CloseCode.UNAUTHENTICATED, str(error)) from error
-            yield connection
+            async with open_autocommit_connection(context) as connection:
+                yield connection
 
     async def drop_refused_memorials(
         self, connection: AsyncConnection, memorial_ids: set[UUID]
