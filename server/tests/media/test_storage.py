@@ -7,8 +7,9 @@ import pyvips
 from sqlalchemy import update
 
 from rosemary.core.database import get_current_time
+from rosemary.core.file_deletion import enqueue_file_deletion
 from rosemary.core.models import Job
-from rosemary.core.storage import enqueue_file_deletion, get_staging_root, store_files
+from rosemary.core.storage import get_staging_root, store_files
 from rosemary.media import images, processing, uploads
 from rosemary.media.tasks import delete_abandoned_uploads
 from tests.media.samples import PHOTO

@@ -11,10 +11,10 @@ from sqlalchemy import select, update
 from dev.settings import SERVER_DIRECTORY
 from rosemary.app import create_app
 from rosemary.core.database import get_current_time
+from rosemary.core.file_deletion import SUSPENDED_DELETION_DELAY, suspend_file_deletion
 from rosemary.core.job_runner import run_job
 from rosemary.core.models import Job
 from rosemary.core.services import Services
-from rosemary.core.storage import SUSPENDED_DELETION_DELAY, suspend_file_deletion
 from rosemary.deletion.tasks import purge_expired_deletions
 from rosemary.memorials.models import Memorial
 from tests.media.samples import PHOTO

@@ -10,9 +10,9 @@ from rosemary.accounts.locking import lock_user
 from rosemary.accounts.models import FormerEmail, User
 from rosemary.comments.purge import delete_user_comments
 from rosemary.core.database import get_current_time
+from rosemary.core.file_deletion import enqueue_file_deletion
 from rosemary.core.models import Job
 from rosemary.core.settings import Settings
-from rosemary.core.storage import enqueue_file_deletion
 from rosemary.core.tasks import SEND_MAIL_JOB
 from rosemary.deletion.accounts import delete_owned_memorials
 from rosemary.deletion.locking import lock_related_memorials

@@ -6,7 +6,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.errors import NotFoundError
-from rosemary.core.storage import enqueue_file_deletion
+from rosemary.core.file_deletion import enqueue_file_deletion
 from rosemary.media.models import MediaItem
 from rosemary.media.ordering import allocate_sort_order
 from rosemary.media.schemas import MediaItemUpdate

@@ -12,14 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.context import AppContext
 from rosemary.core.database import get_current_time
+from rosemary.core.file_deletion import confirm_storage_id, reserve_storage_id
 from rosemary.core.rate_limits import count_attempt
-from rosemary.core.storage import (
-    confirm_storage_id,
-    flush_to_disk,
-    open_staging_directory,
-    reserve_storage_id,
-    store_files,
-)
+from rosemary.core.storage import flush_to_disk, open_staging_directory, store_files
 from rosemary.core.transactions import open_transaction
 from rosemary.media.classification import classify_file
 from rosemary.media.editing import delete_item

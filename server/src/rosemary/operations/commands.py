@@ -5,7 +5,7 @@ from uuid import UUID
 import click
 from sqlalchemy import ColumnElement
 
-from rosemary.core import storage
+from rosemary.core import file_deletion
 from rosemary.core.celery_app import run_async_task
 from rosemary.core.context import AppContext
 from rosemary.core.services import Services
@@ -52,7 +52,7 @@ def suspend_file_deletion(command: tuple[str, ...]) -> None:
     """Run COMMAND while no stored file is deleted, and exit with its status."""
 
     async def run_command(context: AppContext) -> int:
-        async with storage.suspend_file_deletion(context):
+        async with file_deletion.suspend_file_deletion(context):
             return await (await asyncio.create_subprocess_exec(*command)).wait()
 
     raise SystemExit(run_async_task(ProductionSettings(), Services(), run_command))

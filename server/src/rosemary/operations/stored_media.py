@@ -9,15 +9,12 @@ from sqlalchemy import ColumnElement, exists, select
 
 from rosemary.core.context import AppContext
 from rosemary.core.errors import ApiError
+from rosemary.core.file_deletion import DELETE_STORED_FILES_JOB
 from rosemary.core.models import Job
 from rosemary.core.settings import Settings
-from rosemary.core.storage import DELETE_STORED_FILES_JOB, get_memorials_directory
+from rosemary.core.storage import get_memorials_directory
 from rosemary.media.models import MediaItem, MediaStatus
-from rosemary.media.paths import (
-    RENDITIONS_BY_KIND,
-    get_original_path,
-    get_rendition_path,
-)
+from rosemary.media.paths import RENDITIONS_BY_KIND, get_original_path, get_rendition_path
 from rosemary.media.processing import render_item
 
 BATCH_SIZE = 500
