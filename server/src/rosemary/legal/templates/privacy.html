@@ -7,7 +7,7 @@
 <h2>What we keep, and why</h2>
 <dl class="card">
 <dt>Your account</dt>
-<dd>Your name and email address, to sign you in and write to you. Your password is stored in a form that we cannot read.</dd>
+<dd>Your name and email address, to sign you in and write to you. If you change your email address, we keep the earlier one, so that we can remove invitations to it when you delete your account. Your password is stored in a form that we cannot read.</dd>
 <dt>Memorials</dt>
 <dd>The names, dates, stories, photos, videos and recordings that you add. We keep each file exactly as you sent it, which can include where it was taken. Visitors see copies with the location removed.</dd>
 <dt>Tributes and reports</dt>
