@@ -90,6 +90,22 @@ async def test_move_into_a_gap_changes_one_row(
     assert set((await execute_statement(select(MediaItem.sort_order))).scalars()) == {0, 4, 8, 16}
 
 
+async def test_move_between_consecutive_sort_orders_keeps_unlisted_items_in_order(
+    client, owner, public_memorial, create_media_item, move_item
+):
+    """Release 1.0.0 numbered the items of every kind and status without gaps."""
+    photo = await create_media_item(public_memorial, sort_order=1)
+    recording = await create_media_item(public_memorial, "audio", sort_order=2)
+    failed_photo = await create_media_item(public_memorial, status="failed", sort_order=3)
+    video = await create_media_item(public_memorial, "video", sort_order=4)
+
+    await move_item(video, photo)
+
+    response = await client.get(f"/memorials/{public_memorial.id}/media/all", headers=owner.headers)
+    expected_ids = [str(item.id) for item in (photo, video, recording, failed_photo)]
+    assert [item["id"] for item in response.json()["items"]] == expected_ids
+
+
 async def test_order_holds_after_a_gap_is_used_up(
     public_memorial, create_media_item, move_item, list_captions
 ):

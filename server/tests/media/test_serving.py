@@ -1,14 +1,18 @@
+import asyncio
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete, update
 
 from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
+from rosemary.media import rendition_routes
 from rosemary.memorials.models import Memorial, MemorialMember, Visibility
 
 
-@pytest.fixture
-async def public_url(public_memorial, create_media_item):
+@pytest.fixture(params=[rendition_routes.MAX_BUFFERED_FILE_BYTES, 0], ids=["buffered", "streamed"])
+async def public_url(request, monkeypatch, public_memorial, create_media_item):
+    monkeypatch.setattr(rendition_routes, "MAX_BUFFERED_FILE_BYTES", request.param)
     return f"/media/{(await create_media_item(public_memorial, 'video')).id}/video.mp4"
 
 
@@ -30,6 +34,12 @@ async def test_rendition_must_be_revalidated(client, public_url, method):
     assert headers["Content-Type"] == "video/mp4"
     assert headers["Cache-Control"] == "private, no-cache"
     assert headers["X-Content-Type-Options"] == "nosniff"
+
+
+async def test_head_states_the_length_of_the_body(client, public_url):
+    content = (await client.get(public_url)).content
+
+    assert (await client.head(public_url)).headers["Content-Length"] == str(len(content))
 
 
 async def test_range_is_supported(client, public_url):
@@ -75,10 +85,23 @@ async def test_signature_is_bound_to_its_viewer(client, owner, viewer, signed_ur
     assert response.status_code == 403
 
 
-async def test_revocation_invalidates_a_signed_url(client, viewer, signed_url, execute_statement):
+@pytest.mark.parametrize(
+    ("method", "headers"), [("GET", {}), ("HEAD", {}), ("GET", {"Range": "bytes=0-1"})]
+)
+async def test_revocation_invalidates_a_signed_url(
+    client, viewer, signed_url, execute_statement, method, headers
+):
     await execute_statement(delete(MemorialMember).where(MemorialMember.user_id == viewer.id))
 
-    assert (await client.get(signed_url)).status_code == 403
+    assert (await client.request(method, signed_url, headers=headers)).status_code == 403
+
+
+async def test_signature_does_not_admit_a_simultaneous_request(client, signed_url):
+    unsigned_url = signed_url.partition("?")[0]
+
+    responses = await asyncio.gather(client.get(signed_url), client.get(unsigned_url))
+
+    assert [response.status_code for response in responses] == [200, 403]
 
 
 async def test_account_closure_invalidates_a_signed_url(

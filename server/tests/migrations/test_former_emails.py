@@ -1,12 +1,10 @@
 import asyncio
-import secrets
 
 import asyncpg
 import pytest
 from alembic import command
-from sqlalchemy import make_url
 
-from dev.databases import create_alembic_config, create_database_if_absent, drop_database
+from dev.databases import create_alembic_config
 
 REVISION_0001_ROWS = """
 INSERT INTO users (id, email, email_verified, display_name, password_hash, plus_status, created_at)
@@ -33,15 +31,6 @@ FROM (VALUES
     ('pending@example.com', 'pending', NULL)
 ) AS rows (invite_email, status, user_email);
 """
-
-
-@pytest.fixture
-async def empty_database_url(database_url):
-    url = make_url(database_url).set(database=f"rosemary_temporary_{secrets.token_hex(6)}")
-    empty_database_url = url.render_as_string(hide_password=False)
-    await create_database_if_absent(empty_database_url)
-    yield empty_database_url
-    await drop_database(empty_database_url)
 
 
 @pytest.fixture

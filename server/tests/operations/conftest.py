@@ -5,9 +5,7 @@ import secrets
 import pytest
 from click.testing import CliRunner
 from pydantic import SecretStr
-from sqlalchemy import make_url
 
-from dev.databases import create_database_if_absent, drop_database
 from rosemary.operations.commands import commands
 
 
@@ -33,12 +31,9 @@ def run_command(production_environment):
 
 
 @pytest.fixture
-async def empty_settings(settings, database_url, tmp_path):
+def empty_settings(settings, empty_database_url, tmp_path):
     """Settings with a new database without tables, and a new media directory."""
-    url = make_url(database_url).set(database=f"rosemary_temporary_{secrets.token_hex(6)}")
-    empty_url = url.render_as_string(hide_password=False)
-    await create_database_if_absent(empty_url)
-    yield settings.model_copy(
-        update={"database_url": SecretStr(empty_url), "media_directory": tmp_path / "restored"}
+    database_url = SecretStr(empty_database_url)
+    return settings.model_copy(
+        update={"database_url": database_url, "media_directory": tmp_path / "restored"}
     )
-    await drop_database(empty_url)
