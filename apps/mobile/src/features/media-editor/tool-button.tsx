@@ -6,6 +6,7 @@ import { Icon } from '../../shared/components/icon';
 import type { IconName } from '../../shared/components/icon-symbols';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
+import { useIsBusy } from '../../shared/feedback/use-is-busy';
 import { usePendingAction } from '../../shared/hooks/use-pending-action';
 import { createStyleHook, useColors } from '../../shared/theme/theme';
 
@@ -35,15 +36,16 @@ export function ToolButton({
   const colors = useColors();
   const minWidth = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const [handlePress, isPending] = usePendingAction(onPress);
+  const isBusy = useIsBusy(isPending);
   return (
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      aria-busy={isPending}
+      aria-busy={isBusy}
       onPress={handlePress}
       style={[styles.button, { minWidth }]}
     >
-      {isPending ? (
+      {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
       ) : (
         <Icon name={icon} />

@@ -2,6 +2,7 @@ import { fixedColors, radii, sizes, spacing, type ColorName } from '@rosemary/to
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsBusy } from '../feedback/use-is-busy';
 import { usePendingAction } from '../hooks/use-pending-action';
 import { useColors } from '../theme/theme';
 import { Icon } from './icon';
@@ -42,14 +43,14 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const [handlePress, isPending] = usePendingAction(onPress);
-  const isBusy = isLoading || isPending;
+  const isBusy = useIsBusy(isLoading || isPending);
   const { fill, content } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={isLoading ? undefined : handlePress}
       style={[
         styles.button,
         fill && { backgroundColor: colors[fill] },

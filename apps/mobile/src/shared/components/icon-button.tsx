@@ -2,6 +2,7 @@ import { fixedColors, radii, sizes } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsBusy } from '../feedback/use-is-busy';
 import { usePendingAction } from '../hooks/use-pending-action';
 import { useColors } from '../theme/theme';
 import { Icon } from './icon';
@@ -26,6 +27,7 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const colors = useColors();
   const [handlePress, isPending] = usePendingAction(onPress);
+  const isBusy = useIsBusy(isPending);
   const variants = {
     tinted: [colors.primaryMuted, 'primary'],
     plain: ['transparent', 'text'],
@@ -37,12 +39,12 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isPending}
+      aria-busy={isBusy}
       onPress={handlePress}
       style={[styles.button, { backgroundColor }, style]}
       {...props}
     >
-      {isPending ? (
+      {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[iconColor]} />
       ) : (
         <Icon name={icon} size={22} color={iconColor} />

@@ -2,6 +2,7 @@ import { radii, sizes, spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useIsBusy } from '../feedback/use-is-busy';
 import { usePendingAction } from '../hooks/use-pending-action';
 import { createStyleHook, useColors } from '../theme/theme';
 import { Icon } from './icon';
@@ -33,11 +34,12 @@ export function ListRow({
   const styles = useStyles();
   const colors = useColors();
   const [handlePress, isPending] = usePendingAction(onPress);
+  const isBusy = useIsBusy(isPending);
   return (
     <Touchable
       // Without a label, screen readers read the row's content, including `trailing`.
       aria-label={trailing ? undefined : [label, detail].filter(Boolean).join(', ')}
-      aria-busy={isPending}
+      aria-busy={isBusy}
       accessibilityState={{ selected: isSelected }}
       onPress={handlePress}
       style={styles.row}
@@ -52,10 +54,8 @@ export function ListRow({
         {trailing}
       </View>
       {isSelected && <Icon name="check" />}
-      {isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
-      {!isPending && trailing === undefined && (
-        <Icon name="forward" size={20} color="textSecondary" />
-      )}
+      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {!isBusy && trailing === undefined && <Icon name="forward" size={20} color="textSecondary" />}
     </Touchable>
   );
 }
