@@ -11,7 +11,6 @@ const PHONES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 24 } },
 ];
 const SETTLE_DELAY_MS = 300;
-const REFETCH_DELAY_MS = 1000;
 
 async function saveScreenshot(page: Page, name, options = {}) {
   // A scheme or size change reaches the page at the start of a frame, which load can delay.
@@ -45,12 +44,8 @@ export async function captureScreen(page: Page, name, { fullPage = false } = {})
 }
 
 async function captureErrorState(page: Page, name, title) {
-  const heading = page.getByRole('heading', { name: title });
   await page.reload();
-  await heading.waitFor();
-  // The live subscription refetches a failed query once, which shows the skeleton again.
-  await page.waitForTimeout(REFETCH_DELAY_MS);
-  await heading.waitFor();
+  await page.getByRole('heading', { name: title }).waitFor();
   await captureScreen(page, name);
 }
 

@@ -14,6 +14,15 @@ async function waitForFetch(query: Query): Promise<void> {
   if (query.state.fetchStatus !== 'idle') await Promise.allSettled([query.promise]);
 }
 
+/** Keeps `query.state.error` until the refetch settles, so that no skeleton replaces it meanwhile. */
+function invalidateQuery(query: Query): Promise<void> {
+  const { error, status } = query.state;
+  // Starting a fetch synchronously resets a query without data to `pending`.
+  const refetch = queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
+  if (error) query.setState({ error, status });
+  return refetch;
+}
+
 /**
  * Refetches `query` once for a burst of calls. A running fetch may predate the change, so it
  * settles first: joining it would lose the change, and cancelling it could starve a slow network.
@@ -24,7 +33,7 @@ async function scheduleInvalidation(query: Query): Promise<void> {
   await new Promise<void>((resolve) => setTimeout(resolve, COALESCING_DELAY_MS));
   await waitForFetch(query);
   scheduledQueries.delete(query);
-  await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
+  await invalidateQuery(query);
 }
 
 /** Invalidates the queries whose key starts with `queryKey`. */

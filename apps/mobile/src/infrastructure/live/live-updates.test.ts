@@ -190,3 +190,30 @@ test.each([
 
   expect(sockets).toHaveLength(2);
 });
+
+describe('a failed query that a subscription refetches', () => {
+  let resolveRefetch;
+
+  beforeEach(async () => {
+    const queryFn = jest
+      .fn(() => new Promise((resolve) => (resolveRefetch = resolve)))
+      .mockRejectedValueOnce(new Error('The first request failed.'));
+    await observeQuery(DETAIL_KEY, queryFn);
+    await confirmSubscription();
+  });
+
+  test('keeps its error during the request', () => {
+    expect(queryClient.getQueryState(DETAIL_KEY)).toMatchObject({
+      fetchStatus: 'fetching',
+      status: 'error',
+      error: expect.any(Error),
+    });
+  });
+
+  test('loses its error when the request succeeds', async () => {
+    resolveRefetch({ contentVersion: 1 });
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(queryClient.getQueryState(DETAIL_KEY)).toMatchObject({ status: 'success', error: null });
+  });
+});
