@@ -16,7 +16,8 @@ export function ModalTitle({ title, ...props }: TextProps & { title: string }): 
     return () => clearTimeout(timer);
   }, [title]);
   return (
-    <Text ref={text} role="heading" {...props}>
+    // On Android, a `Text` is focusable only with `accessible`.
+    <Text ref={text} accessible role="heading" {...props}>
       {forceLeftToRight(title)}
     </Text>
   );
