@@ -2,19 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { apiOrigin } from '../support/environment';
-
-/** Presses `buttonName`. The server handles the POST to `path`, but the app gets no response. */
-async function saveWithLostResponse(page, buttonName, path) {
-  await page.route(apiOrigin + path, async (route) => {
-    if (route.request().method() !== 'POST') return route.continue();
-    await route.fetch();
-    await route.abort();
-  });
-  await pressButton(page, buttonName);
-  await expect(page.getByText(/needs a connection/)).toBeVisible();
-  await page.unrouteAll({ behavior: 'wait' });
-}
+import { submitWithLostResponse } from '../support/network';
 
 async function listItems(path, session) {
   return (await requestApi('GET', path, { session })).items;
@@ -29,7 +17,7 @@ test.describe('after the response to creating a memorial is lost', () => {
     await fillField(page, 'Full name', 'Edith Harker');
     await fillField(page, 'Born, year', '1931');
     await fillField(page, 'Passed away, year', '2020');
-    await saveWithLostResponse(page, 'Save', '/memorials');
+    await submitWithLostResponse(page, 'Save');
   });
 
   async function listSavedMemorials(page) {
@@ -88,7 +76,7 @@ test('an event whose response was lost is updated after a restart and an edit', 
   await openApp(page, `${path}/timeline/new`, session);
   await fillField(page, 'Title', 'Married Tom');
   await fillField(page, 'Date, year', '1955');
-  await saveWithLostResponse(page, 'Save event', `${path}/timeline-events`);
+  await submitWithLostResponse(page, 'Save event');
   await page.reload();
   await fillField(page, 'Description (optional)', 'It rained.');
 

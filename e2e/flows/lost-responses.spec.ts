@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession, requestApi } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { apiOrigin } from '../support/environment';
+import { submitWithLostResponse } from '../support/network';
 import { fillAddress } from '../support/orders';
 
 const FORM_BY_RESOURCE = {
@@ -41,14 +41,7 @@ for (const [resource, form] of Object.entries(FORM_BY_RESOURCE)) {
       await openApp(page, form.getRoute(memorial), session);
       await form.fillOtherFields?.(page);
       await fillField(page, form.fieldLabel, 'First');
-      await page.route(`${apiOrigin}/**`, async (route) => {
-        if (!route.request().headers()['idempotency-key']) return route.fallback();
-        await route.fetch();
-        await route.abort();
-      });
-      await pressButton(page, form.submitLabel);
-      await page.getByText(/can’t reach Rosemary/).waitFor();
-      await page.unrouteAll();
+      await submitWithLostResponse(page, form.submitLabel);
     });
 
     async function listSavedValues(page) {

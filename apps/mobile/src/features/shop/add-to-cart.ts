@@ -13,7 +13,7 @@ export async function addToCart(
   await createOnce({
     postResource: (header) => addCartItem({ ...values, quantity: 1 }, header),
     async reuseResource(item, isRestored) {
-      const savedSummary = `${item.product.name}\n${item.engravingText}`.trim();
+      const savedSummary = `${item.product.name}\n${item.engravingText}`;
       const typedSummary = `${product.name}\n${values.engravingText}`;
       if (isRestored && !(await confirmReuse('plaque', savedSummary, typedSummary))) return false;
       await updateCartItem(item.id, values);
