@@ -71,6 +71,19 @@ test('an unverified user reaches the editor only after the code', async ({ page 
   await expect(page.getByRole('textbox', { name: 'Full name' })).toBeVisible();
 });
 
+test('signing in to an unverified account mails a code that works', async ({ page }) => {
+  const body = { email: createEmailAddress(), password: PASSWORD, displayName: 'Ruth Quill' };
+  await requestApi('POST', '/auth/signup', { body });
+  const firstCode = await findCode(body.email);
+  await openApp(page, `/sign-in?email=${body.email}`);
+  await fillField(page, 'Password', PASSWORD);
+
+  await pressButton(page, 'Sign in');
+  await submitCode(page, await findInMail(body.email, new RegExp(`\\b(?!${firstCode})\\d{6}\\b`)));
+
+  await expect(page.getByText('Create your first memorial')).toBeVisible();
+});
+
 test('sign-in ignores the case and surrounding spaces of the address', async ({ page }) => {
   const { user } = await createVerifiedSession();
   await openApp(page, '/sign-in');

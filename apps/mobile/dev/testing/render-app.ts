@@ -6,6 +6,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { clearUserData } from '../../src/application/user-data';
+import { useVerificationCodeStore } from '../../src/features/accounts/verification-code';
 import { queryClient } from '../../src/infrastructure/api/query-client';
 import { setServices } from '../../src/infrastructure/services';
 import { startSession, useSessionStore } from '../../src/infrastructure/session/session-store';
@@ -19,7 +20,12 @@ export let fakeServer: FakeServer;
 export let services: ReturnType<typeof createTestServices>;
 
 async function resetMemory() {
-  for (const store of [useSessionStore, useFeedbackStore, useAppearanceStore]) {
+  for (const store of [
+    useSessionStore,
+    useFeedbackStore,
+    useAppearanceStore,
+    useVerificationCodeStore,
+  ]) {
     store.setState(store.getInitialState());
   }
   await clearUserData();

@@ -1,6 +1,7 @@
 /** What one user keeps on the phone. */
 import { Image } from 'expo-image';
 
+import { useVerificationCodeStore } from '../features/accounts/verification-code';
 import { usePaymentStore } from '../features/checkout/payment-page';
 import { clearDrafts, restoreDrafts } from '../features/editor/draft-store';
 import { clearMemorialCache, restoreMemorialCache } from '../features/offline/memorial-cache';
@@ -11,6 +12,7 @@ import { getServices } from '../infrastructure/services';
 import { hasUnsentText } from './memorial/unsent-text';
 
 export async function restoreUserData(): Promise<void> {
+  await useVerificationCodeStore.persist.rehydrate();
   await usePaymentStore.persist.rehydrate();
   await useUploadStore.persist.rehydrate();
   await restoreDrafts();

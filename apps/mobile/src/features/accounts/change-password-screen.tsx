@@ -10,6 +10,7 @@ import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
 import { showToast } from '../../shared/feedback/feedback';
+import { useDiscardConfirmation } from '../../shared/feedback/use-discard-confirmation';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
@@ -40,12 +41,19 @@ function PasswordChangeForm(): ReactNode {
     resolver: zodResolver(schema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
+  const allowRemoval = useDiscardConfirmation(form);
   const submission = useSubmit(form, async (body) => {
     await callApi((api) => api.POST('/me/password', { body }));
+    allowRemoval();
     playSuccessHaptic();
     showToast('Your password has been changed.');
     leaveAuthFlow();
   });
+
+  function openPasswordReset(): void {
+    allowRemoval();
+    switchScreen('/reset-password');
+  }
 
   return (
     <FormLayout footer={<SubmitButton label="Change password" submission={submission} />}>
@@ -69,11 +77,7 @@ function PasswordChangeForm(): ReactNode {
         label="New password"
         onSubmitEditing={submission.submit}
       />
-      <Button
-        label="I forgot my password"
-        variant="text"
-        onPress={() => switchScreen('/reset-password')}
-      />
+      <Button label="I forgot my password" variant="text" onPress={openPasswordReset} />
     </FormLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -7,6 +7,7 @@ import { callApi } from '../../infrastructure/api/client';
 import { updateCurrentUser, type User } from '../../infrastructure/session/session-store';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
+import { useDiscardConfirmation } from '../../shared/feedback/use-discard-confirmation';
 import { emailSchema } from '../../shared/validation';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
@@ -16,11 +17,13 @@ import {
   passwordFieldProps,
   passwordSchema,
 } from './account-fields';
+import { recordVerificationCode } from './verification-code';
 
 interface EmailChangeFormProps {
   user: User;
   defaultEmail?: string;
   onCodeSent: () => void;
+  onDirtyChange?: (isDirty: boolean) => void;
 }
 
 /** Sends a code to a new address. A verified `user` gives their password. `children` is the title. */
@@ -28,6 +31,7 @@ export function EmailChangeForm({
   user,
   defaultEmail = '',
   onCodeSent,
+  onDirtyChange,
   children,
 }: PropsWithChildren<EmailChangeFormProps>): ReactNode {
   const schema = z.object({
@@ -41,9 +45,14 @@ export function EmailChangeForm({
     resolver: zodResolver(schema),
     defaultValues: { email: defaultEmail, currentPassword: '' },
   });
+  const { isDirty } = form.formState;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
+  const allowRemoval = useDiscardConfirmation(form);
   const submission = useSubmit(form, async (values) => {
     const body = user.emailVerified ? values : { email: values.email };
     updateCurrentUser(await callApi((api) => api.PATCH('/me', { body })));
+    recordVerificationCode(user.id);
+    allowRemoval();
     onCodeSent();
   });
   const returnKeyProps = user.emailVerified

@@ -4,30 +4,33 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { callApi } from '../../infrastructure/api/client';
-import { updateCurrentUser } from '../../infrastructure/session/session-store';
+import { updateCurrentUser, type User } from '../../infrastructure/session/session-store';
 import { Button } from '../../shared/components/button';
 import { Card } from '../../shared/components/card';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
 import { runAction } from '../requests/run-action';
 import { ResendCodeButton } from './resend-code-button';
+import { recordVerificationCode, sendVerificationCode } from './verification-code';
 
 async function cancelEmailChange(): Promise<void> {
-  updateCurrentUser(await callApi((api) => api.DELETE('/me/pending-email')));
+  const user = await callApi((api) => api.DELETE('/me/pending-email'));
+  updateCurrentUser(user);
+  if (!user.emailVerified) recordVerificationCode(user.id);
   showToast('Your email address stays the same.');
 }
 
-export function PendingEmailCard({ pendingEmail }: { pendingEmail: string }): ReactNode {
+export function PendingEmailCard({ user }: { user: User }): ReactNode {
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="heading">
         Confirm your new address
       </Text>
       <Text color="textSecondary" style={styles.message}>
-        {`Your email changes to ${pendingEmail} once you enter the code we sent there.`}
+        {`Your email changes to ${user.pendingEmail} once you enter the code we sent there.`}
       </Text>
       <Button label="Enter the code" onPress={() => router.navigate('/verify-email')} />
-      <ResendCodeButton sendCode={() => callApi((api) => api.POST('/auth/resend-code'))} />
+      <ResendCodeButton sendCode={() => sendVerificationCode(user.id)} />
       <Button
         label="Cancel the change"
         variant="text"

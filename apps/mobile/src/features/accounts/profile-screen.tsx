@@ -12,6 +12,7 @@ import { FormTextField } from '../../shared/components/form-text-field';
 import { StackHeader } from '../../shared/components/headers';
 import { ListRow } from '../../shared/components/list-row';
 import { Screen } from '../../shared/components/screen';
+import { useDiscardConfirmation } from '../../shared/feedback/use-discard-confirmation';
 import { goBack } from '../../shared/navigation';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
@@ -35,18 +36,16 @@ function ProfileForm({ user }: { user: User }): ReactNode {
   const { displayName, email, pendingEmail } = user;
   const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { displayName } });
+  const allowRemoval = useDiscardConfirmation(form);
   const submission = useSubmit(form, async (body) => {
     updateCurrentUser(await callApi((api) => api.PATCH('/me', { body })));
+    allowRemoval();
     if (navigation.isFocused()) goBack();
   });
   const variant = form.formState.isDirty ? 'primary' : 'secondary';
   return (
     <FormLayout footer={<SubmitButton label="Save" variant={variant} submission={submission} />}>
-      {pendingEmail === null ? (
-        <ProfileCard user={user} />
-      ) : (
-        <PendingEmailCard pendingEmail={pendingEmail} />
-      )}
+      {pendingEmail === null ? <ProfileCard user={user} /> : <PendingEmailCard user={user} />}
       <FormTextField
         control={form.control}
         name="displayName"

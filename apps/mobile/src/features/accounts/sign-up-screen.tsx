@@ -10,6 +10,7 @@ import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
+import { useDiscardConfirmation } from '../../shared/feedback/use-discard-confirmation';
 import { emailSchema } from '../../shared/validation';
 import { SignUpTerms } from '../about/legal-links';
 import { SubmitButton } from '../requests/submit-button';
@@ -23,6 +24,7 @@ import {
   nextFieldProps,
 } from './account-fields';
 import { useAuthNavigation } from './auth-navigation';
+import { recordVerificationCode } from './verification-code';
 
 const schema = z.object({
   displayName: displayNameSchema,
@@ -37,9 +39,18 @@ export default function SignUpScreen(): ReactNode {
     resolver: zodResolver(schema),
     defaultValues: { displayName: '', email, password: '' },
   });
+  const allowRemoval = useDiscardConfirmation(form);
   const submission = useSubmit(form, async (body) => {
-    await completeSignIn(await callApi((api) => api.POST('/auth/signup', { body })));
+    const response = await callApi((api) => api.POST('/auth/signup', { body }));
+    recordVerificationCode(response.user.id);
+    allowRemoval();
+    await completeSignIn(response);
   });
+
+  function openSignIn(): void {
+    allowRemoval();
+    switchScreen('/sign-in', { email: form.getValues('email') });
+  }
 
   return (
     <Screen>
@@ -68,11 +79,7 @@ export default function SignUpScreen(): ReactNode {
           onSubmitEditing={submission.submit}
         />
         <SignUpTerms />
-        <Button
-          label="I already have an account"
-          variant="text"
-          onPress={() => switchScreen('/sign-in', { email: form.getValues('email') })}
-        />
+        <Button label="I already have an account" variant="text" onPress={openSignIn} />
       </FormLayout>
     </Screen>
   );

@@ -13,9 +13,11 @@ import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
+import { confirmDiscard } from '../../shared/feedback/use-discard-confirmation';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
 import { goBack } from '../../shared/navigation';
+import { ErrorNotice } from '../requests/error-notice';
 import { SubmitButton } from '../requests/submit-button';
 import { useSubmit } from '../requests/use-submit';
 import { codeFieldProps, codeSchema } from './account-fields';
@@ -23,6 +25,7 @@ import { AccountGate } from './account-gate';
 import { useAuthNavigation } from './auth-navigation';
 import { EmailChangeForm } from './email-change-form';
 import { ResendCodeButton } from './resend-code-button';
+import { sendVerificationCode, useCodeRenewal } from './verification-code';
 
 const codeFormSchema = z.object({ code: codeSchema });
 
@@ -32,21 +35,28 @@ function getCodeRecipient(user: User): string {
 
 export default function VerifyEmailScreen(): ReactNode {
   const [isCorrectingEmail, setIsCorrectingEmail] = useState(false);
+  const [isCorrectionDirty, setIsCorrectionDirty] = useState(false);
   const showCodeForm = (): void => setIsCorrectingEmail(false);
-  useAndroidBack(isCorrectingEmail, showCodeForm);
+
+  async function cancelCorrection(): Promise<void> {
+    if (!isCorrectionDirty || (await confirmDiscard())) showCodeForm();
+  }
+  useAndroidBack(isCorrectingEmail, () => void cancelCorrection());
 
   return (
     <Screen>
-      <StackHeader onLeadingPress={isCorrectingEmail ? showCodeForm : goBack} />
+      <StackHeader onLeadingPress={isCorrectingEmail ? () => void cancelCorrection() : goBack} />
       <AccountGate allowsUnverified>
         {(user) => {
-          if (user.emailVerified && user.pendingEmail === null)
+          if (user.emailVerified && user.pendingEmail === null) {
             return <VerifiedState email={user.email} />;
+          }
           return isCorrectingEmail ? (
             <EmailChangeForm
               user={user}
               defaultEmail={getCodeRecipient(user)}
               onCodeSent={showCodeForm}
+              onDirtyChange={setIsCorrectionDirty}
             >
               <PageTitle overline="One more step" title="Correct your email" />
             </EmailChangeForm>
@@ -71,6 +81,8 @@ function VerifiedState({ email }: { email: string }): ReactNode {
 
 function CodeForm(props: { user: User; onCorrectEmail: () => void }): ReactNode {
   const { leaveAuthFlow } = useAuthNavigation();
+  const renewal = useCodeRenewal(props.user.id);
+  const recipient = <Text variant="bodyStrong">{getCodeRecipient(props.user)}</Text>;
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
   const submission = useSubmit(form, async (body) => {
     updateCurrentUser(await callApi((api) => api.POST('/auth/verify', { body })));
@@ -86,10 +98,11 @@ function CodeForm(props: { user: User; onCorrectEmail: () => void }): ReactNode 
         overline="One more step"
         title="Check your email"
         description={
-          <>
-            We sent a code to <Text variant="bodyStrong">{getCodeRecipient(props.user)}</Text>. It
-            lasts 15 minutes.
-          </>
+          renewal.error ? (
+            <>We couldn’t send a new code to {recipient}.</>
+          ) : (
+            <>We sent a code to {recipient}. It lasts 15 minutes.</>
+          )
         }
       />
       <FormTextField
@@ -100,7 +113,11 @@ function CodeForm(props: { user: User; onCorrectEmail: () => void }): ReactNode 
         enterKeyHint="done"
         onSubmitEditing={submission.submit}
       />
-      <ResendCodeButton sendCode={() => callApi((api) => api.POST('/auth/resend-code'))} />
+      {renewal.error ? (
+        <ErrorNotice error={renewal.error} onRetry={renewal.refetch} />
+      ) : (
+        <ResendCodeButton sendCode={() => sendVerificationCode(props.user.id)} />
+      )}
       <Button label="That’s not my address" variant="text" onPress={props.onCorrectEmail} />
     </FormLayout>
   );

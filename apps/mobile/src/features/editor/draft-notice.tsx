@@ -1,25 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../shared/components/notice';
-import { confirmAction } from '../../shared/feedback/feedback';
+import { confirmDiscard } from '../../shared/feedback/use-discard-confirmation';
 
 export function DraftNotice({ onDiscard }: { onDiscard: () => void }): ReactNode {
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: 'What you entered here and haven’t saved will be lost.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep them',
-      isDestructive: true,
-    });
-    if (isConfirmed) onDiscard();
+  async function handleDiscard(): Promise<void> {
+    if (await confirmDiscard()) onDiscard();
   }
   return (
     <Notice
       tone="primary"
       icon="edit"
       message="We kept what you were writing. It isn’t saved yet."
-      action={{ label: 'Discard changes', onPress: () => void confirmDiscard() }}
+      action={{ label: 'Discard changes', onPress: handleDiscard }}
     />
   );
 }

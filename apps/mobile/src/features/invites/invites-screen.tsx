@@ -18,6 +18,7 @@ import { Notice } from '../../shared/components/notice';
 import { Screen } from '../../shared/components/screen';
 import { SectionTitle } from '../../shared/components/section-title';
 import { Skeleton } from '../../shared/components/skeleton';
+import { useDiscardConfirmation } from '../../shared/feedback/use-discard-confirmation';
 import { goBack } from '../../shared/navigation';
 import { emailSchema } from '../../shared/validation';
 import { emailFieldProps } from '../accounts/account-fields';
@@ -75,6 +76,7 @@ function SentInvites({ memorial }: { memorial: MemorialDetail }): ReactNode {
   const getIdempotencyHeader = useIdempotencyKey();
   const [sentCount, setSentCount] = useState(0);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: DEFAULT_VALUES });
+  useDiscardConfirmation(form);
   const submission = useSubmit(form, async (body) => {
     // `sentCount` gives a new key to a second invite to the same address, after a revocation.
     await sendInvite(memorial.id, body, getIdempotencyHeader({ ...body, sentCount }));

@@ -13,6 +13,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../shared/components/
 import { SectionTitle } from '../../shared/components/section-title';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
+import { useDiscardConfirmation } from '../../shared/feedback/use-discard-confirmation';
 import { goBack } from '../../shared/navigation';
 import { AccountGate } from '../accounts/account-gate';
 import { formatDayAndMonth } from '../dates/partial-date';
@@ -58,8 +59,10 @@ function RemindersForm({ memorial, reminders, email }: RemindersFormProps): Reac
   const form = useForm({
     values: { birthday: reminders.birthday, anniversary: reminders.anniversary },
   });
+  const allowRemoval = useDiscardConfirmation(form);
   const submission = useSubmit(form, async (selection) => {
     await saveReminders(memorial.id, selection);
+    allowRemoval();
     const isSubscribed = selection.birthday || selection.anniversary;
     showToast(isSubscribed ? 'We’ll email you on the day.' : 'Reminders are off.');
     if (navigation.isFocused()) goBack();

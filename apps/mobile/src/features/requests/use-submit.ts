@@ -1,9 +1,11 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { ApiError } from '../../infrastructure/api/api-error';
 import { describeError, describeErrorCode } from '../../infrastructure/api/error-messages';
 import { reportUnexpectedError } from '../../infrastructure/crash-reports';
+import { showToast } from '../../shared/feedback/feedback';
 import { usePendingAction } from '../../shared/hooks/use-pending-action';
 
 export interface Submission {
@@ -18,10 +20,13 @@ export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   saveValues: (values: Values) => Promise<unknown>,
 ): Submission {
+  const navigation = useNavigation();
   const [formError, setFormError] = useState<string>();
 
   function showError(error: unknown): void {
     reportUnexpectedError(error);
+    // The user can leave the screen while a slow request is running.
+    if (!navigation.isFocused()) showToast(`That didn’t go through. ${describeError(error)}`);
     const { fieldErrors = {}, details } = error instanceof ApiError ? error : {};
     const entries = Object.entries(fieldErrors).filter(([name]) => name in form.getValues());
     if (entries.length === 0) setFormError(describeError(error));
