@@ -10,6 +10,7 @@ import {
 } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
 import { captureMail, captureScreen, captureScreenWithText } from '../support/capture';
+import { disconnectApi } from '../support/network';
 
 test('profile, email address and password', async ({ page }) => {
   await openApp(page, '/account/profile', await createVerifiedSession(RTL_NAME));
@@ -40,4 +41,19 @@ test('notices of changed credentials', async ({ page }) => {
   const body = { currentPassword: PASSWORD, newPassword: 'a new password' };
   await requestApi('POST', '/me/password', { session, body });
   await captureMail(page, 'mail-password-changed', email, /password was changed/);
+});
+
+test('unsaved name, and a code that cannot be renewed', async ({ page }) => {
+  const session = await createVerifiedSession();
+  const body = { email: createEmailAddress(), currentPassword: PASSWORD };
+  await requestApi('PATCH', '/me', { session, body });
+  await openApp(page, '/account/profile', session);
+  await fillField(page, 'Your name', 'Ruth Harker');
+  await pressButton(page, 'Back');
+  await captureScreenWithText(page, 'profile-discard', 'Discard your changes?');
+
+  await pressButton(page, 'Keep them');
+  await disconnectApi(page);
+  await pressButton(page, 'Enter the code');
+  await captureScreenWithText(page, 'verify-email-offline', 'We couldn’t send a new code');
 });
