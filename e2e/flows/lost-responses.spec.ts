@@ -68,6 +68,18 @@ for (const [resource, form] of Object.entries(FORM_BY_RESOURCE)) {
       expect(await listSavedValues(page)).toEqual(['Second']);
     });
 
+    test('dismissing the question about a restored draft creates nothing', async ({ page }) => {
+      await page.reload();
+      await fillField(page, form.fieldLabel, 'Second');
+      await pressButton(page, form.submitLabel);
+
+      await pressButton(page, 'Cancel');
+
+      await pressButton(page, form.submitLabel);
+      await pressButton(page, 'Yes, update it');
+      expect(await listSavedValues(page)).toEqual(['Second']);
+    });
+
     test('a restored draft that was typed over can be saved beside it', async ({ page }) => {
       await page.reload();
       await fillField(page, form.fieldLabel, 'Second');

@@ -1,4 +1,5 @@
-import { confirmAction } from '../../shared/feedback/feedback';
+import { showDialog } from '../../shared/feedback/feedback';
+import { CancellationError } from '../requests/cancellation-error';
 
 /** The server normalises whitespace, so a difference in it is not an edit. */
 function collapseWhitespace(text: string): string {
@@ -15,11 +16,15 @@ export async function confirmReuse(
   typedName: string,
 ): Promise<boolean> {
   if (collapseWhitespace(savedName) === collapseWhitespace(typedName)) return true;
-  return confirmAction({
+  const isSameResource = await showDialog({
     title: `Is this the same ${noun}?`,
     message: 'The one you began earlier was saved after all:',
     quotation: savedName,
-    confirmLabel: 'Yes, update it',
-    cancelLabel: 'No, keep both',
+    choices: [
+      { label: 'Yes, update it', value: true },
+      { label: 'No, keep both', value: false, variant: 'secondary' },
+    ],
   });
+  if (isSameResource === undefined) throw new CancellationError('The dialog was dismissed.');
+  return isSameResource;
 }

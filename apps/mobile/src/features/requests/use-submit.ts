@@ -7,6 +7,7 @@ import { describeError, describeErrorCode } from '../../infrastructure/api/error
 import { reportUnexpectedError } from '../../infrastructure/crash-reports';
 import { showToast } from '../../shared/feedback/feedback';
 import { usePendingAction } from '../../shared/hooks/use-pending-action';
+import { CancellationError } from './cancellation-error';
 
 export interface Submission {
   submit: () => void;
@@ -24,6 +25,7 @@ export function useSubmit<Values extends FieldValues>(
   const [formError, setFormError] = useState<string>();
 
   function showError(error: unknown): void {
+    if (error instanceof CancellationError) return;
     reportUnexpectedError(error);
     // The user can leave the screen while a slow request is running.
     if (!navigation.isFocused()) showToast(`That didn’t go through. ${describeError(error)}`);

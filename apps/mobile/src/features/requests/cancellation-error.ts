@@ -1,0 +1,2 @@
+/** Ends an action that the user has cancelled. `useSubmit` and `runAction` show nothing for it. */
+export class CancellationError extends Error {}
