@@ -17,6 +17,6 @@ export async function submitWithLostResponse(page: Page, buttonName) {
     await route.abort();
   });
   await pressButton(page, buttonName);
-  await page.getByText(/can’t reach Rosemary/).waitFor();
+  await page.getByText(/needs a connection/).waitFor();
   await page.unrouteAll({ behavior: 'wait' });
 }
