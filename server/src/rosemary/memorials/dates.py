@@ -24,6 +24,10 @@ class DatePrecision(StrEnum):
     YEAR = "year"
 
 
+# The number of known characters in YYYY-MM-DD.
+ISO_LENGTH_BY_PRECISION = {DatePrecision.YEAR: 4, DatePrecision.MONTH: 7, DatePrecision.DAY: 10}
+
+
 def require_iso_date(value: object) -> object:
     """Refuse the numbers that Pydantic would read as Unix timestamps."""
     if not ISO_DATE.fullmatch(str(value)):
@@ -49,9 +53,10 @@ class PartialDate:
 
     def is_before(self, other: "PartialDate") -> bool:
         """Compare at the lower precision of the two dates."""
-        own_value = truncate_date(truncate_date(self.value, self.precision), other.precision)
-        other_value = truncate_date(truncate_date(other.value, self.precision), other.precision)
-        return own_value < other_value
+        length = min(
+            ISO_LENGTH_BY_PRECISION[self.precision], ISO_LENGTH_BY_PRECISION[other.precision]
+        )
+        return self.value.isoformat()[:length] < other.value.isoformat()[:length]
 
     def format_year(self) -> str:
         return f"c. {self.value.year}" if self.approximate else str(self.value.year)

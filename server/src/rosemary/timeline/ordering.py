@@ -1,17 +1,15 @@
 """Positions events in a timeline whose manual order may differ from date order."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from itertools import accumulate, pairwise
 
 from rosemary.memorials.dates import PartialDate
 from rosemary.timeline.models import TimelineEvent
 
 
-def find_insertion_index(events: Sequence[TimelineEvent], date: PartialDate) -> int:
-    """Return the last index that puts `date` out of date order with the fewest `events`."""
-    comparisons = (
-        event.partial_date.is_before(date) - date.is_before(event.partial_date) for event in events
-    )
+def find_insertion_index(dates: Iterable[PartialDate], new_date: PartialDate) -> int:
+    """Return the last index that puts `new_date` out of order with the fewest `dates`."""
+    comparisons = (date.is_before(new_date) - new_date.is_before(date) for date in dates)
     scores = accumulate(comparisons, initial=0)
     _, index = max((score, index) for index, score in enumerate(scores))
     return index
@@ -30,4 +28,5 @@ def insert_event(other_events: Sequence[TimelineEvent], index: int, event: Timel
 
 
 def insert_event_by_date(other_events: Sequence[TimelineEvent], event: TimelineEvent) -> None:
-    insert_event(other_events, find_insertion_index(other_events, event.partial_date), event)
+    dates = (other_event.partial_date for other_event in other_events)
+    insert_event(other_events, find_insertion_index(dates, event.partial_date), event)

@@ -10,7 +10,7 @@ from rosemary.core.errors import NotFoundError
 from rosemary.core.json_rows import list_response_columns, load_json_rows
 from rosemary.memorials.access import Permission, lock_memorial
 from rosemary.memorials.conflicts import collect_changes
-from rosemary.memorials.dates import truncate_date
+from rosemary.memorials.dates import PartialDate, truncate_date
 from rosemary.memorials.models import MemorialIdParameter
 from rosemary.memorials.versions import increment_content_version
 from rosemary.timeline.errors import TimelineFullError
@@ -64,16 +64,20 @@ async def lock_event(session: AsyncSession, event_id: UUID, user_id: UUID) -> Ti
 async def create_event(
     session: AsyncSession, memorial_id: UUID, event_id: UUID, request: TimelineEventCreate
 ) -> TimelineEvent:
-    events = await load_events(session, memorial_id)
-    if len(events) >= MAX_EVENT_COUNT:
+    query = build_timeline_query(memorial_id).with_only_columns(
+        TimelineEvent.date, TimelineEvent.date_precision, TimelineEvent.sort_order
+    )
+    rows = (await session.execute(query)).all()
+    if len(rows) >= MAX_EVENT_COUNT:
         raise TimelineFullError(
             f"Memorial {memorial_id} has the maximum of {MAX_EVENT_COUNT} timeline events.",
             details={"limit": MAX_EVENT_COUNT},
         )
     event = TimelineEvent(id=event_id, memorial_id=memorial_id, **dict(request))
     event.date = truncate_date(event.date, event.date_precision)
-    index = find_insertion_index(events, event.partial_date)
-    event.sort_order = events[index - 1].sort_order + 1 if index else 0
+    dates = (PartialDate(date, precision) for date, precision, _ in rows)
+    index = find_insertion_index(dates, event.partial_date)
+    event.sort_order = rows[index - 1].sort_order + 1 if index else 0
     await session.execute(
         update(TimelineEvent)
         .filter_by(memorial_id=memorial_id)
