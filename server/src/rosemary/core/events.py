@@ -3,6 +3,7 @@
 import logging
 from uuid import UUID
 
+from pydantic_core import to_json
 from redis.exceptions import RedisError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +13,12 @@ from rosemary.core.schemas import ApiModel
 logger = logging.getLogger(__name__)
 
 TOPIC_PREFIX = "events:"
+# A change can notify every member, and in Python each command of a pipeline costs about 0.1 ms.
+PUBLISH_SCRIPT = """
+for _, event in ipairs(cjson.decode(ARGV[2])) do
+  redis.call("PUBLISH", ARGV[1] .. event[1], event[2])
+end
+"""
 
 
 class LiveEvent(ApiModel):
@@ -39,10 +46,8 @@ def enqueue_event(session: AsyncSession, topic: str, event: LiveEvent) -> None:
 
 async def publish_events(context: AppContext, events: set[tuple[str, str]]) -> None:
     """Publish `events`. Without Redis they are dropped; clients refetch when they reconnect."""
+    prefix = context.settings.redis_key_prefix
     try:
-        async with context.redis.pipeline(transaction=False) as pipeline:
-            for topic, message in events:
-                pipeline.publish(context.settings.redis_key_prefix + topic, message)
-            await pipeline.execute()
+        await context.redis.eval(PUBLISH_SCRIPT, 0, prefix, to_json(events))
     except RedisError as error:
         logger.warning("Dropped %d live events: %s", len(events), type(error).__name__)
