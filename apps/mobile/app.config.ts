@@ -23,7 +23,7 @@ const firebasePlugins: ExpoConfig['plugins'] = [
 const config: ExpoConfig = {
   name: 'Rosemary',
   slug: 'rosemary',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'rosemary',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
