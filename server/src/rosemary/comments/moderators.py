@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.comments.aggregates import MODERATOR_ROLES
-from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event, enqueue_user_events
 from rosemary.memorials.models import MemorialMember
 
 
@@ -24,6 +24,5 @@ async def notify_queue_change(session: AsyncSession, memorial_id: UUID, author_i
     """Make the moderators and `author_id` refetch. Visitors do not learn of pending comments."""
     memorial_event = LiveEvent(resource="memorial", id=memorial_id)
     enqueue_event(session, build_user_topic(author_id), memorial_event)
-    for moderator_id in await list_moderator_ids(session, memorial_id):
-        enqueue_event(session, build_user_topic(moderator_id), memorial_event)
-        enqueue_event(session, build_user_topic(moderator_id), LiveEvent(resource="memorials"))
+    moderator_ids = await list_moderator_ids(session, memorial_id)
+    enqueue_user_events(session, moderator_ids, memorial_event, LiveEvent(resource="memorials"))

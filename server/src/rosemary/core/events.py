@@ -1,6 +1,8 @@
 """Live-update events. They name what to refetch and carry no content."""
 
 import logging
+from collections.abc import Iterable
+from itertools import product
 from uuid import UUID
 
 from pydantic_core import to_json
@@ -40,8 +42,20 @@ def get_pending_events(session: AsyncSession) -> set[tuple[str, str]]:
     return events
 
 
+def serialize_event(event: LiveEvent) -> str:
+    return event.model_dump_json(exclude_none=True)
+
+
 def enqueue_event(session: AsyncSession, topic: str, event: LiveEvent) -> None:
-    get_pending_events(session).add((topic, event.model_dump_json(exclude_none=True)))
+    get_pending_events(session).add((topic, serialize_event(event)))
+
+
+def enqueue_user_events(
+    session: AsyncSession, user_ids: Iterable[UUID], *events: LiveEvent
+) -> None:
+    """Send each of `events` to each of `user_ids`."""
+    topics, messages = map(build_user_topic, user_ids), map(serialize_event, events)
+    get_pending_events(session).update(product(topics, messages))
 
 
 async def publish_events(context: AppContext, events: set[tuple[str, str]]) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.accounts.closure import RECOVERY_PERIOD, lock_open_account
 from rosemary.accounts.models import User
 from rosemary.core.database import get_current_time
-from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.core.events import LiveEvent, enqueue_user_events
 from rosemary.core.rate_limits import RateLimit, count_attempt
 from rosemary.core.settings import Settings
 from rosemary.core.tasks import enqueue_mail
@@ -66,9 +66,9 @@ async def build_memorial_preview(
 
 async def notify_availability_change(session: AsyncSession, memorial_id: UUID) -> None:
     await increment_content_version(session, memorial_id)
-    for member_id in await list_member_ids(session, memorial_id):
-        notify_membership_change(session, memorial_id, member_id)
-        enqueue_event(session, build_user_topic(member_id), LiveEvent(resource="cart"))
+    member_ids = await list_member_ids(session, memorial_id)
+    notify_membership_change(session, memorial_id, *member_ids)
+    enqueue_user_events(session, member_ids, LiveEvent(resource="cart"))
 
 
 async def mark_memorial_deleted(

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.models import User
-from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event, enqueue_user_events
 from rosemary.invites.models import Invite
 from rosemary.memorials.models import Memorial
 
@@ -22,9 +22,12 @@ async def notify_invite_change(session: AsyncSession, invite: Invite) -> None:
         enqueue_event(session, build_user_topic(recipient_id), LiveEvent(resource="invites"))
 
 
-def notify_membership_change(session: AsyncSession, memorial_id: UUID, user_id: UUID) -> None:
-    """Refresh everything of `user_id` that depends on their role in the memorial."""
-    topic = build_user_topic(user_id)
-    enqueue_event(session, topic, LiveEvent(resource="memorial", id=memorial_id))
-    enqueue_event(session, topic, LiveEvent(resource="memorials"))
-    enqueue_event(session, topic, LiveEvent(resource="transfers"))
+def notify_membership_change(session: AsyncSession, memorial_id: UUID, *user_ids: UUID) -> None:
+    """Refresh everything of `user_ids` that depends on their role in the memorial."""
+    enqueue_user_events(
+        session,
+        user_ids,
+        LiveEvent(resource="memorial", id=memorial_id),
+        LiveEvent(resource="memorials"),
+        LiveEvent(resource="transfers"),
+    )

@@ -2,7 +2,7 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.core.events import LiveEvent, enqueue_user_events
 from rosemary.media.editing import delete_item
 from rosemary.media.listing import load_media_items
 from rosemary.media.models import MediaItem
@@ -15,8 +15,8 @@ async def set_profile_photo(
 ) -> None:
     memorial.photo_media_id = photo.id if photo else None
     memorial.photo_placeholder = photo.placeholder if photo else None
-    for member_id in await list_member_ids(session, memorial.id):
-        enqueue_event(session, build_user_topic(member_id), LiveEvent(resource="memorials"))
+    member_ids = await list_member_ids(session, memorial.id)
+    enqueue_user_events(session, member_ids, LiveEvent(resource="memorials"))
 
 
 async def publish_profile_photo(

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rosemary.comments.models import Comment, CommentStatus
 from rosemary.comments.service import lock_comment, set_comment_status
 from rosemary.core.database import get_current_time
-from rosemary.core.events import LiveEvent, build_user_topic, enqueue_event
+from rosemary.core.events import LiveEvent, enqueue_user_events
 from rosemary.core.settings import Settings
 from rosemary.memorials.locking import lock_memorial_row
 from rosemary.memorials.members import list_member_ids
@@ -53,8 +53,8 @@ async def apply_memorial_decision(
     else:
         return False
     await increment_content_version(session, memorial_id)
-    for member_id in await list_member_ids(session, memorial_id):
-        enqueue_event(session, build_user_topic(member_id), LiveEvent(resource="memorials"))
+    member_ids = await list_member_ids(session, memorial_id)
+    enqueue_user_events(session, member_ids, LiveEvent(resource="memorials"))
     await mail.enqueue_owner_notice(session, settings, memorial_id, notice)
     return True
 

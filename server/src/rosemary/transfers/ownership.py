@@ -68,7 +68,6 @@ async def change_owner(session: AsyncSession, memorial: Memorial, new_owner_id: 
     await replace_owner_invite(session, memorial.id, former_owner, new_owner)
     await increment_content_version(session, memorial.id)
 
-    for member_id in await list_member_ids(session, memorial.id):
-        notify_membership_change(session, memorial.id, member_id)
+    notify_membership_change(session, memorial.id, *await list_member_ids(session, memorial.id))
     enqueue_mail(session, mail.build_former_owner_mail(memorial, former_owner, new_owner))
     enqueue_mail(session, mail.build_new_owner_mail(memorial, new_owner))
