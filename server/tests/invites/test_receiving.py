@@ -180,4 +180,4 @@ async def test_landing_page_of_revoked_invite_is_not_found(client, owner, invite
     response = await client.get(f"/i/{invite['token']}")
 
     assert response.status_code == 404
-    assert "This invitation is no longer available" in response.text
+    assert "This invitation is no longer active" in response.text

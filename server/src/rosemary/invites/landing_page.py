@@ -26,7 +26,7 @@ async def render_landing_page(
     if invite is None:
         return render_message_page(
             settings,
-            "This invitation is no longer available",
+            "This invitation is no longer active",
             "Please ask the person who invited you to send a new one.",
             status_code=404,
         )

@@ -25,7 +25,7 @@ MEMORIAL_TAKEN_DOWN = OwnerNotice(
     "It cannot be opened for now, by you or through its QR code. Nothing has been deleted.",
 )
 MEMORIAL_REINSTATED = OwnerNotice(
-    "Your memorial has been reinstated",
+    "A memorial has been reinstated",
     "We have looked again at the memorial for {name} and put it back as it was.",
 )
 COMMENT_TAKEN_DOWN = OwnerNotice(
@@ -50,7 +50,7 @@ async def enqueue_owner_notice(
         subject=notice.heading,
         heading=notice.heading,
         paragraphs=[notice.message.format(name=memorial.full_name)],
-        footnote=f"If you think this is a mistake, write to {settings.support_email} and mention "
+        footnote=f"To ask us about this, write to {settings.support_email} and mention "
         f"the code {memorial.qr_slug}.",
     )
     enqueue_mail(session, mail)

@@ -70,7 +70,7 @@ def build_claim_mail(
     return Mail(
         recipient=owner.email,
         subject=f"Reminder: {subject}" if succession.reminder_count else subject,
-        heading="A request to take over your memorial",
+        heading="A request to take over a memorial",
         paragraphs=[
             f"{successor.display_name}, whom you named as successor, has asked to become the "
             f"owner of the memorial for {memorial.full_name}.",

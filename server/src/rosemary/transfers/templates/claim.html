@@ -1,8 +1,8 @@
 {% extends "page.html" %}
 {% from "components.html" import hero %}
-{% block title %}A request to take over your memorial{% endblock %}
+{% block title %}A request to take over a memorial{% endblock %}
 {% block content %}
-{% call hero(claim.memorial.full_name, "A request to take over") %}
+{% call hero(claim.memorial.full_name, "The memorial for") %}
 <p><bdi>{{ claim.successor.display_name }}</bdi> has asked to become the owner of this memorial.</p>
 {% endcall %}
 <section class="card">

@@ -19,6 +19,18 @@
 
 {% macro review_sidebar(url, noun, is_taken_down, consequence) %}
 <div class="stack">
+  <section class="card">
+    <h2 class="overline">Open reports</h2>
+    {% for report in reports %}
+    <div{% if not loop.first %} class="divided"{% endif %}>
+      <p><strong>{{ report_reason_labels[report.reason] }}</strong></p>
+      {% if report.note %}<p class="user-text" dir="auto">{{ report.note }}</p>{% endif %}
+      <p class="numeric muted">{{ report.created_at|format_time }}</p>
+    </div>
+    {% else %}
+    <p class="muted">None</p>
+    {% endfor %}
+  </section>
   <section class="card controls">
     <h2 class="overline">Decision</h2>
     {% call post_form(url) %}
@@ -39,18 +51,6 @@
       </details>
       {% endif %}
     {% endcall %}
-  </section>
-  <section class="card">
-    <h2 class="overline">Open reports</h2>
-    {% for report in reports %}
-    <div{% if not loop.first %} class="divided"{% endif %}>
-      <p><strong>{{ report_reason_labels[report.reason] }}</strong></p>
-      {% if report.note %}<p class="user-text" dir="auto">{{ report.note }}</p>{% endif %}
-      <p class="numeric muted">{{ report.created_at|format_time }}</p>
-    </div>
-    {% else %}
-    <p class="muted">None</p>
-    {% endfor %}
   </section>
 </div>
 {% endmacro %}

@@ -74,7 +74,7 @@ summary.routine { color: var(--primary) }
 }
 @media (max-width: 30rem) {
   h1 { font-size: 1.75rem }
-  .staff-header .tabs { justify-content: space-between; column-gap: 8px }
+  .staff-header .tabs { justify-content: space-between; column-gap: 6px; font-size: .9375rem }
   .search { width: 100% }
   .search .field { flex: 1 }
   main .tabs { gap: 8px; border: 0 }

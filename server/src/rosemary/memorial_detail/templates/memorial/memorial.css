@@ -23,7 +23,7 @@ figcaption > :first-child { min-width: 0 }
 .tabs { position: sticky; z-index: 1; top: 0; display: flex; justify-content: safe center; overflow-x: auto; padding: 0 8px; background: var(--background); box-shadow: inset 0 -1px var(--border); scroll-target-group: auto }
 {# The tabs would shift if they were painted while only some of them had arrived. #}
 .tabs:not(:has(+ main)) { display: none }
-.tabs a { flex: 1 0 auto; max-width: 10em; padding: 15px .5em 13px; border-bottom: 2px solid transparent; outline-offset: -4px; color: var(--textSecondary); font-weight: 500; text-align: center; text-decoration: none }
+.tabs a { flex: 1 0 auto; max-width: 10em; padding: 15px .5em 13px; border-bottom: 2px solid transparent; outline-offset: -4px; color: var(--textSecondary); font-size: min(1rem, 5.4vw); font-weight: 500; text-align: center; text-decoration: none }
 @media (hover: hover) { .tabs a:hover { color: var(--primary) } }
 .tabs a:target-current { border-color: var(--primary); color: var(--primary) }
 
