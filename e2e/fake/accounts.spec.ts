@@ -64,7 +64,7 @@ test('Profile changes the password, email and name', async ({ page, driver, open
   await fillField(page, 'Current password', TEST_PASSWORD);
   await fillField(page, 'New password', NEW_PASSWORD);
   await driver.submitRequest('change_password', ['Change password']);
-  await expect(page.getByText('Your password has been changed.')).toBeVisible();
+  await expect(page.getByText('Your password has been changed')).toBeVisible();
 
   await pressButton(page, /^Change email/);
   await fillField(page, 'New email', 'peggy@example.com');

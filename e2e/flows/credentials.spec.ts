@@ -40,7 +40,7 @@ test('a changed password signs in', async ({ page }) => {
   await fillField(page, 'New password', body.password);
   await pressButton(page, 'Change password');
 
-  await expect(page.getByText('Your password has been changed.')).toBeVisible();
+  await expect(page.getByText('Your password has been changed')).toBeVisible();
   expect((await requestApi('POST', '/auth/login', { body })).user.id).toBe(session.user.id);
 });
 

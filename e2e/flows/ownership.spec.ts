@@ -30,7 +30,7 @@ test('the QR code works after a transfer and the former owner’s account deleti
   await openApp(page, '/', member);
   await pressButton(page, 'See the offer');
   await pressButton(page, 'Accept');
-  await expect(page.getByText('The memorial is now in your care.')).toBeVisible();
+  await expect(page.getByText('The memorial is now in your care')).toBeVisible();
 
   await deleteAccountInApp(page, owner);
 

@@ -20,7 +20,7 @@ test('a saved reminder is mailed on its day, and the mail’s link turns it off'
   await openApp(page, route, session);
   await birthdayCheckbox.click();
   await pressButton(page, 'Save');
-  await expect(page.getByText('We’ll email you on the day.')).toBeVisible();
+  await expect(page.getByText('We’ll email you on the day')).toBeVisible();
 
   await page.goto(await sendDueReminders(session.user.email));
   await expectNoAxeViolations(page);

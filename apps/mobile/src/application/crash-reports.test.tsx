@@ -152,11 +152,11 @@ test('a build without Firebase files does not use Crashlytics', () => {
   expect(mockNativeModule.setCrashlyticsCollectionEnabled).not.toHaveBeenCalled();
 });
 
-test('the error screen renders the app again on Try again', async () => {
+test('the error screen renders the app again on Retry', async () => {
   await render(<BrokenScreen />, { wrapper: ErrorBoundary });
   await screen.rerender(<Text>Home</Text>);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(screen.getByText('Home')).toBeVisible();
 });

@@ -45,7 +45,7 @@ function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactNode {
           title="Something went wrong"
           message="We’re sorry. It was nothing you did, and everything you have saved is safe."
         >
-          <Button label="Try again" icon="retry" onPress={onRetry} />
+          <Button label="Retry" icon="retry" onPress={onRetry} />
         </MessageState>
       </SafeAreaView>
     </SafeAreaProvider>

@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatLifeYears, type MemorialListItem } from '../../features/memorials/memorial';
 import { MemorialPortrait } from '../../features/memorials/memorial-portrait';
 import { Button } from '../../shared/components/button';
-import { HeroCard, heroCorners } from '../../shared/components/hero-card';
-import { Skeleton } from '../../shared/components/skeleton';
+import { HeroCard } from '../../shared/components/hero-card';
+import { HeroSkeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatCount } from '../../shared/formatting/text';
@@ -16,6 +16,10 @@ import { useIsNarrowScreen } from '../../shared/hooks/use-is-narrow-screen';
 // With less width beside the portrait, the name goes below it instead of breaking inside a word.
 const MIN_NAME_WIDTH = 145;
 
+function usePortraitWidth(): number {
+  return useIsNarrowScreen() ? 64 : 96;
+}
+
 export function FeaturedMemorialCard({ memorial }: { memorial: MemorialListItem }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isNarrowScreen = useIsNarrowScreen();
@@ -23,7 +27,7 @@ export function FeaturedMemorialCard({ memorial }: { memorial: MemorialListItem 
   return (
     <HeroCard>
       <Touchable onPress={openMemorial} style={styles.summary}>
-        <MemorialPortrait memorial={memorial} width={isNarrowScreen ? 64 : 96} isFramed />
+        <MemorialPortrait memorial={memorial} width={usePortraitWidth()} isFramed />
         <View style={[styles.summaryText, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <Text
             variant="title"
@@ -56,7 +60,7 @@ export function FeaturedMemorialCard({ memorial }: { memorial: MemorialListItem 
 }
 
 export function FeaturedMemorialSkeleton(): ReactNode {
-  return <Skeleton height={238} {...heroCorners} />;
+  return <HeroSkeleton portraitWidth={usePortraitWidth()} hasButton />;
 }
 
 const styles = StyleSheet.create({

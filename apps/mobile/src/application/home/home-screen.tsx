@@ -18,7 +18,7 @@ import { ListCard } from '../../shared/components/card';
 import { ListRow } from '../../shared/components/list-row';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton } from '../../shared/components/skeleton';
 import { FeaturedMemorialSkeleton } from './featured-memorial-card';
 import { HomeHeader } from './home-header';
 import { InvitedMemorials } from './invited-memorials';
@@ -61,7 +61,7 @@ export default function HomeScreen(): ReactNode {
   const skeleton = (
     <>
       <FeaturedMemorialSkeleton />
-      <Skeleton height={92} />
+      <RowsSkeleton rowCount={1} hasPortraits />
     </>
   );
   return (

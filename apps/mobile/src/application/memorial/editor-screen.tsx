@@ -1,4 +1,3 @@
-import { sizes } from '@rosemary/tokens';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
@@ -13,7 +12,7 @@ import { useMemorial } from '../../features/memorials/memorial-queries';
 import { TimelineStep } from '../../features/timeline/timeline-step';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { FieldSkeleton, PortraitSkeleton, TitleSkeleton } from '../../shared/components/skeleton';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
 import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { goBack } from '../../shared/navigation';
@@ -98,9 +97,11 @@ function ExistingMemorialEditor({
 
   const skeleton = (
     <>
-      <Skeleton height={62} width="60%" />
-      <Skeleton height={140} />
-      <Skeleton height={sizes.control} />
+      <TitleSkeleton />
+      {step === BASICS_STEP && <PortraitSkeleton width={64} />}
+      <FieldSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton />
     </>
   );
   return (

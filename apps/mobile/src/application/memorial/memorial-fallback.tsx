@@ -9,6 +9,7 @@ import { Arch } from '../../shared/components/arch';
 import { StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
 import { Skeleton } from '../../shared/components/skeleton';
+import { Sprig } from '../../shared/components/sprig';
 
 interface MemorialFallbackProps {
   error: unknown;
@@ -30,10 +31,18 @@ export function MemorialFallback({ error, onRetry }: MemorialFallbackProps): Rea
     <Screen hasDarkTop>
       <View accessible role="progressbar" aria-label="Loading">
         <HeroSurface>
-          <Arch width={HERO_PORTRAIT_WIDTH} isFramed backgroundColor={backgroundColor} />
-          <Skeleton width={180} height={48} backgroundColor={backgroundColor} />
-          <Skeleton width={230} height={20} backgroundColor={backgroundColor} />
-          <Skeleton width="100%" height={sizes.control} backgroundColor={backgroundColor} />
+          <Arch width={HERO_PORTRAIT_WIDTH} isFramed backgroundColor={backgroundColor}>
+            <Sprig height={96} color="heroAccent" />
+          </Arch>
+          <View style={styles.name}>
+            <Skeleton width={130} height={12} backgroundColor={backgroundColor} />
+            <Skeleton width={200} height={28} backgroundColor={backgroundColor} />
+            <Skeleton width={160} height={14} backgroundColor={backgroundColor} />
+          </View>
+          <View style={styles.buttons}>
+            <Skeleton flex={1} height={sizes.control} backgroundColor={backgroundColor} />
+            <Skeleton flex={1} height={sizes.control} backgroundColor={backgroundColor} />
+          </View>
         </HeroSurface>
         <View style={styles.lines}>
           <Skeleton height={20} />
@@ -49,6 +58,8 @@ export function MemorialFallback({ error, onRetry }: MemorialFallbackProps): Rea
 }
 
 const styles = StyleSheet.create({
+  name: { alignItems: 'center', gap: spacing.md },
+  buttons: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.md },
   lines: { padding: spacing.screen, gap: spacing.md },
   topBar: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

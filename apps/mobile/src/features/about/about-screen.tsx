@@ -9,6 +9,7 @@ import { StackHeader } from '../../shared/components/headers';
 import { HeroCard } from '../../shared/components/hero-card';
 import { ListRow } from '../../shared/components/list-row';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
+import { SectionTitle } from '../../shared/components/section-title';
 import { Text } from '../../shared/components/text';
 import { LEGAL_PAGES, openLegalPage } from './legal-links';
 import { SupportSection } from './support-section';
@@ -16,7 +17,7 @@ import { SupportSection } from './support-section';
 export default function AboutScreen(): ReactNode {
   return (
     <Screen>
-      <StackHeader title="About" />
+      <StackHeader title="About and help" />
       <ScreenScrollView>
         <HeroCard style={styles.hero}>
           <Text variant="overline" color="heroAccent">
@@ -27,6 +28,8 @@ export default function AboutScreen(): ReactNode {
           </Text>
           <Text color="onHero">A place to keep a life’s story.</Text>
         </HeroCard>
+        <SupportSection />
+        <SectionTitle title="The small print" />
         <ListCard>
           {LEGAL_PAGES.map(({ path, ...row }) => (
             <ListRow key={path} {...row} onPress={() => openLegalPage(path)} />
@@ -37,7 +40,6 @@ export default function AboutScreen(): ReactNode {
             onPress={() => router.navigate('/about/licenses')}
           />
         </ListCard>
-        <SupportSection />
       </ScreenScrollView>
     </Screen>
   );

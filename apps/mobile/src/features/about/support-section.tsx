@@ -8,7 +8,7 @@ import { callApi } from '../../infrastructure/api/client';
 import { ListCard } from '../../shared/components/card';
 import { ListRow } from '../../shared/components/list-row';
 import { SectionTitle } from '../../shared/components/section-title';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
 import { ErrorNotice } from '../requests/error-notice';
@@ -19,7 +19,7 @@ async function composeEmail(address: string): Promise<void> {
     await Linking.openURL(`mailto:${address}`);
   } catch {
     await setStringAsync(address);
-    showToast('This phone has no mail app, so we copied the address.');
+    showToast('This phone has no mail app, so we copied the address');
   }
 }
 
@@ -42,7 +42,7 @@ function OperatorDetails(): ReactNode {
     queryFn: () => callApi((api) => api.GET('/operator')),
   });
   if (!operator) {
-    return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton height={70} />;
+    return error ? <ErrorNotice error={error} onRetry={refetch} /> : <RowsSkeleton rowCount={1} />;
   }
   return (
     <>
@@ -51,6 +51,7 @@ function OperatorDetails(): ReactNode {
           label="Write to us"
           detail={operator.supportEmail}
           icon="mail"
+          trailing={null}
           onPress={() => runAction(() => composeEmail(operator.supportEmail))}
         />
       </ListCard>

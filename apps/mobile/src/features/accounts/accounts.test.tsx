@@ -211,7 +211,7 @@ describe('changing the email address', () => {
 
     await pressButton('Cancel the change');
 
-    await screen.findByText('Your email address stays the same.');
+    await screen.findByText('Your email address stays the same');
     expect(screen.queryByText('Confirm your new address')).toBeNull();
   });
 });
@@ -224,7 +224,7 @@ test('changes the password', async () => {
   await fillField('New password', 'a new password');
   await pressButton('Change password');
 
-  await screen.findByText('Your password has been changed.');
+  await screen.findByText('Your password has been changed');
   expect(fakeServer.accounts.passwordByUserId.get(user.id)).toBe('a new password');
 });
 

@@ -46,7 +46,7 @@ function PasswordChangeForm(): ReactNode {
     await callApi((api) => api.POST('/me/password', { body }));
     allowRemoval();
     playSuccessHaptic();
-    showToast('Your password has been changed.');
+    showToast('Your password has been changed');
     leaveAuthFlow();
   });
 

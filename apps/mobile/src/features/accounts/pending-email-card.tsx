@@ -17,7 +17,7 @@ async function cancelEmailChange(): Promise<void> {
   const user = await callApi((api) => api.DELETE('/me/pending-email'));
   updateCurrentUser(user);
   if (!user.emailVerified) recordVerificationCode(user.id);
-  showToast('Your email address stays the same.');
+  showToast('Your email address stays the same');
 }
 
 export function PendingEmailCard({ user }: { user: User }): ReactNode {

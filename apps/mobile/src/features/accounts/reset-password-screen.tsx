@@ -97,7 +97,7 @@ function NewPasswordForm({ email }: { email: string }): ReactNode {
     ).catch((error: unknown) => offerAccountRestore(error, { email, password: values.password }));
     if (response) await completeSignIn(response);
     else leaveAuthFlow();
-    showToast('Your password has been changed.');
+    showToast('Your password has been changed');
   });
 
   return (

@@ -88,7 +88,7 @@ function CodeForm(props: { user: User; onCorrectEmail: () => void }): ReactNode 
     updateCurrentUser(await callApi((api) => api.POST('/auth/verify', { body })));
     playSuccessHaptic();
     if (props.user.emailVerified && props.user.pendingEmail)
-      showToast('Your email address has been changed.');
+      showToast('Your email address has been changed');
     leaveAuthFlow();
   });
 

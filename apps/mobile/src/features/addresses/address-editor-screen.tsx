@@ -1,4 +1,3 @@
-import { sizes, spacing } from '@rosemary/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -6,7 +5,7 @@ import { Button } from '../../shared/components/button';
 import { StackHeader } from '../../shared/components/headers';
 import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { FieldSkeleton } from '../../shared/components/skeleton';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
 import { goBack } from '../../shared/navigation';
 import { AccountGate } from '../accounts/account-gate';
@@ -14,9 +13,7 @@ import { QueryView } from '../requests/query-view';
 import { AddressForm, type CountryPickerState } from './address-form';
 import { useAddresses, useCountries } from './address-queries';
 
-const SKELETON = Array.from({ length: 5 }, (_, index) => (
-  <Skeleton key={index} height={sizes.control} marginTop={spacing.xxl} />
-));
+const SKELETON = Array.from({ length: 5 }, (_, index) => <FieldSkeleton key={index} />);
 
 export default function AddressEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();

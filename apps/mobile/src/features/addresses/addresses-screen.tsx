@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../shared/components/button';
 import { Card } from '../../shared/components/card';
 import { StackHeader } from '../../shared/components/headers';
-import { Icon } from '../../shared/components/icon';
 import { IconButton } from '../../shared/components/icon-button';
 import type { ListRowProps } from '../../shared/components/list-row';
 import { MessageState } from '../../shared/components/message-state';
@@ -33,6 +32,7 @@ async function confirmDeletion(address: Address): Promise<void> {
     message: 'Orders you have already placed will still go there.',
     quotation: [address.name, ...formatAddressLines(address)].join('\n'),
     confirmLabel: 'Delete address',
+    cancelLabel: 'Keep it',
     isDestructive: true,
   });
   if (!isConfirmed) return;
@@ -115,7 +115,6 @@ function AddressCard({ address }: { address: Address }): ReactNode {
         onPress={() => openEditor(address)}
         style={styles.address}
       >
-        <Icon name="address" />
         <AddressText address={address} />
       </Touchable>
       <IconButton
@@ -129,5 +128,5 @@ function AddressCard({ address }: { address: Address }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.sm },
-  address: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  address: { flex: 1, flexDirection: 'row' },
 });

@@ -10,7 +10,7 @@ import { MessageState } from '../../shared/components/message-state';
 import { Notice } from '../../shared/components/notice';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton } from '../../shared/components/skeleton';
 import { AccountGate } from '../accounts/account-gate';
 import { PlaqueSummarySkeleton } from '../plaques/plaque-summary';
 import { QueryView } from '../requests/query-view';
@@ -23,7 +23,7 @@ export default function CartScreen(): ReactNode {
   const skeleton = (
     <>
       <PlaqueSummarySkeleton />
-      <Skeleton height={150} />
+      <RowsSkeleton rowCount={2} />
     </>
   );
   return (

@@ -8,7 +8,7 @@ import { Avatar } from '../../shared/components/initial';
 import { MessageState } from '../../shared/components/message-state';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { formatTimestampDate } from '../../shared/formatting/timestamps';
 import { QueryView } from '../requests/query-view';
@@ -18,7 +18,7 @@ import { useBlockedAuthors, type BlockedAuthor } from './comment-queries';
 export function BlockedAuthors({ memorialId }: { memorialId: string }): ReactNode {
   const query = useBlockedAuthors(memorialId);
   return (
-    <QueryView query={query} skeleton={<Skeleton height={110} marginTop={spacing.sm} />}>
+    <QueryView query={query} skeleton={<RowsSkeleton rowCount={2} />}>
       {(authors) =>
         authors.length === 0 ? (
           <MessageState

@@ -267,6 +267,6 @@ describe('moderation', () => {
   test('a visitor cannot open the queue', async () => {
     await openScreen('/moderation', visitor);
 
-    expect(await screen.findByText('Only its owner and editors can review tributes')).toBeVisible();
+    expect(await screen.findByText('Only the owner and editors can review tributes')).toBeVisible();
   });
 });

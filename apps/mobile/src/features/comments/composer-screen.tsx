@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { sizes, textStyles } from '@rosemary/tokens';
+import { textStyles } from '@rosemary/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
@@ -13,7 +13,7 @@ import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { FieldSkeleton, TitleSkeleton } from '../../shared/components/skeleton';
 import { playSuccessHaptic } from '../../shared/haptics';
 import { goBack } from '../../shared/navigation';
 import { createTextSchema } from '../../shared/validation';
@@ -77,9 +77,9 @@ function Composer({ memorialId }: { memorialId: string }): ReactNode {
 
   const skeleton = (
     <>
-      <Skeleton height={62} width="60%" />
-      <Skeleton height={186} />
-      <Skeleton height={sizes.control} width="60%" />
+      <TitleSkeleton />
+      <FieldSkeleton height={160} />
+      <FieldSkeleton />
     </>
   );
   return (

@@ -27,7 +27,7 @@ export default function ModerationScreen(): ReactNode {
               canEditMemorial(memorial) ? (
                 <ModerationTabs memorial={memorial} />
               ) : (
-                <MessageState icon="lock" title="Only its owner and editors can review tributes">
+                <MessageState icon="lock" title="Only the owner and editors can review tributes">
                   <Button label="Go back" variant="secondary" onPress={goBack} />
                 </MessageState>
               )

@@ -10,7 +10,7 @@ import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { Notice } from '../../shared/components/notice';
 import { Screen } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton, TitleSkeleton } from '../../shared/components/skeleton';
 import { formatCount } from '../../shared/formatting/text';
 import { useAndroidBack } from '../../shared/hooks/use-android-back';
 import { useAnnouncement } from '../../shared/hooks/use-announcement';
@@ -45,9 +45,9 @@ function DeletionSteps(props: { isReviewed: boolean; onContinue: () => void }): 
   const query = useAccountDeletionPreview();
   const skeleton = (
     <>
-      <Skeleton height={62} width="60%" />
-      <Skeleton height={154} />
-      <Skeleton height={236} />
+      <TitleSkeleton />
+      <RowsSkeleton rowCount={2} />
+      <RowsSkeleton rowCount={1} hasPortraits />
     </>
   );
   return (

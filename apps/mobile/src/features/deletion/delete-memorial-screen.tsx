@@ -42,7 +42,7 @@ async function confirmDeletion({ id, fullName }: MemorialDeletionPreview): Promi
   if (!isConfirmed) return;
   await deleteMemorial(id);
   router.dismissTo('/');
-  showToast('Moved to Recently deleted, in Account.', {
+  showToast('Moved to Recently deleted, in Account', {
     label: 'Undo',
     onPress: () => runAction(() => restoreMemorial(id)),
   });

@@ -8,7 +8,7 @@ import { MessageState } from '../../shared/components/message-state';
 import { Notice } from '../../shared/components/notice';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton, Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { showToast } from '../../shared/feedback/feedback';
 import { formatTimestampDate } from '../../shared/formatting/timestamps';
@@ -33,8 +33,9 @@ function DeletedMemorialList(): ReactNode {
   const query = useDeletedMemorials();
   const skeleton = (
     <>
-      <Skeleton height={44} />
-      <Skeleton height={220} />
+      <Skeleton height={16} />
+      <Skeleton width="60%" height={16} />
+      <RowsSkeleton rowCount={2} hasPortraits />
     </>
   );
   return (
@@ -67,7 +68,7 @@ function DeletedMemorialCard({ memorial }: { memorial: DeletedMemorial }): React
   async function handleRestore(): Promise<void> {
     await restoreMemorial(memorial.id);
     playSuccessHaptic();
-    showToast('The memorial is back.', {
+    showToast('The memorial is back', {
       label: 'Open',
       onPress: () => router.navigate(`/memorials/${memorial.id}`),
     });

@@ -15,7 +15,7 @@ export function EditorGate({
   function renderMemorial(memorial: MemorialDetail): ReactNode {
     if (canEditMemorial(memorial)) return children(memorial);
     return (
-      <MessageState icon="lock" title="Only its owner and editors can change this memorial">
+      <MessageState icon="lock" title="Only the owner and editors can change this memorial">
         <Button label="Go back" variant="secondary" onPress={goBack} />
       </MessageState>
     );

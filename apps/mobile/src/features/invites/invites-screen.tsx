@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { sizes } from '@rosemary/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,16 +7,16 @@ import { z } from 'zod';
 
 import { useIdempotencyKey } from '../../infrastructure/api/use-idempotency-key';
 import { Button } from '../../shared/components/button';
-import { ListCard } from '../../shared/components/card';
 import { ChoiceField } from '../../shared/components/choice-field';
 import { FormLayout } from '../../shared/components/form-layout';
 import { FormTextField } from '../../shared/components/form-text-field';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
+import { ListCardSegment } from '../../shared/components/list-card-segment';
 import { MessageState } from '../../shared/components/message-state';
 import { Notice } from '../../shared/components/notice';
 import { Screen } from '../../shared/components/screen';
 import { SectionTitle } from '../../shared/components/section-title';
-import { Skeleton } from '../../shared/components/skeleton';
+import { FieldSkeleton, RowsSkeleton, TitleSkeleton } from '../../shared/components/skeleton';
 import { useDiscardConfirmation } from '../../shared/feedback/use-discard-confirmation';
 import { goBack } from '../../shared/navigation';
 import { emailSchema } from '../../shared/validation';
@@ -49,7 +48,7 @@ export default function InvitesScreen(): ReactNode {
               memorial.role === 'owner' ? (
                 <SentInvites memorial={memorial} />
               ) : (
-                <MessageState icon="lock" title="Only its owner can invite people">
+                <MessageState icon="lock" title="Only the owner can invite people">
                   <Button label="Go back" variant="secondary" onPress={goBack} />
                 </MessageState>
               )
@@ -64,9 +63,10 @@ export default function InvitesScreen(): ReactNode {
 function InvitesSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={62} width="70%" />
-      <Skeleton height={sizes.control} marginTop={30} />
-      <Skeleton height={136} marginTop={30} />
+      <TitleSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton height={136} />
+      <RowsSkeleton rowCount={2} />
     </>
   );
 }
@@ -90,6 +90,14 @@ function SentInvites({ memorial }: { memorial: MemorialDetail }): ReactNode {
       {(invites) => (
         <FormLayout
           footer={<SubmitButton label="Send invitation" icon="mail" submission={submission} />}
+          list={{
+            data: invites,
+            renderItem: ({ item, index }) => (
+              <ListCardSegment index={index} rowCount={invites.length}>
+                <SentInviteRow invite={item} memorial={memorial} />
+              </ListCardSegment>
+            ),
+          }}
           onRefresh={query.refetch}
         >
           <PageTitle overline="Invites" title="Family and friends" />
@@ -110,18 +118,12 @@ function SentInvites({ memorial }: { memorial: MemorialDetail }): ReactNode {
             isStacked
           />
           <SectionTitle title="Invited" />
-          {invites.length === 0 ? (
+          {invites.length === 0 && (
             <Notice
               tone="neutral"
               icon="people"
               message="Nobody yet. Each person you invite gets an email with their own link."
             />
-          ) : (
-            <ListCard>
-              {invites.map((invite) => (
-                <SentInviteRow key={invite.id} invite={invite} memorial={memorial} />
-              ))}
-            </ListCard>
           )}
         </FormLayout>
       )}

@@ -157,7 +157,7 @@ describe('owner', () => {
     fakeServer.invites.addMember(memorial, recipient, 'editor');
     await openInvitesScreen(recipient);
 
-    expect(await screen.findByText('Only its owner can invite people')).toBeVisible();
+    expect(await screen.findByText('Only the owner can invite people')).toBeVisible();
   });
 });
 

@@ -7,7 +7,7 @@ import { Arch } from '../../shared/components/arch';
 import { Button } from '../../shared/components/button';
 import { ButtonRow } from '../../shared/components/button-row';
 import { Card } from '../../shared/components/card';
-import { Icon } from '../../shared/components/icon';
+import { Sprig } from '../../shared/components/sprig';
 import { Text } from '../../shared/components/text';
 import { forceLeftToRight } from '../../shared/formatting/text';
 import { playSuccessHaptic } from '../../shared/haptics';
@@ -36,7 +36,7 @@ function ReceivedInviteCard({ invite }: { invite: ReceivedInvite }): ReactNode {
     <Card style={styles.card}>
       <View style={styles.summary}>
         <Arch width={52} backgroundColor={colors.accentMuted}>
-          <Icon name="mail" color="accentText" />
+          <Sprig height={40} color="accentText" />
         </Arch>
         <View style={styles.text}>
           <Text variant="overline" color="accentText">

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { StackHeader } from '../../shared/components/headers';
 import { Screen } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { FieldSkeleton, Skeleton } from '../../shared/components/skeleton';
 import { AccountGate } from '../accounts/account-gate';
 import { DeletedItemState } from '../media/deleted-item-state';
 import { filterSection } from '../media/media-item';
@@ -26,7 +26,7 @@ function MediaItemLoader(): ReactNode {
   const skeleton = (
     <>
       <Skeleton height={PREVIEW_HEIGHT} />
-      <Skeleton height={110} />
+      <FieldSkeleton height={84} />
     </>
   );
   return (

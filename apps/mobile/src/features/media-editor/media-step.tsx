@@ -83,7 +83,7 @@ export function MediaStep({ memorial, heading, nextLabel, leaveStep }: EditorSte
   function finishStep(destination: StepDestination): void {
     const activeUploads = uploads.filter(isUploadActive);
     if (activeUploads.length > 0) {
-      showToast(`We’ll carry on adding ${formatFileCount(activeUploads)}.`);
+      showToast(`We’ll carry on adding ${formatFileCount(activeUploads)}`);
     }
     leaveStep(destination, memorial.id);
   }

@@ -7,7 +7,7 @@ import { Button } from '../../shared/components/button';
 import { PageTitle, StackHeader } from '../../shared/components/headers';
 import { MessageState } from '../../shared/components/message-state';
 import { Screen, useContentPadding } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { Skeleton, TitleSkeleton } from '../../shared/components/skeleton';
 import { goBack } from '../../shared/navigation';
 import { AccountGate } from '../accounts/account-gate';
 import { TILE_GAP } from '../media/media-thumbnail';
@@ -24,8 +24,9 @@ export default function OrphanedUploadsScreen(): ReactNode {
   const listQuery = useMemorialList();
   const skeleton = (
     <>
-      <Skeleton height={62} width="70%" />
-      <Skeleton height={44} />
+      <TitleSkeleton />
+      <Skeleton height={16} />
+      <Skeleton width="60%" height={16} />
       <Skeleton height={114} />
     </>
   );

@@ -75,7 +75,7 @@ async function showFileDialog(
   if (upload.isCaptured) {
     choices.push({
       label: 'Save a copy',
-      variant: 'secondary',
+      variant: choices.length === 0 ? 'primary' : 'secondary',
       value: () => shareLocalCopy(upload),
     });
   }

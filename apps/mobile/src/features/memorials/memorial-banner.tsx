@@ -2,17 +2,19 @@ import { spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeroCard, heroCorners } from '../../shared/components/hero-card';
-import { Skeleton } from '../../shared/components/skeleton';
+import { HeroCard } from '../../shared/components/hero-card';
+import { HeroSkeleton, RowsSkeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { formatLifeYears, type MemorialSummary } from './memorial';
 import { MemorialPortrait } from './memorial-portrait';
+
+const PORTRAIT_WIDTH = 60;
 
 /** Identifies the memorial that a settings screen applies to. */
 export function MemorialBanner({ memorial }: { memorial: MemorialSummary }): ReactNode {
   return (
     <HeroCard style={styles.banner}>
-      <MemorialPortrait memorial={memorial} width={60} isFramed />
+      <MemorialPortrait memorial={memorial} width={PORTRAIT_WIDTH} isFramed />
       <View style={styles.text}>
         <Text variant="title" color="onHero" numberOfLines={3}>
           {memorial.fullName}
@@ -29,9 +31,9 @@ export function MemorialBanner({ memorial }: { memorial: MemorialSummary }): Rea
 export function BannerScreenSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={116} {...heroCorners} />
-      <Skeleton height={200} />
-      <Skeleton height={140} />
+      <HeroSkeleton portraitWidth={PORTRAIT_WIDTH} />
+      <RowsSkeleton rowCount={3} />
+      <RowsSkeleton rowCount={2} />
     </>
   );
 }

@@ -27,14 +27,22 @@ export function MemorialErrorState({ error, onRetry }: MemorialErrorStateProps):
     );
   }
   if (hasErrorCode(error, 'memorial_removed')) {
-    return <MessageState title={title}>{backButton}</MessageState>;
+    return (
+      <MessageState
+        title={title}
+        message="If it belongs to your family and you didn’t expect this, please write to us."
+      >
+        {backButton}
+        <Button label="Get help" variant="text" onPress={() => router.navigate('/about')} />
+      </MessageState>
+    );
   }
   if (hasErrorCode(error, 'memorial_not_found')) {
     return (
       <MessageState
         icon="search"
         title={title}
-        message="Check the 10 characters under the QR code."
+        message="Check the 10 letters and numbers under the QR code."
       >
         <Button
           label="Enter the code"

@@ -14,7 +14,7 @@ import { createStyleHook } from '../../shared/theme/theme';
 const MAX_BANNER_TEXT_SCALE = 1.4;
 
 export function useOfflineMessage(): string {
-  const cause = useIsOnline() ? 'We can’t reach Rosemary.' : 'You’re offline.';
+  const cause = useIsOnline() ? 'We can’t connect.' : 'You’re offline.';
   return `${cause} You can keep reading, but changes need a connection.`;
 }
 

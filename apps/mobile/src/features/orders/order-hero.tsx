@@ -33,7 +33,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
     <HeroCard hasWatermark={trackingNumber === null}>
       <View style={styles.text}>
         <Text variant="overline" color="heroAccent">
-          {label} {formatStatusDay(changedAt, 'long')}
+          {status === 'pending_payment' ? 'Ordered' : label} {formatStatusDay(changedAt, 'long')}
         </Text>
         <Text role="heading" variant="display" color="onHero" style={styles.headline}>
           {headline}

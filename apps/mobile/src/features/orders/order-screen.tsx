@@ -7,13 +7,12 @@ import { hasErrorCode } from '../../infrastructure/api/api-error';
 import { Button } from '../../shared/components/button';
 import { ListCard } from '../../shared/components/card';
 import { StackHeader } from '../../shared/components/headers';
-import { heroCorners } from '../../shared/components/hero-card';
 import { Icon } from '../../shared/components/icon';
 import { MessageState } from '../../shared/components/message-state';
 import { Notice } from '../../shared/components/notice';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { HeroSkeleton, RowsSkeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { confirmAction } from '../../shared/feedback/feedback';
 import { formatPrice } from '../../shared/formatting/prices';
@@ -44,8 +43,8 @@ export default function OrderScreen(): ReactNode {
   const query = useOrder(useLocalSearchParams<{ id: string }>().id);
   const skeleton = (
     <>
-      <Skeleton height={120} {...heroCorners} />
-      <Skeleton height={180} />
+      <HeroSkeleton />
+      <RowsSkeleton rowCount={2} />
       <PlaqueSummarySkeleton />
     </>
   );

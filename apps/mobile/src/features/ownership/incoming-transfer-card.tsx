@@ -30,7 +30,7 @@ function IncomingOfferCard({ memorial, owner, purgeAt }: Transfer): ReactNode {
   async function handleAccept(): Promise<void> {
     await acceptOffer(memorial.id);
     playSuccessHaptic();
-    showToast('The memorial is now in your care.');
+    showToast('The memorial is now in your care');
   }
 
   async function confirmDecline(): Promise<void> {

@@ -27,7 +27,8 @@ export function MemberPickerButton({
   async function suggestInvite(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Invite them first',
-      message: 'You can choose anyone who has accepted an invite to this memorial. Nobody has yet.',
+      message:
+        'You can choose anyone who has accepted an invitation to this memorial. Nobody has yet.',
       confirmLabel: 'Invite someone',
       cancelLabel: 'Not now',
     });

@@ -40,7 +40,7 @@ export function SuccessionCard({ memorialId, succession }: SuccessionCardProps):
     });
     if (!isConfirmed) return;
     await removeSuccessor(memorialId);
-    showToast('This memorial no longer has a successor.');
+    showToast('This memorial no longer has a successor');
   }
 
   async function handleDecline(): Promise<void> {

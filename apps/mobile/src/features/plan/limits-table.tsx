@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '../../shared/components/card';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { MEDIA_KINDS } from '../media/media-item';
 import { usePlanLimits } from './plan-queries';
@@ -12,7 +12,7 @@ const LABEL_BY_KIND = { photo: 'Photos', video: 'Videos', audio: 'Audio' };
 
 export function LimitsTable(): ReactNode {
   const { data: limits, isPending } = usePlanLimits();
-  if (!limits) return isPending && <Skeleton height={185} />;
+  if (!limits) return isPending && <RowsSkeleton rowCount={3} />;
   return (
     <ListCard>
       <View aria-hidden style={styles.row}>

@@ -32,7 +32,7 @@ export async function restorePurchases(): Promise<void> {
   const purchases = await getServices().billing.restorePurchases();
   const plans = await Promise.all(purchases.map(submitPurchase));
   if (plans.some(({ status }) => hasPlus(status))) announcePlus();
-  else showToast('We found no Plus subscription on this phone’s Apple Account.');
+  else showToast('We found no Plus subscription on this phone’s Apple Account');
 }
 
 export async function checkPendingPurchase(): Promise<void> {

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 
 import { queryClient } from '../../infrastructure/api/query-client';
 import { StackHeader } from '../../shared/components/headers';
-import { heroCorners } from '../../shared/components/hero-card';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { Screen, ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { HeroSkeleton, RowsSkeleton, Skeleton } from '../../shared/components/skeleton';
 import { AccountGate } from '../accounts/account-gate';
 import { QueryView } from '../requests/query-view';
 import { runAction } from '../requests/run-action';
@@ -15,7 +14,7 @@ import { PlanFooter } from './plan-footer';
 import { hasPlus, refreshPlan, usePlan, usePlanRefresh } from './plan-queries';
 import { SubscriptionCard } from './subscription-card';
 import { UpgradeCard } from './upgrade-card';
-import { USAGE_CARD_HEIGHT, UsageSection } from './usage-section';
+import { UsageSection } from './usage-section';
 
 export default function PlanScreen(): ReactNode {
   return (
@@ -59,10 +58,9 @@ function PlanContent({ userId }: { userId: string }): ReactNode {
 function PlanSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={224} {...heroCorners} />
+      <HeroSkeleton hasButton />
       <Skeleton width={190} height={28} marginTop={spacing.md} />
-      <Skeleton height={USAGE_CARD_HEIGHT} />
-      <Skeleton height={USAGE_CARD_HEIGHT} />
+      <RowsSkeleton rowCount={2} hasPortraits />
     </>
   );
 }

@@ -13,7 +13,8 @@ import { queryClient } from '../../infrastructure/api/query-client';
 import { formatTimestampDate } from '../../shared/formatting/timestamps';
 
 const PERIOD_END = '2031-02-14T12:00:00Z';
-const PERIOD_END_TEXT = formatTimestampDate(PERIOD_END);
+// Text queries normalise the no-break space.
+const PERIOD_END_TEXT = formatTimestampDate(PERIOD_END).replace(/\s/g, ' ');
 
 let user;
 

@@ -6,14 +6,12 @@ import type { Schemas } from '../../infrastructure/api/types';
 import { Card } from '../../shared/components/card';
 import { Notice } from '../../shared/components/notice';
 import { SectionTitle } from '../../shared/components/section-title';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { QuotaMeter } from '../media/quota-meter';
 import { MemorialPortrait } from '../memorials/memorial-portrait';
 import { ErrorNotice } from '../requests/error-notice';
 import { useUsage } from './plan-queries';
-
-export const USAGE_CARD_HEIGHT = 138;
 
 export function UsageSection(): ReactNode {
   return (
@@ -36,7 +34,7 @@ function UsageList(): ReactNode {
     );
   }
   if (items) return items.map((item) => <UsageCard key={item.memorial.id} {...item} />);
-  if (!error) return <Skeleton height={USAGE_CARD_HEIGHT} />;
+  if (!error) return <RowsSkeleton rowCount={2} hasPortraits />;
   return <ErrorNotice error={error} onRetry={refetch} />;
 }
 

@@ -111,25 +111,27 @@ export function MediaViewer({
       {hasBars && (
         <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
           {item.caption !== '' && <Caption key={item.id} text={item.caption} />}
-          <View style={styles.row}>
-            <IconButton
-              variant="hero"
-              icon="previous"
-              label="Previous"
-              disabled={index === 0}
-              onPress={() => selectIndex(index - 1)}
-            />
-            <Text variant="numeric" color="heroAccent">
-              {index + 1} of {totalCount}
-            </Text>
-            <IconButton
-              variant="hero"
-              icon="next"
-              label="Next"
-              disabled={index === items.length - 1}
-              onPress={() => selectIndex(index + 1)}
-            />
-          </View>
+          {totalCount > 1 && (
+            <View style={styles.row}>
+              <IconButton
+                variant="hero"
+                icon="previous"
+                label="Previous"
+                disabled={index === 0}
+                onPress={() => selectIndex(index - 1)}
+              />
+              <Text variant="numeric" color="heroAccent">
+                {index + 1} of {totalCount}
+              </Text>
+              <IconButton
+                variant="hero"
+                icon="next"
+                label="Next"
+                disabled={index === items.length - 1}
+                onPress={() => selectIndex(index + 1)}
+              />
+            </View>
+          )}
         </View>
       )}
     </View>

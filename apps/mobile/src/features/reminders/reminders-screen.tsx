@@ -64,7 +64,7 @@ function RemindersForm({ memorial, reminders, email }: RemindersFormProps): Reac
     await saveReminders(memorial.id, selection);
     allowRemoval();
     const isSubscribed = selection.birthday || selection.anniversary;
-    showToast(isSubscribed ? 'We’ll email you on the day.' : 'Reminders are off.');
+    showToast(isSubscribed ? 'We’ll email you on the day' : 'Reminders are off');
     if (navigation.isFocused()) goBack();
   });
   const options = [

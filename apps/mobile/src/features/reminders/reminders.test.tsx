@@ -21,7 +21,7 @@ async function openRemindersScreen(fields = {}) {
 async function saveBirthdayReminder() {
   await fireEvent.press(await screen.findByRole('checkbox', { name: /^Their birthday/ }));
   await pressButton('Save');
-  await screen.findByText('We’ll email you on the day.');
+  await screen.findByText('We’ll email you on the day');
 }
 
 test('saves only the selected day, with the device’s time zone', async () => {

@@ -101,7 +101,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
   return (
     <FormLayout footer={footer}>
       <PageTitle
-        overline="Tell Rosemary"
+        overline="In confidence"
         title={target.commentId ? 'Report a tribute' : 'Report a memorial'}
         description="Nobody is told who made the report."
       />

@@ -1,4 +1,4 @@
-import { radii, spacing } from '@rosemary/tokens';
+import { spacing } from '@rosemary/tokens';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -7,11 +7,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../infrastructure/api/api-error';
 import { describeError } from '../../infrastructure/api/error-messages';
 import { Button } from '../../shared/components/button';
-import { ListCard } from '../../shared/components/card';
 import { ListCardSegment } from '../../shared/components/list-card-segment';
 import { PullToRefresh } from '../../shared/components/pull-to-refresh';
 import { useContentPadding } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { RowsSkeleton, Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { formatCount } from '../../shared/formatting/text';
 import { useAnnouncement } from '../../shared/hooks/use-announcement';
@@ -88,20 +87,7 @@ function ResultsSkeleton(): ReactNode {
   return (
     <>
       <Skeleton height={20} width={120} />
-      <ListCard>
-        {[170, 130, 150].map((width) => (
-          <View key={width} style={styles.skeletonRow}>
-            <Skeleton
-              width={52}
-              height={65}
-              borderRadius={radii.small}
-              borderTopLeftRadius={26}
-              borderTopRightRadius={26}
-            />
-            <Skeleton width={width} height={20} />
-          </View>
-        ))}
-      </ListCard>
+      <RowsSkeleton rowCount={3} hasPortraits />
     </>
   );
 }
@@ -140,10 +126,4 @@ function ResultCount({ count, hasMore, isOutdated }: ResultCountProps): ReactNod
 const styles = StyleSheet.create({
   count: { minHeight: 20, marginBottom: spacing.md, flexDirection: 'row', alignItems: 'center' },
   countLabel: { flex: 1 },
-  skeletonRow: {
-    paddingVertical: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-  },
 });

@@ -13,7 +13,7 @@ import { heroCorners } from '../../shared/components/hero-card';
 import { IconButton } from '../../shared/components/icon-button';
 import { Notice } from '../../shared/components/notice';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { PortraitSkeleton, Skeleton } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { showActionSheet, showToast } from '../../shared/feedback/feedback';
 import { playSuccessHaptic } from '../../shared/haptics';
@@ -29,7 +29,12 @@ export default function ShareScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const skeleton = (
     <>
-      <Skeleton height={490} {...heroCorners} />
+      <Card style={[heroCorners, styles.skeletonCard]}>
+        <PortraitSkeleton width={72} />
+        <Skeleton width={140} height={28} />
+        <Skeleton width={200} height={200} />
+        <Skeleton width={130} height={16} />
+      </Card>
       <Skeleton height={sizes.control} />
     </>
   );
@@ -129,6 +134,7 @@ function ShareContent({ memorial }: { memorial: MemorialDetail }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  skeletonCard: { paddingVertical: spacing.xxl, alignItems: 'center', gap: spacing.xxl },
   linkCard: {
     paddingVertical: spacing.xs,
     paddingEnd: spacing.xs,

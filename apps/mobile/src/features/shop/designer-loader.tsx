@@ -6,7 +6,7 @@ import { useCurrentUser } from '../../infrastructure/session/session-store';
 import { Button } from '../../shared/components/button';
 import { StackHeader } from '../../shared/components/headers';
 import { MessageState } from '../../shared/components/message-state';
-import { Skeleton } from '../../shared/components/skeleton';
+import { FieldSkeleton, Skeleton } from '../../shared/components/skeleton';
 import type { MemorialSummary } from '../memorials/memorial';
 import { useMemorialList } from '../memorials/memorial-queries';
 import { QueryView } from '../requests/query-view';
@@ -16,9 +16,9 @@ import { useProducts } from './shop-queries';
 const designerSkeleton = (
   <>
     <Skeleton width="88%" aspectRatio={1.5} alignSelf="center" marginBottom={sizes.control} />
-    <Skeleton height={88} />
-    <Skeleton height={sizes.control} />
-    <Skeleton height={sizes.control} />
+    <FieldSkeleton height={88} />
+    <FieldSkeleton />
+    <FieldSkeleton />
   </>
 );
 

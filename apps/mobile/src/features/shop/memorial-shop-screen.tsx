@@ -9,6 +9,9 @@ import { Text } from '../../shared/components/text';
 import { useMemorial } from '../memorials/memorial-queries';
 import { ProductGrid } from './product-grid';
 
+// The caption does not scroll, so it must leave most of the screen to the products.
+const MAX_CAPTION_SCALE = 1.4;
+
 /** The catalogue as a screen above a memorial, so that Back returns to that memorial. */
 export default function MemorialShopScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -18,13 +21,14 @@ export default function MemorialShopScreen(): ReactNode {
       <StackHeader title="Choose a plaque" />
       {memorial && (
         <Text
-          variant="numeric"
+          variant="caption"
           color="textSecondary"
           isCentered
-          numberOfLines={1}
-          style={styles.name}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          style={styles.caption}
         >
-          for {memorial.fullName}
+          These are examples. Next, you’ll choose the words for {memorial.fullName}.
         </Text>
       )}
       <ProductGrid memorialId={id} />
@@ -33,7 +37,7 @@ export default function MemorialShopScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  name: {
+  caption: {
     flexShrink: 0,
     marginTop: -spacing.xs,
     paddingHorizontal: spacing.screen,

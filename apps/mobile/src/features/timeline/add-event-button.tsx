@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../shared/components/button';
+import { Button, type ButtonProps } from '../../shared/components/button';
 import { useDraftStore } from '../editor/draft-store';
 import { getEventDraftKey } from './timeline-event';
 
-export function AddEventButton({ memorialId }: { memorialId: string }): ReactNode {
+type AddEventButtonProps = Pick<ButtonProps, 'variant'> & { memorialId: string };
+
+export function AddEventButton({ memorialId, variant }: AddEventButtonProps): ReactNode {
   const hasDraft = useDraftStore(({ drafts }) => getEventDraftKey(memorialId) in drafts);
   return (
     <Button
       label={hasDraft ? 'Finish your unsaved event' : 'Add an event'}
       icon={hasDraft ? 'write' : 'add'}
-      variant="secondary"
+      variant={variant}
       onPress={() => router.navigate(`/memorials/${memorialId}/timeline/new`)}
     />
   );

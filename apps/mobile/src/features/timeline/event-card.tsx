@@ -21,6 +21,7 @@ async function confirmDeletion(event: TimelineEvent): Promise<void> {
     message: 'It will be removed from the timeline for good.',
     quotation: event.title,
     confirmLabel: 'Delete event',
+    cancelLabel: 'Keep it',
     isDestructive: true,
   });
   if (!isConfirmed) return;

@@ -5,7 +5,7 @@ import { Button } from '../../shared/components/button';
 import { StackHeader } from '../../shared/components/headers';
 import { MessageState } from '../../shared/components/message-state';
 import { Screen } from '../../shared/components/screen';
-import { Skeleton } from '../../shared/components/skeleton';
+import { FieldSkeleton } from '../../shared/components/skeleton';
 import { goBack } from '../../shared/navigation';
 import { getDraft } from '../editor/draft-store';
 import { EditorGate } from '../editor/editor-gate';
@@ -17,9 +17,9 @@ export default function TimelineEventScreen(): ReactNode {
   const { id, eventId } = useLocalSearchParams<{ id: string; eventId?: string }>();
   const skeleton = (
     <>
-      <Skeleton height={80} />
-      <Skeleton height={80} />
-      <Skeleton height={200} />
+      <FieldSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton height={120} />
     </>
   );
   return (

@@ -51,7 +51,7 @@ export function TimelineStep({
           <View style={styles.header}>
             {heading}
             <OrphanedDraftNotices memorial={memorial} />
-            <AddEventButton memorialId={memorial.id} />
+            <AddEventButton variant="secondary" memorialId={memorial.id} />
             {events.length === 0 && <PromptCard />}
           </View>
         }

@@ -17,7 +17,7 @@ export function getMediaNoun(kind: unknown): string {
 
 const MESSAGE_BY_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
   // General
-  network_error: 'This needs a connection, and we can’t reach Rosemary. Please try again.',
+  network_error: 'This needs a connection. Please check your signal or Wi-Fi.',
   internal_error: 'Something went wrong on our side. Please try again.',
   service_unavailable: 'Rosemary can’t answer just now. Please try again in a few minutes.',
   bad_request: UNEXPECTED_ERROR_MESSAGE,
@@ -89,7 +89,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => st
   engraving_too_long: ({ length, maxLength }) =>
     `This is ${formatCount(Number(length) - Number(maxLength), 'character')} too long for this plaque.`,
   engraving_character_missing: ({ character, line }) =>
-    `This font can’t engrave “${character}” on line ${line}. Remove it, or try another font.`,
+    `This font can’t engrave “${character}” on line ${line}. Please change or remove it.`,
   engraving_character_invisible: ({ characterName, line }) =>
     `Line ${line} has a hidden character (${String(characterName).toLowerCase()}). Try typing the line again.`,
   engraving_line_too_wide: ({ line }) =>

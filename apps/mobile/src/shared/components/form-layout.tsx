@@ -1,31 +1,59 @@
 import { spacing } from '@rosemary/tokens';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PullToRefresh } from './pull-to-refresh';
 import { ScreenFooter, useContentPadding } from './screen';
 
+interface FormLayoutProps<Item> {
+  footer: ReactNode;
+  /** A virtualised list below the fields. */
+  list?: Pick<FlatListProps<Item>, 'data' | 'renderItem'>;
+  onRefresh?: () => Promise<unknown>;
+}
+
 /** Scrolling fields above a footer. The keyboard covers neither the focused field nor the footer. */
-export function FormLayout({
+export function FormLayout<Item>({
   footer,
+  list,
   onRefresh,
   children,
-}: PropsWithChildren<{ footer: ReactNode; onRefresh?: () => Promise<unknown> }>): ReactNode {
+}: PropsWithChildren<FormLayoutProps<Item>>): ReactNode {
   const insets = useSafeAreaInsets();
-  const padding = useContentPadding();
+  const padding = { ...useContentPadding(), paddingBottom: spacing.xxl };
   const [footerHeight, setFooterHeight] = useState(0);
+  const bottomOffset = footerHeight - insets.bottom + spacing.xxxl;
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+    refreshControl: onRefresh && <PullToRefresh onRefresh={onRefresh} />,
+  } as const;
   return (
     <>
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight - insets.bottom + spacing.xxxl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-        contentContainerStyle={[padding, { paddingBottom: spacing.xxl, gap: spacing.lg }]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      {list ? (
+        <FlatList
+          {...list}
+          {...scrollProps}
+          // On Android, a clipped input loses focus.
+          removeClippedSubviews={false}
+          renderScrollComponent={(props): ReactElement => (
+            <KeyboardAwareScrollView {...props} bottomOffset={bottomOffset} />
+          )}
+          ListHeaderComponent={<>{children}</>}
+          ListHeaderComponentStyle={[styles.fields, styles.listHeader]}
+          contentContainerStyle={padding}
+        />
+      ) : (
+        <KeyboardAwareScrollView
+          {...scrollProps}
+          bottomOffset={bottomOffset}
+          contentContainerStyle={[padding, styles.fields]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -35,3 +63,8 @@ export function FormLayout({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  listHeader: { paddingBottom: spacing.lg },
+});

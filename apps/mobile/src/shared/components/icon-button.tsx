@@ -47,7 +47,7 @@ export function IconButton({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[iconColor]} />
       ) : (
-        <Icon name={icon} size={22} color={iconColor} />
+        <Icon name={icon} size={variant === 'plain' ? 26 : 22} color={iconColor} />
       )}
     </Touchable>
   );

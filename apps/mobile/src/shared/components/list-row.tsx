@@ -17,6 +17,8 @@ export interface ListRowProps {
   isDestructive?: boolean;
   /** Marks the current option of a list with a tick. */
   isSelected?: boolean;
+  /** Reduces the vertical padding. */
+  isCompact?: boolean;
   /** Replaces the chevron; `null` removes it. */
   trailing?: ReactNode;
   onPress: () => unknown;
@@ -28,6 +30,7 @@ export function ListRow({
   icon,
   isDestructive,
   isSelected,
+  isCompact,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
@@ -42,7 +45,7 @@ export function ListRow({
       aria-busy={isBusy}
       accessibilityState={{ selected: isSelected }}
       onPress={handlePress}
-      style={styles.row}
+      style={[styles.row, isCompact && styles.compactRow]}
     >
       {icon && (
         <View style={[styles.iconCircle, isDestructive && styles.destructiveCircle]}>
@@ -68,6 +71,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
+  compactRow: { paddingVertical: spacing.xs },
   iconCircle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -4,13 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { forceLeftToRight } from '../formatting/text';
 import { useAnnouncement } from '../hooks/use-announcement';
-import { useIsNarrowScreen } from '../hooks/use-is-narrow-screen';
-import { useColors } from '../theme/theme';
-import { Arch } from './arch';
-import { Icon } from './icon';
+import { Emblem } from './emblem';
 import type { IconName } from './icon-symbols';
 import { PullToRefresh } from './pull-to-refresh';
-import { Sprig } from './sprig';
 import { Text } from './text';
 
 export interface MessageStateProps {
@@ -30,8 +26,6 @@ export function MessageState({
   onRefresh,
   children,
 }: PropsWithChildren<MessageStateProps>): ReactNode {
-  const colors = useColors();
-  const archWidth = useIsNarrowScreen() ? 64 : 96;
   useAnnouncement(title);
   return (
     <ScrollView
@@ -40,13 +34,7 @@ export function MessageState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Arch width={archWidth} isFramed backgroundColor={colors.primaryMuted}>
-        {icon ? (
-          <Icon name={icon} size={Math.round(archWidth * 0.42)} />
-        ) : (
-          <Sprig height={archWidth * 0.75} color="primary" />
-        )}
-      </Arch>
+      <Emblem icon={icon} />
       <View style={styles.group}>
         <Text role="heading" variant="title" isCentered>
           {forceLeftToRight(title)}

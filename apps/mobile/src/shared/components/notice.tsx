@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '@rosemary/tokens';
+import { radii, sizes, spacing, textStyles } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,11 +25,12 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const colors = useColors();
   const { fill, content } = tones[tone];
+  const variant = action ? 'body' : 'caption';
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <View style={styles.row}>
-        <LineIcon name={icon} size={20} color={content} />
-        <Text variant="caption" color={content} style={styles.message}>
+        <LineIcon name={icon} size={textStyles[variant].lineHeight} color={content} />
+        <Text variant={variant} color={content} style={styles.message}>
           {forceLeftToRight(message)}
         </Text>
       </View>

@@ -1,10 +1,12 @@
-import { motion } from '@rosemary/tokens';
+import { fixedColors, motion } from '@rosemary/tokens';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useColors } from '../theme/theme';
 import { Arch, type ArchProps } from './arch';
 import { getInitialBackground, Initial } from './initial';
+import { Sprig } from './sprig';
 
 interface PortraitProps extends ArchProps {
   name: string;
@@ -12,11 +14,22 @@ interface PortraitProps extends ArchProps {
   blurhash?: string | null;
 }
 
-/** An arched photo beside the name, so screen readers skip it. The initial is its fallback. */
+/**
+ * An arched photo beside the name, so screen readers skip it. Its fallback is the initial, or with
+ * `isFramed` the sprig, as on the memorial's web page.
+ */
 export function Portrait({ name, uri, blurhash, ...archProps }: PortraitProps): ReactNode {
+  const colors = useColors();
+  const { width, isFramed } = archProps;
   return (
-    <Arch {...archProps} backgroundColor={getInitialBackground(name)}>
-      <Initial name={name} fontSize={archProps.width * 0.45} />
+    <Arch {...archProps} backgroundColor={isFramed ? colors.hero : getInitialBackground(name)}>
+      {isFramed ? (
+        <View style={[StyleSheet.absoluteFill, styles.sprig]}>
+          <Sprig height={width * 0.7} color="heroAccent" />
+        </View>
+      ) : (
+        <Initial name={name} fontSize={width * 0.45} />
+      )}
       {uri !== undefined && (
         <Image
           accessible={false}
@@ -32,3 +45,11 @@ export function Portrait({ name, uri, blurhash, ...archProps }: PortraitProps): 
     </Arch>
   );
 }
+
+const styles = StyleSheet.create({
+  sprig: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: fixedColors.heroOverlay,
+  },
+});

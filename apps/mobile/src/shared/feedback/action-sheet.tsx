@@ -16,6 +16,8 @@ import { runWithProgress, useFeedbackStore, type ActionSheetRequest } from './fe
 import { ModalTitle } from './modal-title';
 
 const ANIMATION = { duration: motion.standard };
+// More rows of full height would push Cancel off a small phone.
+const MAX_FULL_HEIGHT_ROW_COUNT = 5;
 
 function closeActionSheet(): void {
   useFeedbackStore.setState({ actionSheet: null });
@@ -71,6 +73,7 @@ export function ActionSheet({ title, actions }: ActionSheetRequest): ReactNode {
             <ListRow
               key={index}
               trailing={null}
+              isCompact={actions.length > MAX_FULL_HEIGHT_ROW_COUNT}
               {...action}
               onPress={() => {
                 closeActionSheet();

@@ -1,6 +1,6 @@
 import { fixedColors, motion, radii, spacing } from '@rosemary/tokens';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '../components/button';
@@ -14,6 +14,8 @@ import { ModalTitle } from './modal-title';
 export function Dialog({ dialog }: { dialog: OpenDialog }): ReactNode {
   const styles = useStyles();
   const { title, message, quotation, choices, cancelLabel = 'Cancel', close } = dialog;
+  // The text and the buttons scroll separately, so that both stay visible at large font scales.
+  const maxButtonsHeight = useWindowDimensions().height / 2;
   useAndroidBack(true, close);
   return (
     <Animated.View
@@ -27,7 +29,12 @@ export function Dialog({ dialog }: { dialog: OpenDialog }): ReactNode {
         onAccessibilityEscape={() => close()}
         style={styles.dialog}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+        >
           <ModalTitle title={title} variant="title" />
           {message !== undefined && <Text color="textSecondary">{forceLeftToRight(message)}</Text>}
           {quotation !== undefined && (
@@ -37,16 +44,20 @@ export function Dialog({ dialog }: { dialog: OpenDialog }): ReactNode {
               </Text>
             </ScrollView>
           )}
-          <View style={styles.buttons}>
-            {choices.map(({ label, variant }, index) => (
-              <Button key={label} label={label} variant={variant} onPress={() => close(index)} />
-            ))}
-            <Button
-              label={cancelLabel}
-              variant={choices.length > 0 ? 'text' : 'secondary'}
-              onPress={() => close()}
-            />
-          </View>
+        </ScrollView>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ flexShrink: 0, maxHeight: maxButtonsHeight }}
+          contentContainerStyle={styles.buttons}
+        >
+          {choices.map(({ label, variant }, index) => (
+            <Button key={label} label={label} variant={variant} onPress={() => close(index)} />
+          ))}
+          <Button
+            label={cancelLabel}
+            variant={choices.length > 0 ? 'text' : 'secondary'}
+            onPress={() => close()}
+          />
         </ScrollView>
       </View>
     </Animated.View>
@@ -70,8 +81,8 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  content: { padding: spacing.xl, paddingTop: spacing.xxl, gap: spacing.sm },
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxl, gap: spacing.sm },
   quotationBox: { maxHeight: 160, borderRadius: radii.control, backgroundColor: colors.background },
   quotation: { padding: spacing.md },
-  buttons: { marginTop: spacing.md, gap: spacing.sm },
+  buttons: { padding: spacing.xl, gap: spacing.sm },
 }));
