@@ -22,7 +22,7 @@ test('sign-up', async ({ page }) => {
   await fillField(page, 'Your name', 'Ruth Quill');
   await fillField(page, 'Email', createEmailAddress());
   await pressButton(page, 'Create account');
-  await captureScreen(page, 'sign-up-error');
+  await captureScreen(page, 'sign-up-error', { scrollTarget: page.getByRole('alert') });
 
   await fillField(page, 'Password', PASSWORD);
   await pressButton(page, 'Create account');
@@ -46,6 +46,7 @@ test('sign-up', async ({ page }) => {
 
 test('sign-in', async ({ page }) => {
   await openApp(page, '/sign-in');
+  await captureScreenWithText(page, 'sign-in', 'Welcome back');
   await fillField(page, 'Email', createEmailAddress());
   await fillField(page, 'Password', PASSWORD);
   await pressButton(page, 'Sign in');

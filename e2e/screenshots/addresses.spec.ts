@@ -24,7 +24,7 @@ test('addresses', async ({ page }) => {
   await fillAddress(page, '123');
   await pressButton(page, 'Save address');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'address-error');
+  await captureScreen(page, 'address-error', { scrollTarget: page.getByRole('alert') });
 
   await createAddress(session, {
     name: 'Thomas Quill',
@@ -72,4 +72,10 @@ test('long, right-to-left and CJK addresses, and their menu', async ({ page }) =
 test('request states of the address form', async ({ page }) => {
   await openApp(page, '/addresses/new', await createVerifiedSession());
   await captureRequestStates(page, 'address-form', `${apiOrigin}/countries`);
+});
+
+test('form of a saved address', async ({ page }) => {
+  const session = await createVerifiedSession();
+  await openApp(page, `/addresses/${(await createAddress(session)).id}/edit`, session);
+  await captureScreenWithText(page, 'address-edit', 'Street address');
 });

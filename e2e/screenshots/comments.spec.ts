@@ -25,7 +25,6 @@ test('published and pending comments', async ({ page }) => {
   await captureScreen(page, 'comments');
 
   await pressButton(page, 'More');
-  await captureScreen(page, 'moderation-menu-entry');
 
   await pressButton(page, /Moderation/);
   await expect(page.getByText(/only after you approve/)).toBeVisible();
@@ -85,6 +84,7 @@ test('blocking an author with a long name', async ({ page }) => {
 
   await pressButton(page, 'Block');
   await expect(page.getByText('No comments waiting')).toBeVisible();
+  await page.getByText('They can’t write here').waitFor({ state: 'hidden' });
   await captureScreen(page, 'moderation-empty');
 
   await page.getByRole('tab', { name: 'Rejected' }).click();
@@ -130,7 +130,7 @@ test('empty lists of moderation, and a visitor’s refusal', async ({ page }) =>
   const owner = await createVerifiedSession();
   const route = `/memorials/${(await createMemorial(owner)).id}/moderation`;
   await openApp(page, route, await createVerifiedSession());
-  await captureScreenWithText(page, 'moderation-denied', 'Only its owner and editors');
+  await captureScreenWithText(page, 'moderation-denied', 'Only the owner and editors');
 
   await openApp(page, route, owner);
   await page.getByRole('tab', { name: 'Rejected' }).click();

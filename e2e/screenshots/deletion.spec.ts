@@ -57,13 +57,16 @@ test('deletion with long and right-to-left names', async ({ page }) => {
   await captureScreenWithText(page, 'delete-memorial-dialog', 'Keep it');
 
   await openApp(page, '/account/delete');
-  await page.getByText('Hand it over instead').scrollIntoViewIfNeeded();
-  await captureScreenWithText(page, 'delete-account-transfers', 'stays open');
+  await captureScreen(page, 'delete-account-transfers', {
+    scrollTarget: page.getByText('stays open'),
+  });
 
   await pressButton(page, 'Continue');
   await fillField(page, 'Password', 'not the password');
   await pressButton(page, 'Delete my account');
-  await captureScreenWithText(page, 'delete-account-password-error', 'isn’t your password');
+  await captureScreen(page, 'delete-account-password-error', {
+    scrollTarget: page.getByText('isn’t your password'),
+  });
 });
 
 test('recently deleted', async ({ page }) => {
@@ -74,6 +77,8 @@ test('recently deleted', async ({ page }) => {
   await captureScreenWithText(page, 'recently-deleted', 'Will be erased');
 
   await pressButton(page, /^Restore/);
+  await captureScreenWithText(page, 'recently-deleted-restored', 'The memorial is back');
+  await page.reload();
   await captureScreenWithText(page, 'recently-deleted-empty', 'No deleted memorials');
   await captureRequestStates(page, 'recently-deleted', '**/deleted-memorials');
 });

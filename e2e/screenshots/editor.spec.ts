@@ -17,7 +17,7 @@ test('editor', async ({ page }) => {
   await fillField(page, 'Passed away, year', '1924');
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'editor-basics-error');
+  await captureScreen(page, 'editor-basics-error', { scrollTarget: page.getByRole('alert') });
 
   await page.getByRole('tab', { name: 'Their story' }).click();
   await captureScreen(page, 'editor-story');
@@ -59,6 +59,6 @@ test('photo actions and a save without a connection', async ({ page }) => {
 test('editor without permission or a response', async ({ page }) => {
   const { id } = await createMemorial(await createVerifiedSession());
   await openApp(page, `/memorials/${id}/edit`, await createVerifiedSession());
-  await captureScreenWithText(page, 'editor-forbidden', /Only its owner and editors/);
+  await captureScreenWithText(page, 'editor-forbidden', /Only the owner and editors/);
   await captureRequestStates(page, 'editor', `${apiOrigin}/memorials/${id}`);
 });

@@ -31,8 +31,7 @@ test('Home with every section', async ({ page }) => {
 
   await openApp(page);
   await captureScreenWithText(page, 'home-full', /has invited you/);
-  await page.getByText('Clear this list').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'home-full-end');
+  await captureScreen(page, 'home-full-end', { scrollTarget: page.getByText('Clear this list') });
 
   await disconnectApi(page);
   await page.reload();

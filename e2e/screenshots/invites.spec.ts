@@ -48,8 +48,7 @@ test('sent invites', async ({ page }) => {
   await captureScreen(page, 'invite-menu');
 
   await pressButton(page, 'Cancel');
-  await page.getByText('No longer active').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'invites-list');
+  await captureScreen(page, 'invites-list', { scrollTarget: page.getByText('No longer active') });
 
   await page.getByRole('button', { name: /^Noor/ }).click();
   await pressButton(page, 'Revoke');
@@ -107,7 +106,7 @@ test('refused email address', async ({ page }) => {
 test('member who is not the owner', async ({ page }) => {
   await acceptInvite(recipient, await createInvite(owner, memorial, recipient.user.email));
   await openApp(page, `/memorials/${memorial.id}/invites`, recipient);
-  await captureScreenWithText(page, 'invites-denied', 'Only its owner can invite');
+  await captureScreenWithText(page, 'invites-denied', 'Only the owner can invite');
 });
 
 test('editor invite with a right-to-left sender and a long name', async ({ page }) => {

@@ -59,7 +59,9 @@ test('media step and item', async ({ page }) => {
   await page.route(/\/(media\/all|quota)$/, (route) => route.abort());
   await page.reload();
   await expect(page.getByText('No connection')).toBeVisible();
-  await captureScreen(page, 'editor-media-error');
+  await captureScreen(page, 'editor-media-error', {
+    scrollTarget: page.getByText('No connection'),
+  });
 });
 
 test('upload states', async ({ page }) => {
@@ -73,7 +75,7 @@ test('upload states', async ({ page }) => {
   await page.route(/\/media\?kind=/, () => undefined);
   await chooseFiles(page, 'Library', ['spring-blossom', 'winter-night'].map(getSeedPhotoPath));
   await expect(page.getByText('Waiting')).toBeVisible();
-  await captureScreen(page, 'editor-media-uploading');
+  await captureScreen(page, 'editor-media-uploading', { scrollTarget: page.getByText('Waiting') });
 
   await chooseFiles(page, 'Library', Array(28).fill(getSeedPhotoPath('portrait-1')));
   await expect(page.getByText('Adding 25 of 28 photos')).toBeVisible();
@@ -124,7 +126,9 @@ test('offline queue and denied microphone', async ({ page, context }) => {
   await pressButton(page, 'Close');
   await context.setOffline(true);
   await chooseFiles(page, 'Library', getSeedPhotoPath('poppy-field'));
-  await captureScreenWithText(page, 'editor-media-offline', /back online/);
+  await captureScreen(page, 'editor-media-offline', {
+    scrollTarget: page.getByText(/back online/),
+  });
 });
 
 test('empty states and recorder', async ({ page }) => {

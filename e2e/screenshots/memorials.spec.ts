@@ -8,7 +8,7 @@ import {
   requestApi,
 } from '../support/api';
 import { openApp, pressButton } from '../support/app';
-import { captureRequestStates, captureScreen } from '../support/capture';
+import { captureRequestStates, captureScreen, captureScreenWithText } from '../support/capture';
 import { apiOrigin } from '../support/environment';
 
 test('empty home', async ({ page }) => {
@@ -68,4 +68,14 @@ test('unknown code', async ({ page }) => {
   await openApp(page, '/m/0000000000');
   await expect(page.getByRole('button', { name: 'Enter the code' })).toBeVisible();
   await captureScreen(page, 'memorial-unknown');
+});
+
+test('menu of a visitor, and the report of a memorial', async ({ page }) => {
+  const memorial = await createMemorial(await createVerifiedSession());
+  await openApp(page, `/memorials/${memorial.id}`, await createVerifiedSession());
+  await captureScreenWithText(page, 'memorial-story-empty', 'In loving memory');
+  await pressButton(page, /^More/);
+  await captureScreenWithText(page, 'visitor-menu', /^Report/);
+  await pressButton(page, /^Report/);
+  await captureScreenWithText(page, 'report-memorial', 'What is wrong?');
 });

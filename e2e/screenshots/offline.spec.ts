@@ -29,4 +29,6 @@ test('recently viewed and offline reading', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Gallery' }).click();
   await captureScreen(page, 'gallery-cached');
+  await page.getByRole('tab', { name: 'Tributes' }).click();
+  await captureScreen(page, 'comments-cached');
 });

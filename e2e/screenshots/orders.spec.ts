@@ -36,7 +36,7 @@ test('checkout', async ({ page }) => {
   await captureScreen(page, 'checkout');
 
   await pressButton(page, /^Pay/);
-  await captureScreen(page, 'checkout-unconfirmed');
+  await captureScreen(page, 'checkout-unconfirmed', { scrollTarget: page.getByRole('alert') });
 
   const paymentPage = await submitCard(page, TEST_CARDS.declined);
   await captureScreen(page, 'checkout-paying');
@@ -92,6 +92,9 @@ test('shipped order', async ({ page }) => {
   await page.getByText('Shipped').click();
   await expect(page.getByText('On its way')).toBeVisible();
   await captureScreen(page, 'order-shipped');
+  await pressButton(page, 'Enlarge the proof');
+  await captureScreenWithText(page, 'order-proof', 'Look closer');
+  await pressButton(page, 'Close');
   await captureRequestStates(page, 'order', `${apiOrigin}/orders/*`);
 });
 
@@ -134,8 +137,7 @@ test('order from production to delivery', async ({ page, context }) => {
   await pressButton(staffPage, 'Mark as delivered');
   await captureScreenWithText(page, 'order-delivered', 'It has arrived');
 
-  await page.getByText('Including tax').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'order-payment');
+  await captureScreen(page, 'order-payment', { scrollTarget: page.getByText('Including tax') });
   await captureMail(page, 'mail-tracking-corrected', session.user.email, /instead of the one/);
 });
 

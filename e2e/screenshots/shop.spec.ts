@@ -67,7 +67,9 @@ test('product for names that cannot be engraved as they are', async ({ page }) =
 
   await disconnectApi(page);
   await fillField(page, 'Engraving', 'Hanako Yamada');
-  await captureScreenWithText(page, 'product-preview-outdated', 'The preview isn’t up to date');
+  await captureScreen(page, 'product-preview-outdated', {
+    scrollTarget: page.getByText('The preview isn’t up to date'),
+  });
 });
 
 test('product for a memorial', async ({ page }) => {
@@ -85,8 +87,7 @@ test('product for a memorial', async ({ page }) => {
   await waitForPreviewText(page, 'Forever loved');
   await captureScreen(page, 'product');
 
-  await page.getByText('Make public').evaluate((element) => element.scrollIntoView(false));
-  await captureScreen(page, 'product-private');
+  await captureScreen(page, 'product-private', { scrollTarget: page.getByText('Make public') });
 
   await page.setViewportSize({ width: 320, height: 568 - 216 });
   await page.getByRole('button', { name: 'Done' }).hover();

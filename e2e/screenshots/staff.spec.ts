@@ -1,18 +1,15 @@
-import path from 'node:path';
-
 import { test } from '@playwright/test';
 
 import { createMemorial, createVerifiedSession } from '../support/api';
 import { pressButton } from '../support/app';
-import { captureMail, captureScreen, OUTPUT_DIRECTORY } from '../support/capture';
+import { captureDesktop, captureMail, captureScreen } from '../support/capture';
 import { createComment } from '../support/comments-and-invites';
 import { apiOrigin } from '../support/environment';
 import { openStaffPage, visitOrderPages, visitReportPages } from '../support/staff';
 
 async function captureOnPhoneAndDesktop(page, name) {
   await captureScreen(page, name, { fullPage: true });
-  await page.setViewportSize({ width: 1100, height: 844 });
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-desktop.png`) });
+  await captureDesktop(page, name);
 }
 
 test('payment page, order pages and mails', async ({ page }) => {

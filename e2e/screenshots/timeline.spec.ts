@@ -5,9 +5,10 @@ import {
   createSeedSession,
   createVerifiedSession,
   findSeedMemorial,
+  requestApi,
 } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureRequestStates, captureScreen } from '../support/capture';
+import { captureRequestStates, captureScreen, captureScreenWithText } from '../support/capture';
 import { apiOrigin } from '../support/environment';
 
 test('timeline', async ({ page }) => {
@@ -41,4 +42,13 @@ test('empty timeline and event form', async ({ page }) => {
   await fillField(page, 'Date, year', '2021');
   await captureScreen(page, 'timeline-event');
   await captureRequestStates(page, 'timeline-event', `${apiOrigin}/memorials/${id}`);
+});
+
+test('form of a saved event', async ({ page }) => {
+  const session = await createVerifiedSession();
+  const route = `/memorials/${(await createMemorial(session)).id}`;
+  const body = { date: '1962-06-09', title: 'Married Walter', description: 'It rained all day.' };
+  const event = await requestApi('POST', `${route}/timeline-events`, { session, body });
+  await openApp(page, `${route}/timeline/${event.id}/edit`, session);
+  await captureScreenWithText(page, 'timeline-event-edit', 'Title');
 });

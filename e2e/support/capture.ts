@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { findMail } from './api';
 import { doubleTextSize } from './large-text';
@@ -12,33 +12,43 @@ const PHONES = [
 ];
 const SETTLE_DELAY_MS = 300;
 
-async function saveScreenshot(page: Page, name, options = {}) {
+interface CaptureOptions {
+  /** Includes the part of a web page that is below the viewport. */
+  fullPage?: boolean;
+  /** The element to scroll into view, again at each screen and text size. */
+  scrollTarget?: Locator;
+  scrollAlignment?: 'start' | 'center';
+}
+
+async function saveScreenshot(page: Page, name, options: CaptureOptions) {
+  const { fullPage, scrollTarget, scrollAlignment = 'center' } = options;
   // A scheme or size change reaches the page at the start of a frame, which load can delay.
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
   });
+  await scrollTarget?.evaluate(
+    (element, block) => element.scrollIntoView({ block }),
+    scrollAlignment,
+  );
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), ...options });
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), fullPage });
 }
 
-/**
- * Saves the current screen as `<name>-<width>-<scheme>.png`, in both sizes and colour schemes.
- * `fullPage` includes the part of a web page that is below the viewport.
- */
-export async function captureScreen(page: Page, name, { fullPage = false } = {}) {
+/** Saves the current screen as `<name>-<width>-<scheme>.png`, in both sizes and colour schemes. */
+export async function captureScreen(page: Page, name, options: CaptureOptions = {}) {
   const devTools = await page.context().newCDPSession(page);
   for (const { width, height, insets } of PHONES) {
     await page.setViewportSize({ width, height });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await saveScreenshot(page, `${name}-${width}-${colorScheme}`, { fullPage });
+      await saveScreenshot(page, `${name}-${width}-${colorScheme}`, options);
     }
   }
   if (process.env.LARGE_TEXT) {
     const restoreTextSize = await doubleTextSize(page);
-    await saveScreenshot(page, `${name}-large-text`);
+    await saveScreenshot(page, `${name}-large-text`, { ...options, fullPage: false });
     await restoreTextSize();
   }
 }
@@ -83,4 +93,10 @@ export async function captureMail(page: Page, name, email, pattern) {
   await page.goto('about:blank');
   await page.setContent((await findMail(email, pattern)).html);
   await captureScreen(page, name, { fullPage: true });
+}
+
+/** Saves the current web page as `<name>-desktop.png`. */
+export async function captureDesktop(page: Page, name) {
+  await page.setViewportSize({ width: 1100, height: 844 });
+  await saveScreenshot(page, `${name}-desktop`, {});
 }

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { apiOrigin } from './environment';
+
 /** Sets the `fontScale` of every mounted `useWindowDimensions`, which a browser fixes at 1. */
 function setFontScale(page: Page, scale) {
   return page.evaluate(async (fontScale) => {
@@ -11,7 +13,7 @@ function setFontScale(page: Page, scale) {
       for (let child = fiber.child; child; child = child.sibling) updateHooks(child);
     }
 
-    // A web page or mail has no React root.
+    // A mail has no React root.
     for (const [key, fiber] of Object.entries(document.getElementById('root') ?? {})) {
       if (key.startsWith('__reactContainer')) updateHooks(fiber.stateNode.current);
     }
@@ -25,6 +27,13 @@ function setFontScale(page: Page, scale) {
  * a function that restores it.
  */
 export async function doubleTextSize(page: Page) {
+  // The server's pages size their text in `rem`, which follows the browser's setting.
+  if (page.url().startsWith(apiOrigin) || page.url().startsWith('file:')) {
+    const rootAnimation = await page.evaluateHandle(() =>
+      document.documentElement.animate({ fontSize: '200%' }, { fill: 'forwards' }),
+    );
+    return () => rootAnimation.evaluate((animation) => animation.cancel());
+  }
   await setFontScale(page, 2);
   const animations = await page.evaluateHandle(() => {
     // react-native-web drops the props that limit scaling, so they are read from React's tree.

@@ -4,13 +4,14 @@ import type { Services } from '../../src/infrastructure/services';
 import { getApiOrigin } from '../ports';
 import { BrowserDatePicker } from './date-picker';
 import { browserFileSharing } from './file-sharing';
-import { addMissingApis } from './missing-apis';
+import { addMissingApis, enableInputAutosize } from './missing-apis';
 import { openPaymentPopup } from './payment-page';
 import { browserPendingFiles } from './pending-files';
 import { browserQrCamera } from './qr-camera';
 
 export function createBrowserServices(): Omit<Services, 'billing' | 'crashReporter'> {
   addMissingApis();
+  enableInputAutosize();
   return {
     appOrigin: getApiOrigin(window.location.host),
     fetch: (request) => fetch(request),

@@ -8,3 +8,11 @@ export function addMissingApis(): void {
   });
   Object.assign(Appearance, { setColorScheme: () => undefined });
 }
+
+/** Makes a multiline input grow with its text, as it does on a phone. */
+export function enableInputAutosize(): void {
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
