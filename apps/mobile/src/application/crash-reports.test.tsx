@@ -25,6 +25,10 @@ const mockNativeModule = {
   setAttribute: jest.fn(),
   setCrashlyticsCollectionEnabled: jest.fn(),
 };
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useNavigation: () => ({ isFocused: () => true }),
+}));
 jest.mock('@react-native-firebase/app', () => ({}));
 jest.mock('@react-native-firebase/app/dist/module/internal', () => {
   let instance;

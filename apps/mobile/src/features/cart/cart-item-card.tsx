@@ -53,17 +53,11 @@ export function CartItemCard({ item }: { item: CartItem }): ReactNode {
               accessibilityLabel={removeLabel}
               icon="delete"
               variant="danger"
-
               onPress={() => removeCartItem(item)}
               style={styles.button}
             />
           ) : (
-            <IconButton
-              icon="delete"
-              label={removeLabel}
-
-              onPress={() => removeCartItem(item)}
-            />
+            <IconButton icon="delete" label={removeLabel} onPress={() => removeCartItem(item)} />
           )}
         </View>
       </View>

@@ -97,6 +97,16 @@ test('Next shows the following item, and a video waits for Play', async () => {
   expect(screen.getByRole('button', { name: 'Play video' })).toBeVisible();
 });
 
+test('the player of a single item has no Next button', async () => {
+  createItems(1);
+  await openGallery();
+
+  await pressButton('Photo 1');
+
+  expect(await screen.findByRole('button', { name: 'Close' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+});
+
 test('the player loads pages until it reaches its item', async () => {
   createItems(130);
 

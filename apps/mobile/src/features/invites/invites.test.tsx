@@ -50,6 +50,16 @@ describe('owner', () => {
     expect(fakeServer.invites.items).toMatchObject([{ email: recipient.email, role: 'viewer' }]);
   });
 
+  test('a long list of invites is virtualised', async () => {
+    const invites = Array.from({ length: 200 }, (_, index) =>
+      createInvite({ email: `guest${index}@example.com` }),
+    );
+
+    await openInvitesScreen();
+
+    expect((await screen.findAllByText('Pending')).length).toBeLessThan(invites.length);
+  });
+
   test('invites an editor', async () => {
     await openInvitesScreen();
     await fireEvent.press(await screen.findByRole('radio', { name: /^Editor/ }));

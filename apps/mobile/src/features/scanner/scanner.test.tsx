@@ -55,6 +55,14 @@ test('says that a deleted memorial is no longer available', async () => {
   expect(await screen.findByText('This memorial is no longer available')).toBeVisible();
 });
 
+test('a deleted memorial offers help', async () => {
+  await scanMemorial({ deletedAt: new Date().toISOString() });
+
+  await pressButton('Get help');
+
+  expect(await screen.findByText('Write to us')).toBeVisible();
+});
+
 test('a scan without a connection can be retried', async () => {
   fakeServer.switches.offline = true;
   await scanMemorial({ bio: 'A teacher.' });

@@ -76,7 +76,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => st
   author_is_moderator: 'This person helps look after the memorial, so they can’t be blocked.',
   invite_limit_reached: 'This memorial has as many invitations as it can hold. Remove one first.',
   comment_not_found: 'That tribute is no longer here.',
-  comment_taken_down: 'Rosemary took this tribute down after a report, so it can’t be changed.',
+  comment_taken_down: 'We took this tribute down after a report, so it can’t be changed.',
   already_invited: 'You’ve already invited this address. You can resend it from the list.',
   already_member: 'This person is already part of the memorial.',
   invite_email_mismatch: ({ maskedEmail }) => `The invitation was sent to ${maskedEmail}.`,
@@ -89,7 +89,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => st
   engraving_too_long: ({ length, maxLength }) =>
     `This is ${formatCount(Number(length) - Number(maxLength), 'character')} too long for this plaque.`,
   engraving_character_missing: ({ character, line }) =>
-    `This font can’t engrave “${character}” on line ${line}. Please change or remove it.`,
+    `This font can’t engrave “${character}” on line ${line}. If no other font can, please replace it.`,
   engraving_character_invisible: ({ characterName, line }) =>
     `Line ${line} has a hidden character (${String(characterName).toLowerCase()}). Try typing the line again.`,
   engraving_line_too_wide: ({ line }) =>
