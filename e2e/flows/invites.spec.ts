@@ -94,6 +94,6 @@ test('the web pages of a pending and a revoked invite have no axe violations', a
 
   await requestApi('DELETE', `/invites/${invite.id}`, { session: owner });
   await page.reload();
-  await expect(page.getByRole('heading', { name: /no longer available/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /no longer active/ })).toBeVisible();
   await expectNoAxeViolations(page);
 });

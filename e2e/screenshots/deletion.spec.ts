@@ -11,7 +11,12 @@ import {
   RTL_NAME,
 } from '../support/api';
 import { fillField, openApp, pressButton } from '../support/app';
-import { captureMail, captureRequestStates, captureScreenWithText } from '../support/capture';
+import {
+  captureMail,
+  captureRequestStates,
+  captureScreen,
+  captureScreenWithText,
+} from '../support/capture';
 import { apiOrigin } from '../support/environment';
 import { sendPurgeWarning } from '../support/jobs';
 import { createOrder, enterCard, TEST_CARDS } from '../support/orders';

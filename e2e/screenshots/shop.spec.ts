@@ -57,13 +57,13 @@ test('product for names that cannot be engraved as they are', async ({ page }) =
   const { session, memorial } = await createOwner({ fullName: LONG_NAME });
   await createMemorial(session, { fullName: '山田 花子' });
   await openApp(page, `/products/slate-150x100?memorialId=${memorial.id}`, session);
-  await captureScreenWithText(page, 'product-long-name', 'too long');
+  await captureScreen(page, 'product-long-name', { scrollTarget: page.getByText('too long') });
 
   await pressButton(page, /^Change the memorial/);
   await captureScreenWithText(page, 'product-memorials', 'Who is this plaque for?');
 
   await pressButton(page, /^山田 花子/);
-  await captureScreenWithText(page, 'product-cjk-name', '“山”');
+  await captureScreen(page, 'product-cjk-name', { scrollTarget: page.getByText('“山”') });
 
   await disconnectApi(page);
   await fillField(page, 'Engraving', 'Hanako Yamada');

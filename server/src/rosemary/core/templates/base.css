@@ -17,7 +17,7 @@
 * { box-sizing: border-box; margin: 0 }
 html { -webkit-text-size-adjust: 100% }
 body { display: flex; flex-direction: column; min-height: 100svh; background: var(--background); color: var(--text); font: 1rem/1.4 var(--sans); overflow-wrap: break-word }
-h1, h2, h3 { font: 400 2.125rem/1.12 var(--serif); text-wrap: balance }
+h1, h2, h3 { font: 400 min(2.125rem, 14vw)/1.12 var(--serif); text-wrap: balance }
 img, video { max-width: 100% }
 .definitions, .visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%) }
 .overline { color: var(--accentText); font: 500 .8125rem/1.4 var(--mono); letter-spacing: .1em; text-transform: uppercase }
