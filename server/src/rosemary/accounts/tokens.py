@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.accounts.errors import UnauthenticatedError
 from rosemary.accounts.models import AuthToken, User
@@ -15,6 +15,7 @@ from rosemary.accounts.tasks import (
     is_renewal_due,
     renew_token,
 )
+from rosemary.core.batched_queries import build_batched_query, load_batched_row
 from rosemary.core.connections import open_autocommit_connection
 from rosemary.core.context import AppContext
 from rosemary.core.database import AnyRow, get_current_time
@@ -23,15 +24,14 @@ from rosemary.core.jobs import enqueue_job
 from rosemary.core.settings import Settings
 
 JWT_ALGORITHM = "HS256"
-TOKEN_USER_QUERY = (
-    select(User, AuthToken.id.label("token_id"), AuthToken.expires_at)
-    .join(AuthToken)
-    .where(
-        AuthToken.id == bindparam("token_id"),
-        AuthToken.expires_at > bindparam("now"),
-        User.deleted_at.is_(None),
-    )
+VALID_TOKEN_QUERY = (
+    select(AuthToken.id, AuthToken.user_id, AuthToken.expires_at)
+    .join(User)
+    .where(AuthToken.expires_at > bindparam("now", callable_=get_current_time))
+    .where(User.deleted_at.is_(None))
 )
+TOKEN_USER_QUERY = VALID_TOKEN_QUERY.add_columns(User).where(AuthToken.id == bindparam("token_id"))
+BATCHED_TOKEN_QUERY = build_batched_query(VALID_TOKEN_QUERY, AuthToken.id)
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -55,12 +55,7 @@ def decode_token_id(settings: Settings, token: str) -> UUID:
     return UUID(claims["jti"])
 
 
-async def load_token_row(
-    session: AsyncSession | AsyncConnection, settings: Settings, token: str
-) -> AnyRow:
-    """Return the row of `TOKEN_USER_QUERY` for `token`."""
-    parameters = {"token_id": decode_token_id(settings, token), "now": get_current_time()}
-    row = (await session.execute(TOKEN_USER_QUERY, parameters)).one_or_none()
+def require_token_row(row: AnyRow | None) -> AnyRow:
     if row is None:
         raise UnauthenticatedError("The bearer token is expired or revoked.")
     return row
@@ -68,10 +63,11 @@ async def load_token_row(
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
     """Return the user of `token`, and renew the token after `session` commits."""
-    row = await load_token_row(session, settings, token)
+    result = await session.execute(TOKEN_USER_QUERY, {"token_id": decode_token_id(settings, token)})
+    row = require_token_row(result.one_or_none())
     if is_renewal_due(row.expires_at):
         # An update in this transaction would lock the token before its user.
-        enqueue_job(session, RENEW_TOKEN_JOB, TokenRenewal(token_id=row.token_id))
+        enqueue_job(session, RENEW_TOKEN_JOB, TokenRenewal(token_id=row.id))
     user: User = row.User
     return user
 
@@ -80,11 +76,12 @@ async def identify_viewer(context: AppContext, token: str | None) -> UUID | None
     """Return the user id of `token`, and renew the token. The caller must hold no connection."""
     if token is None:
         return None
-    async with open_autocommit_connection(context) as connection:
-        row = await load_token_row(connection, context.settings, token)
-        if is_renewal_due(row.expires_at):
-            await renew_token(connection, row.token_id)
-    user_id: UUID = row.id
+    token_id = decode_token_id(context.settings, token)
+    row = require_token_row(await load_batched_row(context, BATCHED_TOKEN_QUERY, token_id))
+    if is_renewal_due(row.expires_at):
+        async with open_autocommit_connection(context) as connection:
+            await renew_token(connection, token_id)
+    user_id: UUID = row.user_id
     return user_id
 
 

@@ -97,7 +97,7 @@ async def count_ip_request(
     key_hash = limit.hash_key(get_client_network(connection))
     key = f"{context.settings.redis_key_prefix}rate:{key_hash}"
     try:
-        async with context.redis.pipeline() as pipeline:
+        async with context.redis.pipeline(transaction=False) as pipeline:
             pipeline.incrby(key, weight)
             pipeline.expire(key, limit.window, nx=True)
             pipeline.ttl(key)
