@@ -16,7 +16,7 @@ from websockets.asyncio.client import connect
 
 from dev.processes import start_api
 from rosemary.core.database import get_current_time
-from rosemary.core.events import build_memorial_topic, build_user_topic
+from rosemary.core.events import build_channel_name, build_memorial_topic, build_user_topic
 from rosemary.memorials.models import Memorial, MemorialMember
 from rosemary.realtime.connection import ACCESS_CHECKS_PER_IP
 from rosemary.realtime.protocol import MAX_MEMORIAL_COUNT, MAX_MESSAGE_BYTES
@@ -98,7 +98,8 @@ def edit_memorial(second_api_client, owner):
 @pytest.fixture
 def publish_event(redis_server, settings):
     def publish_event(topic, event):
-        redis_server.client.publish(settings.redis_key_prefix + topic, json.dumps(event))
+        message = json.dumps([(topic, json.dumps(event))])
+        redis_server.client.publish(build_channel_name(settings), message)
 
     return publish_event
 

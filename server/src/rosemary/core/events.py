@@ -11,16 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rosemary.core.context import AppContext
 from rosemary.core.schemas import ApiModel
+from rosemary.core.settings import Settings
 
 logger = logging.getLogger(__name__)
-
-TOPIC_PREFIX = "events:"
-# A change can notify every member, and in Python each command of a pipeline costs about 0.1 ms.
-PUBLISH_SCRIPT = """
-for _, event in ipairs(cjson.decode(ARGV[2])) do
-  redis.call("PUBLISH", ARGV[1] .. event[1], event[2])
-end
-"""
 
 
 class LiveEvent(ApiModel):
@@ -28,12 +21,17 @@ class LiveEvent(ApiModel):
     id: UUID | None = None
 
 
+def build_channel_name(settings: Settings) -> str:
+    """Return the Redis channel. Each of its messages lists the events of one transaction."""
+    return f"{settings.redis_key_prefix}events"
+
+
 def build_memorial_topic(memorial_id: UUID) -> str:
-    return f"{TOPIC_PREFIX}memorial:{memorial_id}"
+    return f"memorial:{memorial_id}"
 
 
 def build_user_topic(user_id: UUID) -> str:
-    return f"{TOPIC_PREFIX}user:{user_id}"
+    return f"user:{user_id}"
 
 
 def get_pending_events(session: AsyncSession) -> set[tuple[str, str]]:
@@ -60,8 +58,7 @@ def enqueue_user_events(
 
 async def publish_events(context: AppContext, events: set[tuple[str, str]]) -> None:
     """Publish `events`. Without Redis they are dropped; clients refetch when they reconnect."""
-    prefix = context.settings.redis_key_prefix
     try:
-        await context.redis.eval(PUBLISH_SCRIPT, 0, prefix, to_json(events))
+        await context.redis.publish(build_channel_name(context.settings), to_json(events))
     except RedisError as error:
         logger.warning("Dropped %d live events: %s", len(events), type(error).__name__)

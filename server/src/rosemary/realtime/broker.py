@@ -1,8 +1,8 @@
 """Distributes the events of one Redis subscription to the WebSockets of this process."""
 
 import asyncio
+import json
 import logging
-import re
 from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -14,7 +14,7 @@ from redis.exceptions import RedisError
 from redis.exceptions import TimeoutError as RedisTimeoutError
 
 from rosemary.core.context import AppContext
-from rosemary.core.events import TOPIC_PREFIX
+from rosemary.core.events import build_channel_name
 
 logger = logging.getLogger(__name__)
 
@@ -22,7 +22,6 @@ PING_INTERVAL_SECONDS = 15
 RECONNECT_DELAY_SECONDS = 1
 # An event with many viewers must leave most of the database pool to HTTP requests.
 MAX_CONCURRENT_ACCESS_CHECKS = 2
-GLOB_METACHARACTER = re.compile(r"[*?\[\]\\]")
 
 
 @dataclass(eq=False)
@@ -88,17 +87,15 @@ class EventBroker:
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def dispatch_events(self) -> None:
-        key_prefix = self.context.settings.redis_key_prefix
-        pattern = GLOB_METACHARACTER.sub(r"\\\g<0>", key_prefix) + f"{TOPIC_PREFIX}*"
         async with self.context.redis.pubsub() as pubsub:
-            await pubsub.psubscribe(pattern)
+            await pubsub.subscribe(build_channel_name(self.context.settings))
             while True:
                 message = await read_message(pubsub)
-                if message["type"] == "pmessage":
-                    topic = message["channel"].decode().removeprefix(key_prefix)
-                    self.deliver_event(topic, message["data"].decode())
+                if message["type"] == "message":
+                    for topic, event in json.loads(message["data"]):
+                        self.deliver_event(topic, event)
                 # Redis also confirms the subscription after the client reconnects by itself.
-                elif message["type"] == "psubscribe":
+                elif message["type"] == "subscribe":
                     self.report_missed_events()
 
     def deliver_event(self, topic: str, message: str) -> None:
