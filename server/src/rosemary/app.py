@@ -1,6 +1,5 @@
 """Builds the FastAPI application."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -16,6 +15,7 @@ from rosemary.core.discovery import import_feature_modules
 from rosemary.core.engine import create_database_engine
 from rosemary.core.error_handlers import register_error_handlers
 from rosemary.core.errors import ErrorResponse
+from rosemary.core.garbage_collection import limit_garbage_collection
 from rosemary.core.request_log import RequestLogMiddleware
 from rosemary.core.services import Services
 from rosemary.core.settings import Settings
@@ -33,11 +33,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         with create_celery(settings) as celery:
             async with open_context(settings, services, engine, celery) as context:
                 app.state.context = context
-                # Each full collection would otherwise scan every imported module, while all
-                # requests wait.
-                gc.freeze()
-                yield
-                gc.unfreeze()
+                with limit_garbage_collection():
+                    yield
 
     app = FastAPI(
         title="Rosemary",

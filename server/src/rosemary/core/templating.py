@@ -1,6 +1,7 @@
 """Jinja environments for mail and web pages."""
 
 import json
+from collections.abc import MutableMapping
 from importlib.resources import files
 from typing import Any
 
@@ -12,9 +13,16 @@ DESIGN_TOKENS: dict[str, Any] = json.loads(
 )
 
 
+class FlatGlobalsEnvironment(Environment):
+    """Copies the globals when a template loads. Each import would iterate over a `ChainMap`."""
+
+    def make_globals(self, d: MutableMapping[str, Any] | None) -> MutableMapping[str, Any]:
+        return dict(super().make_globals(d))
+
+
 def create_template_environment(*packages: str) -> Environment:
     """Load templates from the `templates` directory of `packages`. All but .txt are escaped."""
-    environment = Environment(
+    environment = FlatGlobalsEnvironment(
         loader=ChoiceLoader([PackageLoader(package) for package in packages]),
         autoescape=select_autoescape(disabled_extensions=["txt"], default=True),
         undefined=StrictUndefined,

@@ -1,6 +1,7 @@
 """The Jinja filters of the memorial page."""
 
 import re
+from collections.abc import Iterator
 from datetime import datetime
 from functools import lru_cache
 
@@ -48,6 +49,10 @@ def select_kind(items: list[MediaItemResponse], kind: str) -> list[MediaItemResp
     return [item for item in items if item.kind == kind]
 
 
+def number_items(items: list[MediaItemResponse]) -> Iterator[tuple[int, MediaItemResponse]]:
+    return enumerate(items, start=1)
+
+
 @lru_cache(maxsize=1024)
 def calculate_square_widths(width: int, height: int) -> tuple[int, ...]:
     """Return the short edge of each rendition, from the largest. Most photos share a few sizes."""
@@ -78,6 +83,7 @@ FILTERS = {
         get_initial,
         choose_initial_color,
         select_kind,
+        number_items,
         build_square_srcset,
     )
 }

@@ -3,11 +3,12 @@
 {{ section_heading("Tributes", memorial.comment_count) }}
 <div class="cards">
 {% for comment in memorial.comments.items %}
+{% set author_name, rating = comment.author_name, comment.rating %}
 <article class="card comment">
 <header>
-<span class="initial" style="background: {{ comment.author_name|choose_initial_color }}" aria-hidden="true">{{ comment.author_name|get_initial }}</span>
-<div><h3><bdi>{{ comment.author_name }}</bdi></h3><p class="caption">{{ comment.created_at|format_day }}</p></div>
-{% if comment.rating %}<span class="stars" role="img" aria-label="Rated this page {{ comment.rating }} out of 5">{{ "★" * comment.rating }}{{ "☆" * (5 - comment.rating) }}</span>{% endif %}
+<span class="initial" style="background: {{ author_name|choose_initial_color }}" aria-hidden="true">{{ author_name|get_initial }}</span>
+<div><h3><bdi>{{ author_name }}</bdi></h3><p class="caption">{{ comment.created_at|format_day }}</p></div>
+{% if rating %}<span class="stars" role="img" aria-label="Rated this page {{ rating }} out of 5">{{ "★" * rating + "☆" * (5 - rating) }}</span>{% endif %}
 </header>
 <p class="reading multiline" dir="auto">{{ comment.text }}</p>
 </article>
